@@ -1,0 +1,111 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { runSystemDialog } from './system-dialog';
+
+export interface RandomAccessReader {
+  byteCount: number;
+  /** Returns fewer than `length` bytes only at the end of the file. */
+  readRange: (offset: number, length: number) => Promise<Uint8Array>;
+  close: () => Promise<void>;
+}
+
+export interface SequentialWriter {
+  appendBytes: (bytes: Uint8Array) => void;
+  close: () => Promise<void>;
+}
+
+/**
+ * App-private files, addressed by URI. Writing or moving creates the parent directories and
+ * replaces an existing file. Never store a URI: the iOS container path changes on app update.
+ */
+export interface FileSystem {
+  getDocumentUri: (...pathSegments: string[]) => string;
+  getCacheUri: (...pathSegments: string[]) => string;
+  /** Returns the names of the files directly in a directory, and none for a missing directory. */
+  listFileNames: (directoryUri: string) => Promise<string[]>;
+  readBytes: (uri: string) => Promise<Uint8Array>;
+  readBase64: (uri: string) => Promise<string>;
+  writeBytes: (uri: string, bytes: Uint8Array) => Promise<void>;
+  moveFile: (sourceUri: string, destinationUri: string) => Promise<void>;
+  /** Has no effect on a missing file. */
+  deleteFile: (uri: string) => Promise<void>;
+  /** Deletes recursively. Has no effect on a missing directory. */
+  deleteDirectory: (uri: string) => Promise<void>;
+  openReader: (uri: string) => Promise<RandomAccessReader>;
+  openWriter: (uri: string) => Promise<SequentialWriter>;
+  /**
+   * Shows the system file picker and returns a URI to read, or null on cancel. The URI can be the
+   * user's original, so never delete it. A copy made by the system is put at `copyUri`.
+   */
+  pickFile: (copyUri: string) => Promise<string | null>;
+}
+
+function createEmptyFile(uri: string): File {
+  const file = new File(uri);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+async function moveFile(sourceUri: string, destinationUri: string): Promise<void> {
+  const destination = new File(destinationUri);
+  destination.parentDirectory.create({ intermediates: true, idempotent: true });
+  await new File(sourceUri).move(destination, { overwrite: true });
+}
+
+export const expoFileSystem: FileSystem = {
+  getDocumentUri: (...pathSegments) => Paths.join(Paths.document, ...pathSegments),
+  getCacheUri: (...pathSegments) => Paths.join(Paths.cache, ...pathSegments),
+  readBytes: (uri) => new File(uri).bytes(),
+  readBase64: (uri) => new File(uri).base64(),
+  moveFile,
+
+  async listFileNames(directoryUri) {
+    const directory = new Directory(directoryUri);
+    if (!directory.exists) return [];
+    return directory
+      .list()
+      .filter((child) => child instanceof File)
+      .map((file) => file.name);
+  },
+
+  async writeBytes(uri, bytes) {
+    createEmptyFile(uri).write(bytes);
+  },
+
+  async deleteFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  async deleteDirectory(uri) {
+    const directory = new Directory(uri);
+    if (directory.exists) directory.delete();
+  },
+
+  async openReader(uri) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    return {
+      byteCount: handle.size ?? 0,
+      async readRange(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      close: async () => handle.close(),
+    };
+  },
+
+  async openWriter(uri) {
+    const handle = createEmptyFile(uri).open(FileMode.WriteOnly);
+    return { appendBytes: (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+  },
+
+  async pickFile(copyUri) {
+    // No MIME filter: mail and cloud apps label the same ZIP file with different types.
+    const { result } = await runSystemDialog(() => File.pickFileAsync({ mimeTypes: ['*/*'] }));
+    if (!result) return null;
+    if (Platform.OS === 'android') return result.uri;
+    await moveFile(result.uri, copyUri);
+    return copyUri;
+  },
+};
