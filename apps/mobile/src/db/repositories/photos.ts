@@ -1,0 +1,97 @@
+import type { DateRange, LocalDate } from '@psolace/core/dates';
+import type { BodyPoint, Photo } from '@psolace/core/photos';
+import { between, desc, eq, min } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { getCurrentTimestamp } from '@/db/record-fields';
+import { bodyPoints, photos } from '@/db/schema/photos';
+
+export interface PhotoWithBodyPoint {
+  photo: Photo;
+  bodyPoint: BodyPoint;
+}
+
+// SQLite treats a negative LIMIT as no limit.
+const NO_LIMIT = -1;
+
+/** Returns the photos dated in `range`, oldest first. */
+export async function listPhotos(
+  database: Database,
+  range: DateRange,
+): Promise<PhotoWithBodyPoint[]> {
+  return database
+    .select({ photo: photos, bodyPoint: bodyPoints })
+    .from(photos)
+    .innerJoin(bodyPoints, eq(photos.bodyPointId, bodyPoints.id))
+    .where(between(photos.date, range.startDate, range.endDate))
+    .orderBy(photos.date, photos.takenAt);
+}
+
+/** Returns the photos of one body point, newest first. */
+export async function listBodyPointPhotos(
+  database: Database,
+  bodyPointId: string,
+  limit: number = NO_LIMIT,
+): Promise<Photo[]> {
+  return database
+    .select()
+    .from(photos)
+    .where(eq(photos.bodyPointId, bodyPointId))
+    .orderBy(desc(photos.takenAt))
+    .limit(limit);
+}
+
+export async function listPhotoFileUris(database: Database): Promise<string[]> {
+  const rows = await database.select({ fileUri: photos.fileUri }).from(photos);
+  return rows.map((row) => row.fileUri);
+}
+
+export async function hasPhotoInRange(database: Database, range: DateRange): Promise<boolean> {
+  const rows = await database
+    .select({ id: photos.id })
+    .from(photos)
+    .where(between(photos.date, range.startDate, range.endDate))
+    .limit(1);
+  return rows.length > 0;
+}
+
+export async function findLatestPhoto(database: Database): Promise<PhotoWithBodyPoint | null> {
+  const [row] = await database
+    .select({ photo: photos, bodyPoint: bodyPoints })
+    .from(photos)
+    .innerJoin(bodyPoints, eq(photos.bodyPointId, bodyPoints.id))
+    .orderBy(desc(photos.date), desc(photos.takenAt))
+    .limit(1);
+  return row ?? null;
+}
+
+export async function findFirstPhotoDate(database: Database): Promise<LocalDate | null> {
+  const [row] = await database.select({ date: min(photos.date) }).from(photos);
+  return row?.date ?? null;
+}
+
+/** Inserts `photo`, and `bodyPoint` with it when this is the point's first photo. */
+export async function insertPhoto(
+  database: Database,
+  { photo, bodyPoint }: PhotoWithBodyPoint,
+): Promise<void> {
+  await database.transaction(async (transaction) => {
+    await transaction.insert(bodyPoints).values(bodyPoint).onConflictDoNothing();
+    await transaction.insert(photos).values(photo);
+  });
+}
+
+export async function updatePhoto(
+  database: Database,
+  photoId: string,
+  details: Pick<Photo, 'takenAt' | 'date' | 'caption'>,
+): Promise<void> {
+  await database
+    .update(photos)
+    .set({ ...details, updatedAt: getCurrentTimestamp() })
+    .where(eq(photos.id, photoId));
+}
+
+export async function deletePhotoRow(database: Database, photoId: string): Promise<void> {
+  await database.delete(photos).where(eq(photos.id, photoId));
+}
