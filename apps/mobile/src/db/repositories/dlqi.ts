@@ -1,0 +1,32 @@
+import type { DateRange } from '@psolace/core/dates';
+import type { DlqiResponse } from '@psolace/core/dlqi';
+import { between, eq } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { createRecordFields } from '@/db/record-fields';
+import { dlqiResponses } from '@/db/schema/dlqi';
+
+/** Returns the responses in `range`, or all of them without one, oldest first. */
+export async function listDlqiResponses(
+  database: Database,
+  range?: DateRange,
+): Promise<DlqiResponse[]> {
+  return database
+    .select()
+    .from(dlqiResponses)
+    .where(range && between(dlqiResponses.date, range.startDate, range.endDate))
+    .orderBy(dlqiResponses.date, dlqiResponses.completedAt);
+}
+
+export async function insertDlqiResponse(
+  database: Database,
+  values: Omit<DlqiResponse, 'id' | 'updatedAt'>,
+): Promise<DlqiResponse> {
+  const response = { ...values, ...createRecordFields() };
+  await database.insert(dlqiResponses).values(response);
+  return response;
+}
+
+export async function deleteDlqiResponse(database: Database, id: string): Promise<void> {
+  await database.delete(dlqiResponses).where(eq(dlqiResponses.id, id));
+}

@@ -1,0 +1,32 @@
+export { compareDlqiTotals, DLQI_MEANINGFUL_CHANGE, type DlqiChange } from './dlqi-change';
+export {
+  DLQI_ITEMS,
+  DLQI_MAX_TOTAL,
+  type DlqiAnswer,
+  type DlqiItem,
+  type DlqiItemId,
+} from './dlqi-items';
+export {
+  DLQI_FOLLOW_UP_OPTIONS,
+  type DlqiOption,
+  getDlqiOption,
+  listDlqiOptions,
+} from './dlqi-options';
+export { type DlqiResponse, dlqiResponseSchema } from './dlqi-response';
+export {
+  calculateDlqiSubscales,
+  countNotRelevantAnswers,
+  DLQI_BAND_RANGES,
+  DLQI_BANDS,
+  type DlqiBand,
+  type DlqiSubscaleScore,
+  getDlqiBand,
+  scoreDlqiAnswers,
+} from './dlqi-score';
+export {
+  countAnsweredItems,
+  type DlqiSelection,
+  type DlqiSelections,
+  isCompleteSelection,
+  toDlqiAnswers,
+} from './dlqi-selections';

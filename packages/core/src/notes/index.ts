@@ -1,0 +1,8 @@
+export {
+  type DiaryNote,
+  type Note,
+  NOTE_MAX_LENGTH,
+  noteSchema,
+  type NoteValues,
+  noteValuesSchema,
+} from './note';
