@@ -1,0 +1,92 @@
+import { isDateInRange } from '../dates';
+import {
+  BASELINE_OFFSET_EM,
+  type DateLabel,
+  listDateLabels,
+  listValueLabels,
+  type ValueLabel,
+} from './axis-labels';
+import { buildBarPath, buildFlarePath } from './bucket-marks';
+import type { ChartBand, ChartData, ChartLine, ValueAxis } from './chart-data';
+import {
+  type ChartLayout,
+  type ChartSize,
+  createChartLayout,
+  scaleDate,
+  scaleValue,
+  type TextPosition,
+} from './chart-layout';
+import { listEventLabels, type TextLabel } from './event-labels';
+import { buildLineGeometry, type LineGeometry } from './line-geometry';
+import { createHorizontalRulePath, createVerticalRulePath } from './shapes';
+
+interface BandGeometry {
+  rectangle: { x: number; y: number; width: number; height: number };
+  labelPosition: TextPosition;
+}
+
+/**
+ * A chart in SVG coordinates, without colours or formatted text. Each `...Path` is SVG path data,
+ * and an empty string when there is nothing to draw. Lines and bands keep the caller's own fields.
+ */
+export interface ChartGeometry<
+  Line extends ChartLine = ChartLine,
+  Band extends ChartBand = ChartBand,
+> {
+  layout: ChartLayout;
+  bands: (Band & BandGeometry)[];
+  gridPath: string;
+  barPath: string;
+  /** Bars as high as the highest day of each aggregated bucket. */
+  barPeakPath: string;
+  eventPath: string;
+  lines: (Line & LineGeometry)[];
+  flarePath: string;
+  valueLabels: ValueLabel[];
+  barValueLabels: ValueLabel[];
+  dateLabels: DateLabel[];
+  eventLabels: TextLabel[];
+}
+
+function buildBandGeometry(band: ChartBand, axis: ValueAxis, layout: ChartLayout): BandGeometry {
+  const { plot, fontSize } = layout;
+  const top = scaleValue(layout, axis, band.max);
+  const height = scaleValue(layout, axis, band.min) - top;
+  return {
+    rectangle: { x: plot.left, y: top, width: plot.right - plot.left, height },
+    labelPosition: {
+      x: plot.left + fontSize / 2,
+      y: top + height / 2 + fontSize * BASELINE_OFFSET_EM,
+      textAnchor: 'start',
+    },
+  };
+}
+
+export function buildChartGeometry<Line extends ChartLine, Band extends ChartBand>(
+  data: ChartData<Line, Band>,
+  size: ChartSize,
+): ChartGeometry<Line, Band> {
+  const { range, axis, lines, bars, bands = [], flareDates = [], events = [] } = data;
+  const layout = createChartLayout(data, size);
+  const { left, right, top, bottom } = layout.plot;
+  const eventsInRange = events.filter((event) => isDateInRange(event.date, range));
+
+  return {
+    layout,
+    bands: bands.map((band) => ({ ...band, ...buildBandGeometry(band, axis, layout) })),
+    gridPath: axis.ticks
+      .map((tick) => createHorizontalRulePath(scaleValue(layout, axis, tick), left, right))
+      .join(''),
+    barPath: bars ? buildBarPath(bars, 'mean', layout) : '',
+    barPeakPath: bars && layout.daysPerBucket > 1 ? buildBarPath(bars, 'max', layout) : '',
+    eventPath: eventsInRange
+      .map((event) => createVerticalRulePath(scaleDate(layout, event.date), top, bottom))
+      .join(''),
+    lines: lines.map((line) => ({ ...line, ...buildLineGeometry(line, axis, layout) })),
+    flarePath: buildFlarePath(flareDates, layout),
+    valueLabels: listValueLabels(axis, 'left', layout),
+    barValueLabels: bars ? listValueLabels(bars.axis, 'right', layout) : [],
+    dateLabels: listDateLabels(layout),
+    eventLabels: listEventLabels(eventsInRange, layout),
+  };
+}

@@ -1,0 +1,19 @@
+export { getDaysPerBucket } from './buckets';
+export type {
+  ChartBand,
+  ChartBars,
+  ChartData,
+  ChartEvent,
+  ChartLine,
+  ValueAxis,
+} from './chart-data';
+export { buildChartGeometry, type ChartGeometry } from './chart-geometry';
+export {
+  type ChartLayout,
+  type ChartSize,
+  scaleDate,
+  scaleValue,
+  type TextPosition,
+} from './chart-layout';
+export type { LineGeometry } from './line-geometry';
+export { getSeriesAxis, SYMPTOM_AXIS, YES_NO_AXIS } from './value-axis';

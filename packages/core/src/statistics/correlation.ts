@@ -1,0 +1,65 @@
+import { toDayNumber } from '../dates';
+import type { Series } from './series';
+
+export const MIN_CORRELATION_PAIR_COUNT = 7;
+
+export type Correlation =
+  | { status: 'notEnoughData' | 'noVariation'; pairCount: number }
+  | { status: 'calculated'; pairCount: number; coefficient: number };
+
+// Compares the values themselves: the variance of a constant such as 0.2 does not evaluate to 0.
+function isConstant(values: readonly number[]): boolean {
+  return values.every((value) => value === values[0]);
+}
+
+function subtractMean(values: readonly number[]): number[] {
+  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+  return values.map((value) => value - mean);
+}
+
+function calculateDotProduct(first: readonly number[], second: readonly number[]): number {
+  return first.reduce((sum, value, index) => sum + value * (second[index] ?? 0), 0);
+}
+
+/** Returns Pearson's r, or null where it is undefined: when either input is empty or constant. */
+export function calculatePearsonCorrelation(
+  xValues: readonly number[],
+  yValues: readonly number[],
+): number | null {
+  if (xValues.length !== yValues.length) {
+    throw new RangeError(
+      `xValues and yValues must have equal lengths, received ${xValues.length} and ${yValues.length}`,
+    );
+  }
+  if (isConstant(xValues) || isConstant(yValues)) return null;
+
+  const xDeviations = subtractMean(xValues);
+  const yDeviations = subtractMean(yValues);
+  const xSumOfSquares = calculateDotProduct(xDeviations, xDeviations);
+  const ySumOfSquares = calculateDotProduct(yDeviations, yDeviations);
+  const coefficient =
+    calculateDotProduct(xDeviations, yDeviations) / Math.sqrt(xSumOfSquares * ySumOfSquares);
+  // Rounding can put a perfect correlation just outside [-1, 1].
+  return Math.max(-1, Math.min(1, coefficient));
+}
+
+/** Correlates each value of `outcome` with the value of `factor` from `lagDays` days before it. */
+export function correlateSeries(factor: Series, outcome: Series, lagDays: number): Correlation {
+  const factorValuesByDay = new Map<number, number>();
+  for (const point of factor) factorValuesByDay.set(toDayNumber(point.date), point.value);
+
+  const factorValues: number[] = [];
+  const outcomeValues: number[] = [];
+  for (const point of outcome) {
+    const factorValue = factorValuesByDay.get(toDayNumber(point.date) - lagDays);
+    if (factorValue === undefined) continue;
+    factorValues.push(factorValue);
+    outcomeValues.push(point.value);
+  }
+
+  const pairCount = factorValues.length;
+  if (pairCount < MIN_CORRELATION_PAIR_COUNT) return { status: 'notEnoughData', pairCount };
+  const coefficient = calculatePearsonCorrelation(factorValues, outcomeValues);
+  if (coefficient === null) return { status: 'noVariation', pairCount };
+  return { status: 'calculated', pairCount, coefficient };
+}

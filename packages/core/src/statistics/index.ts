@@ -1,0 +1,30 @@
+export {
+  calculatePearsonCorrelation,
+  correlateSeries,
+  type Correlation,
+  MIN_CORRELATION_PAIR_COUNT,
+} from './correlation';
+export {
+  type AnswerSeriesName,
+  extractSeries,
+  LIFESTYLE_SERIES_NAMES,
+  PROGRAM_SERIES_NAMES,
+  type SeriesName,
+  SYMPTOM_SERIES_NAMES,
+  type SymptomEntry,
+  type SymptomSeriesName,
+  toSeriesValue,
+  WELLBEING_SERIES_NAMES,
+} from './entry-series';
+export { findFlareEpisodes, type FlareEpisode, listFlareDates } from './flare-episodes';
+export {
+  compareFirstAndLastPeriods,
+  comparePeriods,
+  COMPARISON_PERIOD_DAYS,
+  getTrend,
+  MIN_PERIOD_DAY_COUNT,
+  type PeriodComparison,
+  type PeriodMean,
+  type Trend,
+} from './period-comparison';
+export { calculateMean, findPeak, type Series, type SeriesPoint, sliceSeries } from './series';

@@ -1,0 +1,62 @@
+import { addDays, type DateRange, getTrailingRange } from '../dates';
+import { calculateMean, type Series, sliceSeries } from './series';
+
+export const COMPARISON_PERIOD_DAYS = 14;
+export const MIN_PERIOD_DAY_COUNT = 7;
+
+const TREND_THRESHOLD = 1;
+
+// Scores are multiples of 0.2, so a change of exactly 1 can evaluate to 0.9999999999999996.
+const ROUNDING_TOLERANCE = 1e-9;
+
+export interface PeriodMean {
+  range: DateRange;
+  mean: number;
+  /** The number of days in `range` that have a value. */
+  dayCount: number;
+}
+
+export interface PeriodComparison {
+  earlier: PeriodMean;
+  later: PeriodMean;
+}
+
+export type Trend = 'lower' | 'steady' | 'higher';
+
+function calculatePeriodMean(series: Series, range: DateRange): PeriodMean | null {
+  const points = sliceSeries(series, range);
+  const mean = calculateMean(points);
+  if (mean === null || points.length < MIN_PERIOD_DAY_COUNT) return null;
+  return { range, mean, dayCount: points.length };
+}
+
+/** Returns null when the ranges overlap or either has fewer than `MIN_PERIOD_DAY_COUNT` values. */
+export function comparePeriods(
+  series: Series,
+  earlierRange: DateRange,
+  laterRange: DateRange,
+): PeriodComparison | null {
+  if (earlierRange.endDate >= laterRange.startDate) return null;
+  const earlier = calculatePeriodMean(series, earlierRange);
+  const later = calculatePeriodMean(series, laterRange);
+  return earlier && later && { earlier, later };
+}
+
+/** Compares the first and the last `COMPARISON_PERIOD_DAYS` days of `range`. */
+export function compareFirstAndLastPeriods(
+  series: Series,
+  { startDate, endDate }: DateRange,
+): PeriodComparison | null {
+  return comparePeriods(
+    series,
+    { startDate, endDate: addDays(startDate, COMPARISON_PERIOD_DAYS - 1) },
+    getTrailingRange(endDate, COMPARISON_PERIOD_DAYS),
+  );
+}
+
+/** A change of less than `TREND_THRESHOLD` points is steady. */
+export function getTrend({ earlier, later }: PeriodComparison): Trend {
+  const change = later.mean - earlier.mean;
+  if (Math.abs(change) < TREND_THRESHOLD - ROUNDING_TOLERANCE) return 'steady';
+  return change < 0 ? 'lower' : 'higher';
+}
