@@ -6,3 +6,4 @@ export {
   type NoteValues,
   noteValuesSchema,
 } from './note';
+export { createNoteSearch } from './note-search';
