@@ -1,0 +1,1 @@
+export { planReminders, type Reminder, type ReminderSources } from './reminder-plan';
