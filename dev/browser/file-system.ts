@@ -57,6 +57,7 @@ export const browserFileSystem: FileSystem = {
   readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
   writeBytes: (uri, bytes) => writeBlob(uri, new Blob([bytes.slice()])),
   deleteFile,
+  excludeFromBackup: () => Promise.resolve(),
 
   async listFileNames(directoryUri) {
     return (await listDescendantUris(directoryUri))

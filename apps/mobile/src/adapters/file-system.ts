@@ -1,16 +1,15 @@
+import type { ByteSource } from '@psolace/core/zip';
+import { requireOptionalNativeModule } from 'expo';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { runSystemDialog } from './system-dialog';
 
-export interface RandomAccessReader {
-  byteCount: number;
-  /** Returns fewer than `length` bytes only at the end of the file. */
-  readRange: (offset: number, length: number) => Promise<Uint8Array>;
+interface RandomAccessReader extends ByteSource {
   close: () => Promise<void>;
 }
 
-export interface SequentialWriter {
+interface SequentialWriter {
   appendBytes: (bytes: Uint8Array) => void;
   close: () => Promise<void>;
 }
@@ -39,6 +38,13 @@ export interface FileSystem {
    * user's original, so never delete it. A copy made by the system is put at `copyUri`.
    */
   pickFile: (copyUri: string) => Promise<string | null>;
+  /** Keeps a directory out of iCloud backups. On Android, the app config turns backups off. */
+  excludeFromBackup: (directoryUri: string) => Promise<void>;
+}
+
+/** Implemented in modules/backup-exclusion. Android and Expo Go do not have it. */
+interface BackupExclusionModule {
+  excludeDirectory: (directoryUri: string) => Promise<void>;
 }
 
 function createEmptyFile(uri: string): File {
@@ -107,5 +113,10 @@ export const expoFileSystem: FileSystem = {
     if (Platform.OS === 'android') return result.uri;
     await moveFile(result.uri, copyUri);
     return copyUri;
+  },
+
+  async excludeFromBackup(directoryUri) {
+    const nativeModule = requireOptionalNativeModule<BackupExclusionModule>('BackupExclusion');
+    await nativeModule?.excludeDirectory(directoryUri);
   },
 };
