@@ -27,3 +27,6 @@ export const photoSchema = storedRecordSchema
   // A restored row must not refer to another photo's file, or to a path outside the directory.
   .refine((photo) => photo.fileUri === getPhotoFileName(photo.id), { path: ['fileUri'] });
 export type Photo = z.infer<typeof photoSchema>;
+
+/** The fields that the user can edit. */
+export type PhotoDetails = Pick<Photo, 'takenAt' | 'date' | 'caption'>;

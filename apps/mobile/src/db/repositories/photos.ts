@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
-import type { BodyPoint, Photo } from '@psolace/core/photos';
+import type { BodyPoint, Photo, PhotoDetails } from '@psolace/core/photos';
 import { between, desc, eq, min } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
@@ -84,7 +84,7 @@ export async function insertPhoto(
 export async function updatePhoto(
   database: Database,
   photoId: string,
-  details: Pick<Photo, 'takenAt' | 'date' | 'caption'>,
+  details: PhotoDetails,
 ): Promise<void> {
   await database
     .update(photos)

@@ -1,25 +1,28 @@
-// Every path is relative to the document directory, whose absolute path changes on an iOS update.
+import type { FileSystem } from '@/adapters/file-system';
 
-/** Holds one directory per account. */
-export const PHOTOS_DIRECTORY = 'photos';
+// URIs are resolved on every call and never stored: the iOS container path changes on app update.
+
+/** Each photo has one file, named by its `fileUri`, in each of these directories. */
+export const PHOTO_VARIANTS = ['full', 'thumbnails'] as const;
+export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 
 /** Returns the directory that holds every photo file of the account. */
-export function getPhotoRootDirectory(userId: string): string {
-  return `${PHOTOS_DIRECTORY}/${userId}`;
+export function getPhotoDirectoryUri(fileSystem: FileSystem, userId: string): string {
+  return fileSystem.getDocumentUri('Photos', userId);
 }
 
-export function getFullSizeDirectory(userId: string): string {
-  return `${getPhotoRootDirectory(userId)}/full`;
+export function getVariantDirectoryUri(
+  fileSystem: FileSystem,
+  userId: string,
+  variant: PhotoVariant,
+): string {
+  return `${getPhotoDirectoryUri(fileSystem, userId)}/${variant}`;
 }
 
-export function getThumbnailDirectory(userId: string): string {
-  return `${getPhotoRootDirectory(userId)}/thumbnails`;
+export function getPhotoUri(fileSystem: FileSystem, userId: string, fileUri: string): string {
+  return `${getVariantDirectoryUri(fileSystem, userId, 'full')}/${fileUri}`;
 }
 
-export function getPhotoPath(userId: string, fileUri: string): string {
-  return `${getFullSizeDirectory(userId)}/${fileUri}`;
-}
-
-export function getThumbnailPath(userId: string, fileUri: string): string {
-  return `${getThumbnailDirectory(userId)}/${fileUri}`;
+export function getThumbnailUri(fileSystem: FileSystem, userId: string, fileUri: string): string {
+  return `${getVariantDirectoryUri(fileSystem, userId, 'thumbnails')}/${fileUri}`;
 }

@@ -1,0 +1,46 @@
+import {
+  type LocalDate,
+  localDateSchema,
+  type LocalTime,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+} from '../dates';
+import type { Photo } from './photo';
+
+export type CaptureTime = Pick<Photo, 'takenAt' | 'date'>;
+
+const EXIF_DATE_TIME_PATTERN = /^(\d{4}):(\d\d):(\d\d) ([01]\d|2[0-3]):([0-5]\d):([0-5]\d)/;
+
+/** EXIF times have no zone. Reading them in the device's zone keeps the camera's clock time. */
+function parseExifDateTime(text: string): Date | null {
+  const [, year, month, day, hour, minute, second] = EXIF_DATE_TIME_PATTERN.exec(text) ?? [];
+  const date = localDateSchema.safeParse(`${year}-${month}-${day}`);
+  if (!date.success) return null;
+  const instant = toInstant(date.data, `${hour}:${minute}`);
+  instant.setSeconds(Number(second));
+  return instant;
+}
+
+/** Returns the time in `exifDateTime`, or `now` when that is missing, invalid or in the future. */
+export function getCaptureTime(exifDateTime: string | null, now: Date): CaptureTime {
+  const exifInstant = exifDateTime === null ? null : parseExifDateTime(exifDateTime);
+  const instant = exifInstant && exifInstant <= now ? exifInstant : now;
+  return { takenAt: instant.toISOString(), date: toLocalDate(instant) };
+}
+
+/**
+ * Applies an edited `date` and `time`, or returns null when they are after `now`. Unedited values
+ * keep `current`, whose seconds order the photos of one minute.
+ */
+export function editCaptureTime(
+  current: CaptureTime,
+  { date, time }: { date: LocalDate; time: LocalTime },
+  now: Date,
+): CaptureTime | null {
+  if (date === current.date && time === toLocalTime(new Date(current.takenAt))) {
+    return { takenAt: current.takenAt, date };
+  }
+  const instant = toInstant(date, time);
+  return instant > now ? null : { takenAt: instant.toISOString(), date };
+}
