@@ -15,5 +15,7 @@ export {
   scaleValue,
   type TextPosition,
 } from './chart-layout';
+export { findAdjacentDates, findDateAtPosition } from './date-selection';
 export type { LineGeometry } from './line-geometry';
+export { buildMonthGeometry } from './month-geometry';
 export { getSeriesAxis, SYMPTOM_AXIS, YES_NO_AXIS } from './value-axis';

@@ -1,4 +1,4 @@
-import { toDayNumber } from '../dates';
+import type { LocalDate } from '../dates';
 import type { Series } from './series';
 
 export const MIN_CORRELATION_PAIR_COUNT = 7;
@@ -43,23 +43,23 @@ export function calculatePearsonCorrelation(
   return Math.max(-1, Math.min(1, coefficient));
 }
 
-/** Correlates each value of `outcome` with the value of `factor` from `lagDays` days before it. */
-export function correlateSeries(factor: Series, outcome: Series, lagDays: number): Correlation {
-  const factorValuesByDay = new Map<number, number>();
-  for (const point of factor) factorValuesByDay.set(toDayNumber(point.date), point.value);
+/** Correlates the two series over the dates that both have. */
+export function correlateSeries(xSeries: Series, ySeries: Series): Correlation {
+  const xValuesByDate = new Map<LocalDate, number>();
+  for (const point of xSeries) xValuesByDate.set(point.date, point.value);
 
-  const factorValues: number[] = [];
-  const outcomeValues: number[] = [];
-  for (const point of outcome) {
-    const factorValue = factorValuesByDay.get(toDayNumber(point.date) - lagDays);
-    if (factorValue === undefined) continue;
-    factorValues.push(factorValue);
-    outcomeValues.push(point.value);
+  const xValues: number[] = [];
+  const yValues: number[] = [];
+  for (const point of ySeries) {
+    const xValue = xValuesByDate.get(point.date);
+    if (xValue === undefined) continue;
+    xValues.push(xValue);
+    yValues.push(point.value);
   }
 
-  const pairCount = factorValues.length;
+  const pairCount = xValues.length;
   if (pairCount < MIN_CORRELATION_PAIR_COUNT) return { status: 'notEnoughData', pairCount };
-  const coefficient = calculatePearsonCorrelation(factorValues, outcomeValues);
+  const coefficient = calculatePearsonCorrelation(xValues, yValues);
   if (coefficient === null) return { status: 'noVariation', pairCount };
   return { status: 'calculated', pairCount, coefficient };
 }

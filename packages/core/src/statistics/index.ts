@@ -27,4 +27,11 @@ export {
   type PeriodMean,
   type Trend,
 } from './period-comparison';
-export { calculateMean, findPeak, type Series, type SeriesPoint, sliceSeries } from './series';
+export {
+  calculateMean,
+  findPeak,
+  type Series,
+  type SeriesPoint,
+  shiftSeries,
+  sliceSeries,
+} from './series';

@@ -1,4 +1,4 @@
-import { type DateRange, isDateInRange, type LocalDate } from '../dates';
+import { addDays, type DateRange, isDateInRange, type LocalDate } from '../dates';
 
 export interface SeriesPoint {
   date: LocalDate;
@@ -10,6 +10,12 @@ export type Series = readonly SeriesPoint[];
 
 export function sliceSeries(series: Series, range: DateRange): Series {
   return series.filter((point) => isDateInRange(point.date, range));
+}
+
+/** Moves each point `dayCount` days later. */
+export function shiftSeries(series: Series, dayCount: number): Series {
+  if (dayCount === 0) return series;
+  return series.map((point) => ({ date: addDays(point.date, dayCount), value: point.value }));
 }
 
 export function calculateMean(series: Series): number | null {

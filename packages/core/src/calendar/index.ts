@@ -1,0 +1,7 @@
+export {
+  type CalendarDay,
+  type CalendarUnit,
+  getCalendarRange,
+  listCalendarDays,
+  listMonthsOfYear,
+} from './calendar-grid';

@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildSeries } from '../../test/statistics';
+import { calculateMean, findPeak, shiftSeries, sliceSeries } from './series';
+
+describe('sliceSeries', () => {
+  it('includes both ends of the range', () => {
+    const series = buildSeries('2027-01-01', [1, 2, 3, 4]);
+
+    const slice = sliceSeries(series, { startDate: '2027-01-02', endDate: '2027-01-03' });
+
+    expect(slice).toEqual(buildSeries('2027-01-02', [2, 3]));
+  });
+});
+
+describe('shiftSeries', () => {
+  it('moves points by calendar days and keeps the gaps', () => {
+    const series = buildSeries('2026-12-30', [1, null, 3]);
+
+    expect(shiftSeries(series, 2)).toEqual(buildSeries('2027-01-01', [1, null, 3]));
+  });
+});
+
+describe('calculateMean', () => {
+  it('divides by the days that have a value', () => {
+    expect(calculateMean(buildSeries('2027-01-01', [2, null, 5]))).toBe(3.5);
+  });
+
+  it('returns null for an empty series', () => {
+    expect(calculateMean([])).toBeNull();
+  });
+});
+
+describe('findPeak', () => {
+  it('returns the earliest of the highest points', () => {
+    const peak = findPeak(buildSeries('2027-01-01', [3, 8, 5, 8]));
+
+    expect(peak).toEqual({ date: '2027-01-02', value: 8 });
+  });
+
+  it('returns null for an empty series', () => {
+    expect(findPeak([])).toBeNull();
+  });
+});
