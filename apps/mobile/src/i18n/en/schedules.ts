@@ -1,0 +1,20 @@
+export const schedules = {
+  weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
+  description: {
+    daily_one: 'Once a day',
+    daily_other: 'Twice a day',
+    course_one: '{{frequency}} for {{count}} day',
+    course_other: '{{frequency}} for {{count}} days',
+    weekdayList: '{{leadingWeekdays}} and {{lastWeekday}}',
+    weekly_one: 'Once a week, on {{weekdays}}',
+    weekly_other: 'Every {{weekdays}}',
+    phases_one: 'Every {{weekdays}} for {{count}} week, then every {{laterWeekdays}}',
+    phases_other: 'Every {{weekdays}} for {{count}} weeks, then every {{laterWeekdays}}',
+    interval: 'Every {{interval}}',
+    loading: 'Weeks {{weeks}}, then every {{interval}}',
+    intervalDays: '{{count}} days',
+    intervalWeeks_one: 'week',
+    intervalWeeks_other: '{{count}} weeks',
+    asNeeded: 'As needed',
+  },
+} as const;
