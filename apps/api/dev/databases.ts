@@ -1,0 +1,30 @@
+import { createConnection } from 'mysql2/promise';
+import { z } from 'zod';
+
+import { databaseUrlSchema, loadEnvironment } from '../src/config.js';
+import { connectDatabase, type DatabaseConnection, getDatabaseName } from '../src/db/connection.js';
+import { applyMigrations } from '../src/db/migrations.js';
+
+export const DEV_DATABASE_URL = loadEnvironment(
+  z.object({ DATABASE_URL: databaseUrlSchema.default('mysql://root@127.0.0.1:3306/psolace_dev') }),
+).DATABASE_URL;
+
+/** Runs `statement`, whose `??` is the database name, without selecting that database. */
+async function runDatabaseStatement(databaseUrl: string, statement: string): Promise<void> {
+  const serverUrl = new URL(databaseUrl);
+  serverUrl.pathname = '';
+  const connection = await createConnection(serverUrl.href);
+  try {
+    await connection.query(statement, [getDatabaseName(databaseUrl)]);
+  } finally {
+    await connection.end();
+  }
+}
+
+/** Creates the database of `databaseUrl` if it is missing, and migrates it. */
+export async function prepareDatabase(databaseUrl: string): Promise<DatabaseConnection> {
+  await runDatabaseStatement(databaseUrl, 'CREATE DATABASE IF NOT EXISTS ??');
+  const connection = connectDatabase(databaseUrl);
+  await applyMigrations(connection.database);
+  return connection;
+}

@@ -1,0 +1,3 @@
+export const DIAGNOSES = ['pso', 'psa', 'both'] as const;
+
+export type Diagnosis = (typeof DIAGNOSES)[number];

@@ -1,0 +1,39 @@
+import type { Request } from 'express';
+
+import type { Dependencies } from '../dependencies.js';
+import { ApiError, type ErrorCode } from '../errors.js';
+import type { UserSession } from '../repositories/accounts.js';
+import { enforceRateLimit } from '../services/rate-limits.js';
+import { resumeSession } from '../services/sessions.js';
+
+/** Decides who may call a route, and identifies the caller to its handler. */
+export interface Guard<Caller> {
+  errors: ErrorCode[];
+  authorizeRequest: (dependencies: Dependencies, request: Request) => Promise<Caller>;
+}
+
+function getBearerToken(request: Request): string | undefined {
+  return request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
+export const publicGuard: Guard<undefined> = {
+  errors: [],
+  authorizeRequest: () => Promise.resolve(undefined),
+};
+
+export const signInGuard: Guard<{ token: string | undefined }> = {
+  errors: ['rate_limited'],
+  async authorizeRequest({ rateLimiters }, request) {
+    await enforceRateLimit(rateLimiters.signInByIp, request.ip ?? '');
+    return { token: getBearerToken(request) };
+  },
+};
+
+export const sessionGuard: Guard<UserSession> = {
+  errors: ['unauthenticated'],
+  async authorizeRequest({ repositories }, request) {
+    const session = await resumeSession(repositories, getBearerToken(request));
+    if (!session) throw new ApiError('unauthenticated');
+    return session;
+  },
+};
