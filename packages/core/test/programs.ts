@@ -1,3 +1,4 @@
+import { addDays, type LocalDate } from '../src/dates';
 import { getProgramEndDate, type ProgramRun } from '../src/programs';
 import { buildStoredRecord } from './records';
 
@@ -18,4 +19,9 @@ export function buildProgramRun({
     readGuideWeeks: [],
     ...overrides,
   };
+}
+
+/** Returns the date of day `dayNumber`, where the start date is day 1. */
+export function getRunDate(run: ProgramRun, dayNumber: number): LocalDate {
+  return addDays(run.startDate, dayNumber - 1);
 }

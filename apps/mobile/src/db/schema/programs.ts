@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { check, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { recordColumns } from './columns';
+import { treatments } from './treatments';
 
 export const programRuns = sqliteTable(
   'program_runs',
@@ -13,7 +14,7 @@ export const programRuns = sqliteTable(
     endDate: text('end_date').notNull(),
     status: text('status').$type<ProgramRun['status']>().notNull(),
     endedAt: text('ended_at'),
-    treatmentId: text('treatment_id'),
+    treatmentId: text('treatment_id').references(() => treatments.id, { onDelete: 'set null' }),
     treatmentName: text('treatment_name'),
     readGuideWeeks: text('read_guide_weeks', { mode: 'json' }).$type<WeekNumber[]>().notNull(),
   },
