@@ -1,0 +1,15 @@
+export const calendar = {
+  title: 'Calendar',
+  eyebrow: 'Day by day',
+  unitPicker: 'Calendar view',
+  units: { month: 'Month', year: 'Year' },
+  previous: { month: 'Previous month', year: 'Previous year' },
+  next: { month: 'Next month', year: 'Next year' },
+  hints: { month: 'Tap a day to open it.', year: 'Tap a month to open one of its days.' },
+  monthLabel: '{{month}}, {{loggedDays}}, {{flareDays}}',
+  loggedDays_one: '{{count}} day logged',
+  loggedDays_other: '{{count}} days logged',
+  flareDays_one: '{{count}} flare day',
+  flareDays_other: '{{count}} flare days',
+  legend: { score: 'Symptom score', calm: 'Calm day', flare: 'Flare day', unlogged: 'Not logged' },
+} as const;

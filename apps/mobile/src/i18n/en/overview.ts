@@ -1,0 +1,87 @@
+export const overview = {
+  title: 'Overview',
+  openCalendar: 'Open calendar',
+  rangePicker: 'Period',
+  ranges: { twoWeeks: '2 weeks', eightWeeks: '8 weeks', sixMonths: '6 months', all: 'All' },
+  empty: {
+    title: 'Log at least {{minEntryCount}} days to see graphs.',
+    progress_zero: 'No days are logged in this period yet.',
+    progress_one: '{{count}} day is logged in this period.',
+    progress_other: '{{count}} days are logged in this period.',
+    logToday: 'Log today',
+    logEarlierDay: 'Log an earlier day',
+    showAll: 'Show all my days',
+  },
+  stats: { averageScore: 'Average score', flareDays: 'Flare days', daysLogged: 'Days logged' },
+  sections: { links: 'Possible links', details: 'In detail' },
+  titles: {
+    skinAndJoints: 'Skin and joints',
+    skinAndJointsSteady: 'Your skin and joints are steady',
+    symptomScore: {
+      lower: 'Your symptoms are better than {{timeAgo}}',
+      steady: 'Your symptoms are steady',
+      higher: 'Your symptoms are worse than {{timeAgo}}',
+    },
+    skinScore: {
+      lower: 'Your skin is calmer than {{timeAgo}}',
+      steady: 'Your skin is steady',
+      higher: 'Your skin is worse than {{timeAgo}}',
+    },
+    symptom: {
+      lower: '{{label}} is better than {{timeAgo}}',
+      steady: '{{label}} is steady',
+      higher: '{{label}} is worse than {{timeAgo}}',
+    },
+  },
+  timeAgo: {
+    weeks: '{{count}} weeks ago',
+    months: '{{count}} months ago',
+    years: '{{count}} years ago',
+  },
+  periodMeans: 'First and last {{dayCount}} days: {{changes}}',
+  periodChange: '{{label}} {{earlier}} → {{later}}',
+  touchHint: 'Touch a chart to see a day.',
+  scoreExplanation:
+    'The symptom score is the average of your five symptoms. A flare day has a score of {{threshold}} or more, or a swollen joint.',
+  symptomPicker: 'Symptom',
+  factorGroups: {
+    wellbeing: 'Wellbeing',
+    lifestyle: 'Lifestyle',
+    program: 'Program questions',
+  },
+  tagLabel: 'Tagged “{{tag}}”',
+  answers: {
+    picker: 'Answer to chart',
+    mean_one: 'Average {{mean}}, from {{count}} day',
+    mean_other: 'Average {{mean}}, from {{count}} days',
+    yesDays_one: 'Yes on {{yesCount}} of {{count}} day',
+    yesDays_other: 'Yes on {{yesCount}} of {{count}} days',
+    empty: 'Nothing recorded in this period. Answer this in a daily entry to see it here.',
+  },
+  comparison: {
+    factorPicker: 'Lifestyle or wellbeing',
+    symptomPicker: 'Symptom to compare',
+    lagPicker: 'Delay',
+    and: 'and',
+    lags_zero: 'Same day',
+    lags_one: 'Symptoms {{count}} day later',
+    lags_other: 'Symptoms {{count}} days later',
+    shiftedLabel_zero: '{{label}}',
+    shiftedLabel_one: '{{label}}, {{count}} day earlier',
+    shiftedLabel_other: '{{label}}, {{count}} days earlier',
+    results: {
+      calculated: 'r = {{coefficient}}',
+      notEnoughData: 'not enough data',
+      noVariation: 'No variation to compare',
+    },
+    notes: {
+      calculated: 'Compared on {{pairCount}} days. This is association, not cause.',
+      notEnoughData:
+        'A comparison needs {{minPairCount}} days with both values. This period has {{pairCount}}.',
+      noVariation: 'One of the two stayed the same on all {{pairCount}} days.',
+    },
+    explanation:
+      'r runs from −1 to 1. Above 0, the two tend to rise together; below 0, one tends to fall as the other rises. Unrelated things often do this by chance.',
+  },
+  doctorSummary: { title: 'Doctor summary', subtitle: 'Bring this to your next check-up' },
+} as const;
