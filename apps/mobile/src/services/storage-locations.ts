@@ -5,10 +5,6 @@ const TEMPORARY_DIRECTORY_NAME = 'Temporary';
 /** Where the Expo packages leave copies of photos and PDF files, relative to the cache directory. */
 const PACKAGE_CACHE_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator', 'Print'];
 
-export function getPhotoDirectoryUri(fileSystem: FileSystem, userId: string): string {
-  return fileSystem.getDocumentUri('Photos', userId);
-}
-
 /** Returns the URI for a file that lasts until `deleteTemporaryFiles` runs at the next launch. */
 export function getTemporaryFileUri(fileSystem: FileSystem, fileName: string): string {
   return fileSystem.getCacheUri(TEMPORARY_DIRECTORY_NAME, fileName);

@@ -1,6 +1,6 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
-export interface ZipWriter {
+interface ZipWriter {
   addFile: (path: string, bytes: Uint8Array) => void;
   finishArchive: () => void;
 }

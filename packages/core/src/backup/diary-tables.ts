@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { storedRecordSchema } from '../dates';
+import { dlqiResponseSchema } from '../dlqi';
+import { dailyEntrySchema } from '../entries';
+import { noteSchema } from '../notes';
+import { bodyPointSchema, photoSchema } from '../photos';
+import { profileSchema } from '../profile';
+import { programRunSchema } from '../programs';
+import { doseSchema, treatmentSchema } from '../treatments';
+
+const keyValueSchema = storedRecordSchema.extend({
+  key: z.string().min(1),
+  value: z.unknown().refine((value) => value !== undefined && value !== null),
+});
+
+/** A table follows the tables that it references, so this is also the insertion order. */
+export const diaryTablesSchema = z.object({
+  profiles: z.array(profileSchema).length(1),
+  preferences: z.array(keyValueSchema),
+  drafts: z.array(keyValueSchema),
+  treatments: z.array(treatmentSchema),
+  doses: z.array(doseSchema),
+  programRuns: z.array(programRunSchema),
+  dailyEntries: z.array(dailyEntrySchema),
+  notes: z.array(noteSchema),
+  dlqiResponses: z.array(dlqiResponseSchema),
+  bodyPoints: z.array(bodyPointSchema),
+  photos: z.array(photoSchema),
+});
+
+export const TABLE_NAMES = diaryTablesSchema.keyof().options;
+
+export type TableName = (typeof TABLE_NAMES)[number];
+export type TableRow<Name extends TableName> = z.infer<typeof diaryTablesSchema>[Name][number];
+export type DiaryTables = { [Name in TableName]: TableRow<Name>[] };
+
+const UNIQUE_KEY_GETTERS: { [Name in TableName]?: (row: TableRow<Name>) => string | null } = {
+  profiles: () => 'profile',
+  preferences: (preference) => preference.key,
+  drafts: (draft) => draft.key,
+  doses: ({ treatmentId, dueDate, slotIndex }) =>
+    dueDate && `${treatmentId} ${dueDate} ${slotIndex}`,
+  dailyEntries: (entry) => entry.date,
+};
+
+/** Returns what makes two rows the same record, even when two phones gave them different ids. */
+export function getUniqueKey<Name extends TableName>(tableName: Name, row: TableRow<Name>): string {
+  return UNIQUE_KEY_GETTERS[tableName]?.(row) ?? row.id;
+}
+
+export function omitPrivatePhotos(tables: DiaryTables): DiaryTables {
+  const bodyPoints = tables.bodyPoints.filter((point) => !point.isPrivate);
+  const pointIds = new Set(bodyPoints.map((point) => point.id));
+  const photos = tables.photos.filter((photo) => pointIds.has(photo.bodyPointId));
+  return { ...tables, bodyPoints, photos };
+}
