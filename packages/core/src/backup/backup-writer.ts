@@ -9,7 +9,8 @@ import { type DecimalSeparator, formatCsv } from './format-csv';
 interface BackupWriter {
   addDocument: (document: BackupDocument, decimalSeparator: DecimalSeparator) => void;
   addPhotoFile: (photoPath: string, bytes: Uint8Array) => void;
-  finishArchive: () => void;
+  /** Returns the size of the archive in bytes. */
+  finishArchive: () => number;
 }
 
 /** Enforces the reader's limits, so that every finished archive can be restored. */
@@ -35,6 +36,9 @@ export function createBackupWriter(appendBytes: (bytes: Uint8Array) => void): Ba
       assertWithinLimit('photoByteCount', bytes.length);
       addFile(`${PHOTO_DIRECTORY_PATH}/${photoPath}`, bytes);
     },
-    finishArchive,
+    finishArchive() {
+      finishArchive();
+      return archiveByteCount;
+    },
   };
 }

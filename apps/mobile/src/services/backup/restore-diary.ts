@@ -1,0 +1,104 @@
+import {
+  type BackupDocument,
+  hasDiaryRecords,
+  openBackupReader,
+  planRestore,
+  type RestorePlan,
+} from '@psolace/core/backup';
+import type { LocalDate } from '@psolace/core/dates';
+
+import type { FileSystem } from '@/adapters/file-system';
+import { readDiaryTables, writeDiaryChanges } from '@/db/repositories/diary-tables';
+import { deleteOrphanFiles } from '@/services/photos/delete-photos';
+import { photoFileMutex } from '@/services/photos/photo-file-mutex';
+import { getPhotoDirectoryUri } from '@/services/photos/photo-paths';
+import { getTemporaryFileUri } from '@/services/storage-locations';
+
+import {
+  type DiaryStorage,
+  listPhotoPaths,
+  type TransferControls,
+  transferPhotos,
+} from './photo-transfer';
+
+export interface StagedRestore {
+  document: BackupDocument;
+  plan: RestorePlan;
+  isDiaryEmpty: boolean;
+}
+
+function getStagingUri(fileSystem: FileSystem): string {
+  return getTemporaryFileUri(fileSystem, 'Restore');
+}
+
+export function pickBackupFile(fileSystem: FileSystem): Promise<string | null> {
+  return fileSystem.pickFile(`${getStagingUri(fileSystem)}/backup.zip`);
+}
+
+export function discardStagedRestore(fileSystem: FileSystem): Promise<void> {
+  return fileSystem.deleteDirectory(getStagingUri(fileSystem));
+}
+
+/**
+ * Validates the whole backup, every photo included, and extracts the new photos to a temporary
+ * directory. A full disk therefore shows here too. The diary does not change.
+ */
+export async function stageRestore(
+  { database, fileSystem, userId }: DiaryStorage,
+  { uri, today }: { uri: string; today: LocalDate },
+  controls: TransferControls,
+): Promise<StagedRestore> {
+  const file = await fileSystem.openReader(uri);
+  try {
+    const { document, readPhotoFile } = await openBackupReader(file);
+    const localTables = await database.transaction(readDiaryTables);
+    const plan = planRestore(localTables, document.tables, { userId, today });
+    const addedPhotos = new Set(plan.changes.photos.addedRows);
+    await transferPhotos(document.tables.photos, controls, async (photo) => {
+      for (const path of listPhotoPaths(photo)) {
+        const bytes = await readPhotoFile(path);
+        if (addedPhotos.has(photo)) {
+          await fileSystem.writeBytes(`${getStagingUri(fileSystem)}/${path}`, bytes);
+        }
+      }
+    });
+    return { document, plan, isDiaryEmpty: !hasDiaryRecords(localTables) };
+  } catch (error) {
+    await discardStagedRestore(fileSystem);
+    throw error;
+  } finally {
+    await file.close();
+  }
+}
+
+/**
+ * Moves the photos into place, then writes every row in one transaction. A crash in between leaves
+ * only files without rows, which the next launch deletes.
+ */
+export async function commitRestore(
+  storage: DiaryStorage,
+  { document, plan }: StagedRestore,
+  today: LocalDate,
+): Promise<void> {
+  const { database, fileSystem, userId } = storage;
+  try {
+    await photoFileMutex.runExclusive(async () => {
+      for (const path of plan.changes.photos.addedRows.flatMap(listPhotoPaths)) {
+        await fileSystem.moveFile(
+          `${getStagingUri(fileSystem)}/${path}`,
+          `${getPhotoDirectoryUri(fileSystem, userId)}/${path}`,
+        );
+      }
+      await discardStagedRestore(fileSystem);
+      await database.transaction(async (transaction) => {
+        // Planned again: a run can have completed while the preview was open.
+        const localTables = await readDiaryTables(transaction);
+        const { changes } = planRestore(localTables, document.tables, { userId, today });
+        await writeDiaryChanges(transaction, changes);
+      });
+    });
+  } catch (error) {
+    await Promise.allSettled([deleteOrphanFiles(storage), discardStagedRestore(fileSystem)]);
+    throw error;
+  }
+}
