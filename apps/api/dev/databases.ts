@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { createConnection } from 'mysql2/promise';
 import { z } from 'zod';
 
@@ -27,4 +29,25 @@ export async function prepareDatabase(databaseUrl: string): Promise<DatabaseConn
   const connection = connectDatabase(databaseUrl);
   await applyMigrations(connection.database);
   return connection;
+}
+
+export interface TemporaryDatabase extends DatabaseConnection {
+  url: string;
+  drop: () => Promise<void>;
+}
+
+/** A migrated database with a random name on the MySQL server of `DEV_DATABASE_URL`. */
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = `psolace_test_${randomBytes(6).toString('hex')}`;
+  const connection = await prepareDatabase(url.href);
+
+  return {
+    ...connection,
+    url: url.href,
+    async drop() {
+      await connection.pool.end();
+      await runDatabaseStatement(url.href, 'DROP DATABASE ??');
+    },
+  };
 }

@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
+import { HOUR_MS } from '../src/durations.js';
 import type { Repositories } from '../src/repositories/index.js';
 import { hashSecret } from '../src/services/hashing.js';
+import { createUser } from '../src/services/users.js';
+import { SAMPLE_MEMBERS } from './sample-community.js';
 import { TEST_LOGINS } from './test-logins.js';
 
-/** Adds the test logins that are missing, and leaves existing rows as they are. */
-export async function seedRepositories(repositories: Repositories): Promise<void> {
+async function seedTestLogins({ users }: Repositories): Promise<void> {
   for (const { id, email, password } of Object.values(TEST_LOGINS)) {
-    await repositories.users.insert({
+    await users.insert({
       id,
       email,
       emailVerified: true,
@@ -14,4 +18,35 @@ export async function seedRepositories(repositories: Repositories): Promise<void
       createdAt: new Date(),
     });
   }
+}
+
+async function seedCommunity(repositories: Repositories): Promise<void> {
+  const newTips = [];
+  for (const { signInEmail: email, profile, tips } of SAMPLE_MEMBERS) {
+    const { id: userId } =
+      (await repositories.users.findByEmail(email)) ??
+      (await createUser(repositories, { email, emailVerified: true, passwordHash: null }));
+    if (await repositories.profiles.findByUserId(userId)) continue;
+
+    await repositories.profiles.upsert({
+      ...profile,
+      userId,
+      published: true,
+      updatedAt: new Date(),
+    });
+    newTips.push(...tips.map((tip) => ({ ...tip, authorId: userId })));
+  }
+
+  // The feed is in insertion order.
+  newTips.sort((first, second) => second.ageHours - first.ageHours);
+  for (const { authorId, text, ageHours } of newTips) {
+    const createdAt = new Date(Date.now() - ageHours * HOUR_MS);
+    await repositories.tips.insert({ id: randomUUID(), authorId, text, createdAt });
+  }
+}
+
+/** Adds the missing test logins and sample members, and leaves existing ones as they are. */
+export async function seedRepositories(repositories: Repositories): Promise<void> {
+  await seedTestLogins(repositories);
+  await seedCommunity(repositories);
 }

@@ -4,9 +4,13 @@ import type { Mailer } from './mail/mailer.js';
 import type { Repositories } from './repositories/index.js';
 import type { RateLimiters } from './services/rate-limits.js';
 
-export interface Dependencies {
+/** All of the server's state. Instances that share it are interchangeable. */
+export interface Storage {
   repositories: Repositories;
   rateLimiters: RateLimiters;
+}
+
+export interface Dependencies extends Storage {
   mailer: Mailer;
   logger: Logger;
   /** The operator's address, shown with the community guidelines. */

@@ -37,3 +37,25 @@ export const sessionGuard: Guard<UserSession> = {
     return session;
   },
 };
+
+export const memberGuard: Guard<UserSession> = {
+  errors: [...sessionGuard.errors, 'account_suspended', 'profile_unpublished'],
+  async authorizeRequest(dependencies, request) {
+    const session = await sessionGuard.authorizeRequest(dependencies, request);
+    if (session.user.suspended) throw new ApiError('account_suspended');
+    if (!session.profilePublished) throw new ApiError('profile_unpublished');
+    return session;
+  },
+};
+
+/** Reads have no limit: a counter in MySQL would halve their throughput. */
+export function addWriteLimit(guard: Guard<UserSession>): Guard<UserSession> {
+  return {
+    errors: [...guard.errors, 'rate_limited'],
+    async authorizeRequest(dependencies, request) {
+      const session = await guard.authorizeRequest(dependencies, request);
+      await enforceRateLimit(dependencies.rateLimiters.writeByUser, session.user.id);
+      return session;
+    },
+  };
+}
