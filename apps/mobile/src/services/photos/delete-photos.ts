@@ -44,7 +44,7 @@ export async function deleteOrphanFiles({
   database,
   fileSystem,
   userId,
-}: PhotoStorage): Promise<void> {
+}: Omit<PhotoStorage, 'imageManipulator'>): Promise<void> {
   await photoFileMutex.runExclusive(async () => {
     const referencedNames = new Set(await listPhotoFileUris(database));
     for (const variant of PHOTO_VARIANTS) {
