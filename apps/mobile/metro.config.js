@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { getTransformOptions } = require('./metro-transform-options');
+
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = getTransformOptions;
+
+module.exports = config;

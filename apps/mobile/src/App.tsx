@@ -1,0 +1,52 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { type ReactNode, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import type { Adapters } from '@/adapters';
+import { createApiClient } from '@/api/client';
+import { AdaptersContext } from '@/hooks/use-adapters';
+import { ApiContext } from '@/hooks/use-api';
+import { TodayContext, useDeviceDate } from '@/hooks/use-today';
+import { i18n } from '@/i18n';
+import { routeContext } from '@/route-context';
+import { expireSession } from '@/services/session';
+import { useSessionStore } from '@/store/session';
+
+void preventAutoHideAsync();
+
+interface AppProps {
+  adapters: Adapters;
+  apiUrl: string;
+}
+
+export function App({ adapters, apiUrl }: AppProps): ReactNode {
+  const today = useDeviceDate();
+  const api = useMemo(
+    () =>
+      createApiClient({
+        baseUrl: apiUrl,
+        getToken: () => useSessionStore.getState().token,
+        onSessionEnded: (token) => expireSession(adapters, token),
+      }),
+    [adapters, apiUrl],
+  );
+
+  return (
+    <AdaptersContext value={adapters}>
+      <ApiContext value={api}>
+        <TodayContext value={today}>
+          <I18nextProvider i18n={i18n}>
+            <GestureHandlerRootView>
+              <KeyboardProvider preload={false}>
+                <ExpoRoot context={routeContext} />
+              </KeyboardProvider>
+            </GestureHandlerRootView>
+          </I18nextProvider>
+        </TodayContext>
+      </ApiContext>
+    </AdaptersContext>
+  );
+}

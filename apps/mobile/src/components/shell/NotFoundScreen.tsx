@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useHiddenSplashScreen } from '@/hooks/shell/use-hidden-splash-screen';
+
+export function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation();
+  useHiddenSplashScreen();
+  return (
+    <Screen>
+      <EmptyState icon="compass-outline" title={t('notFound.title')} message={t('notFound.message')} action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/') }} />
+    </Screen>
+  );
+}

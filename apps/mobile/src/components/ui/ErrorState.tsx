@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '@/hooks/use-announcement';
+
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+
+interface ErrorStateProps {
+  icon?: IconName;
+  title: string;
+  message: string;
+  onRetry: () => unknown;
+}
+
+export function ErrorState({ icon = 'alert-circle-outline', title, message, onRetry }: ErrorStateProps): ReactNode {
+  const { t } = useTranslation();
+  useAnnouncement(title);
+  return <EmptyState icon={icon} tone="error" title={title} message={message} action={{ label: t('retry'), onPress: onRetry }} />;
+}

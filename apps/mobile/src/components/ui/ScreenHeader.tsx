@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { IconButton } from './IconButton';
+import { navigateBack } from './navigate-back';
+import { Row } from './Row';
+
+/** The header is pinned, so its text grows less than the content that scrolls under it. */
+const MAX_FONT_SCALE = 1.3;
+
+export interface ScreenHeaderProps {
+  title: string;
+  eyebrow?: string;
+  /** The leading button. Tabs have none, and a larger title. */
+  navigation?: 'back' | 'close' | 'none';
+  /** Replaces the leading button's default action of leaving the screen. */
+  onNavigate?: () => unknown;
+  /** Usually an `IconButton`. */
+  headerAction?: ReactNode;
+}
+
+export function ScreenHeader({ title, eyebrow, navigation = 'back', onNavigate = navigateBack, headerAction }: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" style={styles.header}>
+      {navigation !== 'none' && <IconButton icon={navigation === 'back' ? 'chevron-back' : 'close'} label={t(navigation)} onPress={onNavigate} />}
+      <Column fill>
+        {!!eyebrow && (
+          <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {eyebrow}
+          </AppText>
+        )}
+        <AppText role="heading" variant={navigation === 'none' ? 'title' : 'heading'} numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </AppText>
+      </Column>
+      {headerAction}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import type { NumericRange } from '@psolace/core/entries';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { MIN_TOUCH_SIZE, radii } from '@/constants/layout';
+import { type Theme, useStyles } from '@/hooks/use-theme';
+
+import { Icon } from './Icon';
+
+const THUMB_SIZE = 28;
+const TRACK_HEIGHT = 16;
+const MARKER_SIZE = 12;
+const INSET = THUMB_SIZE / 2;
+/** The distance, in points, after which a touch counts as a drag or as a scroll. */
+const GESTURE_THRESHOLD = 8;
+
+interface SliderTrackProps {
+  value: number | null;
+  markerValue?: number | null;
+  range: NumericRange;
+  fillColor: string;
+  /** Receives the unrounded value under the finger. */
+  onSlide: (value: number) => void;
+}
+
+export function SliderTrack({ value, markerValue = null, range, fillColor, onSlide }: SliderTrackProps): ReactNode {
+  const styles = useStyles(createStyles);
+  const [scaleWidth, setScaleWidth] = useState(0);
+  const span = range.max - range.min;
+  const getOffset = (scaleValue: number): number => INSET + ((scaleValue - range.min) / span) * scaleWidth;
+  const handleTouch = ({ x }: { x: number }): void => onSlide(range.min + ((x - INSET) / scaleWidth) * span);
+
+  // Both gestures fail on vertical movement, so scrolling across the track never changes it.
+  const gesture = Gesture.Race(
+    Gesture.Pan().runOnJS(true).activeOffsetX([-2 * GESTURE_THRESHOLD, 2 * GESTURE_THRESHOLD]).failOffsetY([-GESTURE_THRESHOLD, GESTURE_THRESHOLD]).onUpdate(handleTouch),
+    Gesture.Tap().runOnJS(true).maxDuration(5000).maxDeltaY(GESTURE_THRESHOLD).onStart(handleTouch),
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.touchArea} onLayout={(event) => setScaleWidth(event.nativeEvent.layout.width - 2 * INSET)}>
+        <View style={styles.track}>
+          {value !== null && <View style={[styles.fill, { width: getOffset(value), backgroundColor: fillColor }]} />}
+          {Array.from({ length: span / range.step + 1 }, (_, index) => (
+            <View key={index} style={styles.tick} />
+          ))}
+        </View>
+        {markerValue !== null && (
+          <View style={[styles.marker, { left: getOffset(markerValue) - MARKER_SIZE / 2 }]}>
+            <Icon name="caret-up" size={MARKER_SIZE} color="inputBorder" />
+          </View>
+        )}
+        {value !== null && <View style={[styles.thumb, { left: getOffset(value) - INSET }]} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    touchArea: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+    track: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      height: TRACK_HEIGHT,
+      paddingHorizontal: INSET - 2,
+      borderRadius: radii.pill,
+      backgroundColor: colors.track,
+      overflow: 'hidden',
+    },
+    fill: { position: 'absolute', left: 0, top: 0, bottom: 0 },
+    tick: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: colors.text, opacity: 0.3 },
+    marker: { position: 'absolute', bottom: -MARKER_SIZE / 3 },
+    thumb: {
+      position: 'absolute',
+      width: THUMB_SIZE,
+      height: THUMB_SIZE,
+      borderRadius: radii.pill,
+      borderWidth: 2,
+      borderColor: colors.text,
+      backgroundColor: colors.surface,
+    },
+  });
+}

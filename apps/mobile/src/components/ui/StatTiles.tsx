@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Column } from './Column';
+import { Row } from './Row';
+
+/** Two or three headline figures side by side. */
+export function StatTiles({ stats }: { stats: readonly { value: string; label: string }[] }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
+  return (
+    <Container gap="sm" align="stretch">
+      {stats.map(({ value, label }) => (
+        <Card key={label} accessible style={[styles.tile, !isLargeText && styles.equalWidth]}>
+          <AppText variant="title">{value}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {label}
+          </AppText>
+        </Card>
+      ))}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: 0, padding: spacing.md },
+  equalWidth: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { type LocalTime, toLocalTime } from '@psolace/core/dates';
+import { type ReactNode, useState } from 'react';
+
+import { formatTime, toClockInstant } from '@/i18n/format';
+
+import { DateTimeDialog } from './DateTimeDialog';
+import { SelectField } from './SelectField';
+
+interface TimeFieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  value: LocalTime;
+  onChange: (value: LocalTime) => unknown;
+}
+
+export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectField {...fieldProps} icon="time-outline" valueText={formatTime(value)} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <DateTimeDialog mode="time" title={fieldProps.label} initialValue={toClockInstant(value)} onConfirm={(instant) => onChange(toLocalTime(instant))} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Database } from '@/db/database';
+import { showSnackbar } from '@/store/snackbar';
+
+import { useDiary } from './use-diary';
+import { DIARY_QUERY_KEY } from './use-diary-query';
+
+interface DiaryMutationOptions<Variables, Result> {
+  /** Runs even when the change unmounts the calling component, unlike a callback of `mutate`. */
+  onSuccess?: (result: Result, variables: Variables) => void;
+  /** True when the caller renders `isError` itself. Otherwise a failure shows a snackbar. */
+  hasInlineError?: boolean;
+}
+
+/** Writes to the diary, then marks every `useDiaryQuery` as stale. */
+export function useDiaryMutation<Variables = void, Result = void>(
+  writeData: (database: Database, variables: Variables) => Promise<Result>,
+  { onSuccess, hasInlineError }: DiaryMutationOptions<Variables, Result> = {},
+): UseMutationResult<Result, Error, Variables> {
+  const { t } = useTranslation();
+  const { database } = useDiary();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables: Variables) => writeData(database, variables),
+    onSuccess: async (result, variables) => {
+      // Invalidation alone would let a first read that began before the write count as fresh.
+      await queryClient.cancelQueries({ queryKey: DIARY_QUERY_KEY });
+      await queryClient.invalidateQueries({ queryKey: DIARY_QUERY_KEY });
+      onSuccess?.(result, variables);
+    },
+    onError: () => {
+      if (!hasInlineError) showSnackbar({ message: t('changeError') });
+    },
+  });
+}
