@@ -49,3 +49,4 @@ export {
   type PresetTriggerTag,
   TRIGGER_TAG_MAX_LENGTH,
 } from './trigger-tags';
+export { compareWithUsualScore } from './usual-score';

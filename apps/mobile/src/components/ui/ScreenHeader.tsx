@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { navigateBack } from '@/services/navigation';
 
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { IconButton } from './IconButton';
-import { navigateBack } from './navigate-back';
 import { Row } from './Row';
 
 /** The header is pinned, so its text grows less than the content that scrolls under it. */

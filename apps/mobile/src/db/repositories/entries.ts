@@ -40,3 +40,9 @@ export async function upsertEntry(
 export async function deleteEntry(database: Database, date: LocalDate): Promise<void> {
   await database.delete(dailyEntries).where(eq(dailyEntries.date, date));
 }
+
+/** Returns the distinct tags of the entries in `range`. */
+export async function listTriggerTags(database: Database, range: DateRange): Promise<string[]> {
+  const rows = await database.selectDistinct({ tags: dailyEntries.triggerTags }).from(dailyEntries).where(between(dailyEntries.date, range.startDate, range.endDate));
+  return [...new Set(rows.flatMap((row) => row.tags))];
+}

@@ -1,0 +1,36 @@
+import { expoCamera } from './camera';
+import { nativeDateTimePicker } from './date-time-picker';
+import { expoDeviceLock } from './device-lock';
+import { expoFileSystem } from './file-system';
+import { expoHaptics } from './haptics';
+import { expoImageManipulator } from './image-manipulator';
+import { expoImagePicker } from './image-picker';
+import { expoDeviceStorage } from './key-value-storage';
+import { expoLinking } from './linking';
+import { expoReminderTaps } from './reminder-taps';
+import { expoReminders } from './reminders';
+import { expoSecureStorage } from './secure-storage';
+import { expoSharing } from './sharing';
+import { expoSqlite } from './sqlite';
+import { nativeSystemAppearance } from './system-appearance';
+
+/** One implementation for each device capability. Each is typed by its interface. */
+export const nativeAdapters = {
+  camera: expoCamera,
+  dateTimePicker: nativeDateTimePicker,
+  deviceLock: expoDeviceLock,
+  deviceStorage: expoDeviceStorage,
+  fileSystem: expoFileSystem,
+  haptics: expoHaptics,
+  imageManipulator: expoImageManipulator,
+  imagePicker: expoImagePicker,
+  linking: expoLinking,
+  reminders: expoReminders,
+  reminderTaps: expoReminderTaps,
+  secureStorage: expoSecureStorage,
+  sharing: expoSharing,
+  sqlite: expoSqlite,
+  systemAppearance: nativeSystemAppearance,
+};
+
+export type Adapters = typeof nativeAdapters;

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { YesNoField } from '@/components/ui/YesNoField';
+import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+
+interface AnswerFieldProps {
+  name: 'smoked' | 'dactylitis' | 'heelPain' | 'lowBackPain';
+  hint?: string;
+}
+
+export function AnswerField({ name, hint }: AnswerFieldProps): ReactNode {
+  const { t } = useTranslation('entry');
+  const { control } = useEntryFormContext();
+  const { field } = useController({ control, name });
+  return <YesNoField label={t(`fields.${name}`)} hint={hint} value={field.value} onChange={field.onChange} />;
+}

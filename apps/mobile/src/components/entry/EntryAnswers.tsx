@@ -1,0 +1,43 @@
+import type { DailyEntry } from '@psolace/core/entries';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/ListCard';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { describeJoint, describeTriggerTag } from '@/i18n/describe-entry';
+import { formatNumber } from '@/i18n/format';
+
+const FIELD_NAMES = [
+  'jointSwelling', 'swollenJoints', 'nailChanges', 'bodySurfaceAreaPercent', 'highImpactSites', 'morningStiffnessMinutes', 'fatigue', 'dactylitis', 'heelPain', 'lowBackPain', 'sideEffects', 'mood', 'stress', 'sleepHours', 'sleepQuality', 'alcoholUnits', 'exerciseMinutes', 'smoked', 'dietNote', 'triggerTags', 'note',
+] as const;
+
+/** Every answered field of `entry` other than the five symptoms. */
+export function EntryAnswers({ entry }: { entry: DailyEntry }): ReactNode {
+  const { t } = useTranslation(['entry', 'common']);
+  const answers = {
+    ...entry,
+    swollenJoints: entry.swollenJoints.map(describeJoint).join(', '),
+    triggerTags: entry.triggerTags.map(describeTriggerTag).join(', '),
+    highImpactSites: (entry.highImpactSites ?? []).map((site) => t(`highImpactSites.${site}`)).join(', '),
+  };
+
+  const formatAnswer = (answer: string | number | boolean | null): string | null => {
+    if (typeof answer === 'boolean') return t(answer ? 'common:yes' : 'common:no');
+    return typeof answer === 'number' ? formatNumber(answer) : answer;
+  };
+
+  return (
+    <Section title={t('sections.answers')}>
+      <ListCard>
+        {FIELD_NAMES.filter((name) => formatAnswer(answers[name])).map((name) => (
+          <Row key={name} accessible justify="space-between" wrap>
+            <AppText color="textSecondary">{t(`fields.${name}`)}</AppText>
+            <AppText weight="medium">{formatAnswer(answers[name])}</AppText>
+          </Row>
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EntryProgramQuestions } from '@/components/programs/EntryProgramQuestions';
+import { EntryTreatmentQuestions } from '@/components/treatments/EntryTreatmentQuestions';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
+import { Section } from '@/components/ui/Section';
+import { useDeleteEntry, useEntryForm } from '@/hooks/entries/use-entry-form';
+import type { EntryFormData } from '@/services/entries';
+
+import { DraftNotice } from './DraftNotice';
+import { EntryFooter } from './EntryFooter';
+import { JointsSection } from './JointsSection';
+import { LifestyleSection } from './LifestyleSection';
+import { SkinSection } from './SkinSection';
+import { TagsSection } from './TagsSection';
+import { WellbeingSection } from './WellbeingSection';
+
+interface EntryFormProps {
+  header: ScreenHeaderProps;
+  formData: EntryFormData;
+}
+
+export function EntryForm({ header, formData }: EntryFormProps): ReactNode {
+  const { t } = useTranslation('entry');
+  const { date, entry, previousEntry, programRun, usedTags } = formData;
+  const form = useEntryForm(formData);
+  const deleteMutation = useDeleteEntry();
+
+  return (
+    <FormProvider {...form}>
+      <Screen {...header} footer={<EntryFooter formData={formData} />}>
+        <DraftNotice formData={formData} />
+        <SkinSection date={date} previousRatings={previousEntry} />
+        <JointsSection previousRatings={previousEntry} />
+        <EntryProgramQuestions date={date} programRun={programRun} />
+        <EntryTreatmentQuestions date={date} programRun={programRun} />
+        <WellbeingSection />
+        <LifestyleSection />
+        <TagsSection usedTags={usedTags} />
+        <Section title={t('sections.note')}>
+          <Card>
+            <FormTextField control={form.control} name="note" label={t('fields.note')} placeholder={t('placeholders.note')} lengthLimit={FREE_TEXT_MAX_LENGTH} multiline />
+          </Card>
+        </Section>
+        {entry && <Button variant="danger" icon="trash-outline" label={t('delete')} loading={deleteMutation.isPending} onPress={() => deleteMutation.mutate(entry)} />}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,19 @@
+import { MEASURE_RANGES } from '@psolace/core/entries';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Slider } from '@/components/ui/Slider';
+import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+
+interface MeasureSliderProps {
+  name: 'mood' | 'stress' | 'sleepQuality' | 'fatigue';
+  hint: string;
+}
+
+export function MeasureSlider({ name, hint }: MeasureSliderProps): ReactNode {
+  const { t } = useTranslation('entry');
+  const { control } = useEntryFormContext();
+  const { field } = useController({ control, name });
+  return <Slider label={t(`fields.${name}`)} hint={hint} range={MEASURE_RANGES[name]} value={field.value} onChange={field.onChange} onClear={() => field.onChange(null)} />;
+}

@@ -1,0 +1,56 @@
+import type { LocalDate } from '@psolace/core/dates';
+import { SKIN_SYMPTOMS, type SymptomRatings } from '@psolace/core/entries';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useToday } from '@/hooks/use-today';
+
+import { SymptomSlider } from './SymptomSlider';
+
+interface SkinSectionProps {
+  date: LocalDate;
+  previousRatings: SymptomRatings | null;
+}
+
+export function SkinSection({ date, previousRatings }: SkinSectionProps): ReactNode {
+  const { t } = useTranslation('entry');
+  const today = useToday();
+  const { setValue } = useEntryFormContext();
+
+  const clearSymptoms = (): void => {
+    for (const name of SKIN_SYMPTOMS) setValue(name, 0, { shouldValidate: true });
+  };
+
+  return (
+    <Section title={t('sections.skin')} action={<Button compact variant="tonal" label={t('allClear')} accessibilityLabel={t('allClearSkin')} onPress={clearSymptoms} />}>
+      <Card gap="xs">
+        {SKIN_SYMPTOMS.map((name) => (
+          <SymptomSlider key={name} name={name} previousRatings={previousRatings} />
+        ))}
+        <Row justify="space-between" wrap>
+          <AppText variant="caption" color="textSecondary">
+            {t('scale.min')}
+          </AppText>
+          {previousRatings && (
+            <Row gap="xs">
+              <Icon name="caret-up" size={12} color="inputBorder" />
+              <AppText variant="caption" color="textSecondary">
+                {t(date === today ? 'scale.marker' : 'scale.earlierMarker')}
+              </AppText>
+            </Row>
+          )}
+          <AppText variant="caption" color="textSecondary">
+            {t('scale.max')}
+          </AppText>
+        </Row>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,84 @@
+import { addDays, type DateRange, getTrailingRange, isDateInRange, type LocalDate } from '@psolace/core/dates';
+import { calculateBodySurfaceAreaPercent, type DailyEntry, type EntryDraft, type EntryValues, getEditWindow } from '@psolace/core/entries';
+import { getElapsedRange, type ProgramRun } from '@psolace/core/programs';
+
+import type { Database } from '@/db/database';
+import { deleteEntry, findEntry, listTriggerTags, upsertEntry } from '@/db/repositories/entries';
+import { deleteDraft, findDraft } from '@/db/repositories/key-value';
+import { findActiveProgramRun, listProgramRuns } from '@/db/repositories/programs';
+
+/** The user's own tags are offered again for this many days after their last use. */
+const TAG_HISTORY_DAYS = 365;
+
+export interface EntryFormData {
+  date: LocalDate;
+  entry: DailyEntry | null;
+  previousEntry: DailyEntry | null;
+  draft: EntryDraft | null;
+  editWindow: DateRange;
+  /** The run that `date` belongs to. */
+  programRun: ProgramRun | null;
+  usedTags: string[];
+}
+
+export interface EntryChange {
+  date: LocalDate;
+  values: EntryValues;
+  /** The date on which the user began the change. */
+  today: LocalDate;
+}
+
+export class EditWindowError extends Error {}
+
+export function getEntryDraftKey(date: LocalDate): string {
+  return `entry:${date}`;
+}
+
+async function loadDateRules(database: Database, date: LocalDate, today: LocalDate): Promise<Pick<EntryFormData, 'editWindow' | 'programRun'>> {
+  const activeRun = await findActiveProgramRun(database);
+  if (activeRun && today <= activeRun.endDate) {
+    return { editWindow: getEditWindow(today, activeRun.startDate), programRun: isDateInRange(date, activeRun) ? activeRun : null };
+  }
+  const runs = await listProgramRuns(database);
+  return { editWindow: getEditWindow(today, null), programRun: runs.find((run) => isDateInRange(date, getElapsedRange(run, today))) ?? null };
+}
+
+export async function loadEntryFormData(database: Database, date: LocalDate, today: LocalDate): Promise<EntryFormData> {
+  return {
+    date,
+    entry: await findEntry(database, date),
+    previousEntry: await findEntry(database, addDays(date, -1)),
+    draft: await findDraft<EntryDraft>(database, getEntryDraftKey(date)),
+    usedTags: await listTriggerTags(database, getTrailingRange(today, TAG_HISTORY_DAYS)),
+    ...(await loadDateRules(database, date, today)),
+  };
+}
+
+/** Stores the entry of `date` with its derived fields. Rejects a date outside the edit window. */
+export async function saveEntry(database: Database, { date, values, today }: EntryChange): Promise<void> {
+  const { editWindow, programRun } = await loadDateRules(database, date, today);
+  if (!isDateInRange(date, editWindow)) {
+    throw new EditWindowError(`date ${date} is outside the edit window ${editWindow.startDate} to ${editWindow.endDate}`);
+  }
+  await upsertEntry(database, {
+    ...values,
+    date,
+    programRunId: programRun?.id ?? null,
+    swollenJoints: values.jointSwelling ? values.swollenJoints : [],
+    bodySurfaceAreaPercent: calculateBodySurfaceAreaPercent(values.handprints),
+  });
+}
+
+export async function saveEntryAndDeleteDraft(database: Database, change: EntryChange): Promise<void> {
+  await database.transaction(async (transaction) => {
+    await saveEntry(transaction, change);
+    await deleteDraft(transaction, getEntryDraftKey(change.date));
+  });
+}
+
+export async function deleteEntryAndDraft(database: Database, date: LocalDate): Promise<void> {
+  await database.transaction(async (transaction) => {
+    await deleteEntry(transaction, date);
+    await deleteDraft(transaction, getEntryDraftKey(date));
+  });
+}
