@@ -1,3 +1,4 @@
+import { nativeBackButton } from './back-button';
 import { expoCamera } from './camera';
 import { nativeDateTimePicker } from './date-time-picker';
 import { expoDeviceLock } from './device-lock';
@@ -16,6 +17,7 @@ import { nativeSystemAppearance } from './system-appearance';
 
 /** One implementation for each device capability. Each is typed by its interface. */
 export const nativeAdapters = {
+  backButton: nativeBackButton,
   camera: expoCamera,
   dateTimePicker: nativeDateTimePicker,
   deviceLock: expoDeviceLock,

@@ -27,8 +27,9 @@ export function useDiaryMutation<Variables = void, Result = void>(
     onSuccess: async (result, variables) => {
       // Invalidation alone would let a first read that began before the write count as fresh.
       await queryClient.cancelQueries({ queryKey: DIARY_QUERY_KEY });
-      await queryClient.invalidateQueries({ queryKey: DIARY_QUERY_KEY });
+      const refetchPromise = queryClient.invalidateQueries({ queryKey: DIARY_QUERY_KEY });
       onSuccess?.(result, variables);
+      await refetchPromise;
     },
     onError: () => {
       if (!hasInlineError) showSnackbar({ message: t('changeError') });

@@ -5,7 +5,8 @@ import { getElapsedRange, type ProgramRun } from '@psolace/core/programs';
 import type { Database } from '@/db/database';
 import { deleteEntry, findEntry, listTriggerTags, upsertEntry } from '@/db/repositories/entries';
 import { deleteDraft, findDraft } from '@/db/repositories/key-value';
-import { findActiveProgramRun, listProgramRuns } from '@/db/repositories/programs';
+import { listProgramRuns } from '@/db/repositories/programs';
+import { refreshActiveRun } from '@/services/programs/program-runs';
 
 /** The user's own tags are offered again for this many days after their last use. */
 const TAG_HISTORY_DAYS = 365;
@@ -35,12 +36,9 @@ export function getEntryDraftKey(date: LocalDate): string {
 }
 
 async function loadDateRules(database: Database, date: LocalDate, today: LocalDate): Promise<Pick<EntryFormData, 'editWindow' | 'programRun'>> {
-  const activeRun = await findActiveProgramRun(database);
-  if (activeRun && today <= activeRun.endDate) {
-    return { editWindow: getEditWindow(today, activeRun.startDate), programRun: isDateInRange(date, activeRun) ? activeRun : null };
-  }
-  const runs = await listProgramRuns(database);
-  return { editWindow: getEditWindow(today, null), programRun: runs.find((run) => isDateInRange(date, getElapsedRange(run, today))) ?? null };
+  const activeRun = await refreshActiveRun(database, today);
+  const runs = activeRun ? [activeRun] : await listProgramRuns(database);
+  return { editWindow: getEditWindow(today, activeRun?.startDate ?? null), programRun: runs.find((run) => isDateInRange(date, getElapsedRange(run, today))) ?? null };
 }
 
 export async function loadEntryFormData(database: Database, date: LocalDate, today: LocalDate): Promise<EntryFormData> {

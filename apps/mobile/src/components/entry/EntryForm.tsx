@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EntryProgramQuestions } from '@/components/programs/EntryProgramQuestions';
+import { JointQuestions } from '@/components/programs/JointQuestions';
+import { SkinQuestions } from '@/components/programs/SkinQuestions';
 import { EntryTreatmentQuestions } from '@/components/treatments/EntryTreatmentQuestions';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -39,7 +40,8 @@ export function EntryForm({ header, formData }: EntryFormProps): ReactNode {
         <DraftNotice formData={formData} />
         <SkinSection date={date} previousRatings={previousEntry} />
         <JointsSection previousRatings={previousEntry} />
-        <EntryProgramQuestions date={date} programRun={programRun} />
+        <SkinQuestions date={date} programRun={programRun} />
+<JointQuestions programRun={programRun} />
         <EntryTreatmentQuestions date={date} programRun={programRun} />
         <WellbeingSection />
         <LifestyleSection />

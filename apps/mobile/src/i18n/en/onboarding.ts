@@ -10,6 +10,7 @@ export const onboarding = {
   displayNameHint: 'What Psolace calls you',
   diagnosis: 'Diagnosis',
   finish: 'Start my diary',
+  existingDiary: 'Already have a diary?',
   restore: {
     title: 'Restore from an export',
     subtitle: 'Signing in does not bring a diary back from another phone. Its export file does.',

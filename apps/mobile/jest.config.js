@@ -1,0 +1,20 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// d3 is published as ES modules only, so it is transformed like the Expo packages.
+const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
+
+module.exports = {
+  // With a cold cache, the first test of a run transforms the whole app.
+  testTimeout: 240_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    transformIgnorePatterns: [`${packagePattern}(?!d3-)`, ...otherPatterns],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    clearMocks: true,
+  })),
+};

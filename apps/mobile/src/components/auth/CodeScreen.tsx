@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { codeSchema } from '@/api/input-schemas';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/layout';
+import { fontFamilies, textVariants } from '@/constants/typography';
+import { useRequestCode, useVerifyCode } from '@/hooks/auth/use-sign-in';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+const codeFormSchema = z.object({ code: codeSchema });
+
+interface CodeScreenProps {
+  /** The address that a code was sent to. */
+  email: string;
+  onVerified?: () => void;
+}
+
+export function CodeScreen({ email, onVerified }: CodeScreenProps): ReactNode {
+  const { t } = useTranslation('auth');
+  const { control, handleSubmit } = useSchemaForm(codeFormSchema, { code: '' });
+  const { field, fieldState } = useController({ control, name: 'code' });
+  const verifyMutation = useVerifyCode();
+  const resendMutation = useRequestCode();
+
+  const submitCode = handleSubmit(({ code }) => verifyMutation.mutate({ email, code }, { onSuccess: onVerified }));
+  const resendCode = (): void => resendMutation.mutate(email);
+  const handleChangeText = (text: string): void => {
+    field.onChange(text);
+    if (codeSchema.safeParse(text).success) void submitCode();
+  };
+
+  return (
+    <Screen title={t('code.title')} footer={<Button label={t('code.submit')} loading={verifyMutation.isPending} onPress={submitCode} />}>
+      <AppText color="textSecondary">{t('code.intro', { email })}</AppText>
+      <Card>
+        <TextField label={t('code.label')} inputMode="numeric" autoComplete="one-time-code" autoFocus value={field.value} error={fieldState.error?.message} onChangeText={handleChangeText} style={styles.code} />
+        <RequestErrorNotice error={verifyMutation.error} onRetry={submitCode} />
+      </Card>
+      <Card tone="primary">
+        <AppText variant="secondary">{t(resendMutation.isSuccess ? 'code.resent' : 'code.missing')}</AppText>
+        <Button variant="secondary" label={t('code.resend')} loading={resendMutation.isPending} onPress={resendCode} />
+      </Card>
+      <RequestErrorNotice error={resendMutation.error} onRetry={resendCode} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: fontFamilies.semiBold, fontSize: textVariants.title.fontSize, letterSpacing: spacing.sm, textAlign: 'center' },
+});

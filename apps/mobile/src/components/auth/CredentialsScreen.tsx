@@ -1,0 +1,61 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { emailSchema, newPasswordSchema, PASSWORD_MIN_LENGTH, passwordSchema } from '@/api/input-schemas';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormPasswordField } from '@/components/ui/FormPasswordField';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
+import { Screen } from '@/components/ui/Screen';
+import { type Credentials, useRequestCode } from '@/hooks/auth/use-sign-in';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+const SCHEMAS = {
+  signUp: z.object({ email: emailSchema, password: newPasswordSchema }),
+  signIn: z.object({ email: emailSchema, password: passwordSchema }),
+};
+
+interface CredentialsScreenProps {
+  mode: keyof typeof SCHEMAS;
+  initialEmail?: string;
+  mutation: UseMutationResult<void, Error, Credentials>;
+  /** Shown under the error of `mutation`. */
+  children?: ReactNode;
+}
+
+export function CredentialsScreen({ mode, initialEmail = '', mutation, children }: CredentialsScreenProps): ReactNode {
+  const { t } = useTranslation('auth');
+  const form = useSchemaForm(SCHEMAS[mode], { email: initialEmail, password: '' });
+  const codeMutation = useRequestCode();
+  const isSignUp = mode === 'signUp';
+
+  const submitCredentials = form.handleSubmit((credentials) => mutation.mutate(credentials));
+  const requestCode = async (): Promise<void> => {
+    form.clearErrors('password');
+    if (!(await form.trigger('email', { shouldFocus: true }))) return;
+    const email = emailSchema.parse(form.getValues('email'));
+    codeMutation.mutate(email, { onSuccess: () => router.push({ pathname: '/code', params: { email } }) });
+  };
+
+  return (
+    <Screen title={t(`${mode}.title`)} footer={<Button label={t(`${mode}.title`)} loading={mutation.isPending} onPress={submitCredentials} />}>
+      <AppText color="textSecondary">{t(`${mode}.intro`)}</AppText>
+      <RequestErrorNotice error={mutation.error} onRetry={submitCredentials} />
+      {children}
+      <Card gap="lg">
+        <FormTextField control={form.control} name="email" label={t('email')} inputMode="email" autoComplete="email" textContentType="username" autoCapitalize="none" autoCorrect={false} returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus('password')} />
+        <FormPasswordField control={form.control} name="password" label={t('password')} hint={isSignUp ? t('passwordHint', { count: PASSWORD_MIN_LENGTH }) : undefined} autoComplete={isSignUp ? 'new-password' : 'current-password'} returnKeyType="go" onSubmitEditing={() => void submitCredentials()} />
+      </Card>
+      <Card tone="primary">
+        <AppText variant="secondary">{t(`${mode}.codeAlternative`)}</AppText>
+        <Button variant="secondary" icon="mail-outline" label={t('requestCode')} loading={codeMutation.isPending} onPress={requestCode} />
+      </Card>
+      <RequestErrorNotice error={codeMutation.error} onRetry={requestCode} />
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+
+import type { ReactNode } from 'react';
+
+export function TodayTreatments(): ReactNode {
+  return null;
+}
