@@ -1,0 +1,17 @@
+export { apiErrors } from './api-errors';
+export { auth } from './auth';
+export { calendar } from './calendar';
+export { charts } from './charts';
+export { common } from './common';
+export { dlqiQuestions } from './dlqi-questions';
+export { dlqi } from './dlqi';
+export { entry } from './entry';
+export { help } from './help';
+export { onboarding } from './onboarding';
+export { overview } from './overview';
+export { programs } from './programs';
+export { reminders } from './reminders';
+export { schedules } from './schedules';
+export { today } from './today';
+export { treatments } from './treatments';
+export { triggers } from './triggers';

@@ -1,0 +1,49 @@
+import { createCredentials, readMailedCode, submitCredentials, waitForToday } from '../support/accounts';
+import { captureScreen } from '../support/capture-screen';
+import { enterText, getControl, getVisibleText, pressControl } from '../support/controls';
+import { expect, test } from '../support/test';
+
+test('Welcome, sign-up and onboarding', async ({ page }) => {
+  const { email } = createCredentials();
+  await page.goto('/');
+  await expect(getControl(page, 'Create account')).toBeVisible();
+  await captureScreen(page, 'welcome');
+
+  await pressControl(page, 'Create account');
+  await enterText(page, 'E-mail address', 'sam@');
+  await pressControl(page, 'Create account');
+  await captureScreen(page, 'sign-up-invalid');
+
+  await enterText(page, 'E-mail address', email);
+  await pressControl(page, 'E-mail me a code');
+  await enterText(page, 'Code', '123');
+  await captureScreen(page, 'sign-in-code');
+
+  await enterText(page, 'Code', await readMailedCode(email));
+  await enterText(page, 'Display name', 'Maximiliane-Josephine Lindgren');
+  await pressControl(page, 'Psoriasis', 'radio');
+  await captureScreen(page, 'onboarding-profile');
+  await pressControl(page, 'Continue');
+  await captureScreen(page, 'onboarding-reminder');
+  await pressControl(page, 'Continue');
+  await captureScreen(page, 'onboarding-program');
+  await pressControl(page, 'Start my diary');
+  await waitForToday(page);
+  await captureScreen(page, 'today-empty');
+
+  await page.evaluate(() => localStorage.removeItem('session-token'));
+  await page.reload();
+  await expect(getControl(page, 'Continue to my diary')).toBeVisible();
+  await captureScreen(page, 'welcome-session-ended');
+});
+
+test('failed sign-in', async ({ page, context }) => {
+  await submitCredentials(page, 'Sign in', createCredentials());
+  await expect(getVisibleText(page, /do not match/)).toBeVisible();
+  await captureScreen(page, 'sign-in-refused');
+
+  await context.setOffline(true);
+  await pressControl(page, 'Sign in');
+  await expect(getControl(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'sign-in-offline');
+});
