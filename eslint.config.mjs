@@ -6,27 +6,53 @@ import { configs as typescriptConfigs } from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const MOBILE = 'apps/mobile';
 
-const DEV_CODE = { regex: '(^|/)(dev|test|testing)(/|$)|^@test/', message: 'Production code imports nothing from dev/ or test/.' };
-const EAGER_BARRELS = { regex: '^(@psolace/core|@expo/vector-icons|@expo-google-fonts/work-sans)$', message: 'Import by subpath: the root module loads or ships everything.' };
-const RAW_PRIMITIVES = { regex: '^react-native$', importNames: ['Text', 'TextInput', 'Pressable', 'TouchableOpacity', 'Alert'], allowTypeImports: true, message: 'Use the design system in components/ui.' };
+const DEV_CODE = {
+  regex: '(^|/)(dev|test|testing)(/|$)|^@test/',
+  message: 'Production code imports nothing from dev/ or test/.',
+};
+const EAGER_BARRELS = {
+  regex: '^(@psolace/core|@expo/vector-icons|@expo-google-fonts/work-sans)$',
+  message: 'Import by subpath: the root module loads or ships everything.',
+};
+const RAW_PRIMITIVES = {
+  regex: '^react-native$',
+  importNames: ['Text', 'TextInput', 'Pressable', 'TouchableOpacity', 'Alert'],
+  allowTypeImports: true,
+  message: 'Use the design system in components/ui.',
+};
 const DEVICE_PACKAGES = {
-  regex: '^(expo-(camera|file-system|haptics|image-(picker|manipulator)|linking|local-authentication|notifications|print|screen-capture|secure-store|sharing|sqlite)|@react-native-community/)',
+  regex:
+    '^(expo-(camera|file-system|haptics|image-(picker|manipulator)|linking|local-authentication|notifications|print|screen-capture|secure-store|sharing|sqlite)|@react-native-community/)',
   allowTypeImports: true,
   message: 'Reach the device through an adapter.',
 };
 
 /** Forbids `files` to import the `layers` of the app's src/, and anything in `patterns`. */
 function restrictLayer(files, layers, patterns = [DEVICE_PACKAGES, RAW_PRIMITIVES]) {
-  const layerPattern = { regex: `^(@|(\\.\\./)*\\.\\.)/(${layers.join('|')})(/|$)`, allowTypeImports: true, message: 'Data flows route → hook → service → repository, adapter or API client.' };
+  const layerPattern = {
+    regex: `^(@|(\\.\\./)*\\.\\.)/(${layers.join('|')})(/|$)`,
+    allowTypeImports: true,
+    message: 'Data flows route → hook → service → repository, adapter or API client.',
+  };
   return {
     files: [`${MOBILE}/${files}`],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE, EAGER_BARRELS, layerPattern, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [DEV_CODE, EAGER_BARRELS, layerPattern, ...patterns] },
+      ],
+    },
   };
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', `${MOBILE}/{android,ios}/`, `${MOBILE}/src/api/schema.d.ts`]),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    `${MOBILE}/{android,ios}/`,
+    `${MOBILE}/src/api/schema.d.ts`,
+  ]),
   expoConfig,
   {
     plugins: { 'simple-import-sort': simpleImportSort },
@@ -45,13 +71,21 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptConfigs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
     rules: {
       '@typescript-eslint/array-type': 'off',
       // The type of a style sheet is its list of keys, which an annotation would only repeat.
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true, allowedNames: ['createStyles'] }],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true, allowedNames: ['createStyles'] },
+      ],
       '@typescript-eslint/no-non-null-assertion': 'error',
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
       // Adapters give synchronous calls an asynchronous interface.
       '@typescript-eslint/require-await': 'off',
     },
@@ -59,7 +93,17 @@ export default defineConfig(
   {
     files: TEST_FILES,
     rules: Object.fromEntries(
-      ['explicit-function-return-type', 'no-non-null-assertion', 'no-require-imports', 'no-unsafe-argument', 'no-unsafe-assignment', 'no-unsafe-call', 'no-unsafe-member-access', 'no-unsafe-return', 'unbound-method'].map((rule) => [`@typescript-eslint/${rule}`, 'off']),
+      [
+        'explicit-function-return-type',
+        'no-non-null-assertion',
+        'no-require-imports',
+        'no-unsafe-argument',
+        'no-unsafe-assignment',
+        'no-unsafe-call',
+        'no-unsafe-member-access',
+        'no-unsafe-return',
+        'unbound-method',
+      ].map((rule) => [`@typescript-eslint/${rule}`, 'off']),
     ),
   },
   {
@@ -67,11 +111,29 @@ export default defineConfig(
     files: [`${MOBILE}/{app,src}/**`, 'packages/core/src/**', 'dev/sample-diaries/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': ['error', 'crypto', 'Buffer', 'document', 'window', 'localStorage', 'FinalizationRegistry', 'Iterator'],
+      'no-restricted-globals': [
+        'error',
+        'crypto',
+        'Buffer',
+        'document',
+        'window',
+        'localStorage',
+        'FinalizationRegistry',
+        'Iterator',
+      ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it. Use [...items].sort().' },
-        ...['Object.groupBy', 'Map.groupBy', 'Array.fromAsync', 'Intl.PluralRules', 'Intl.RelativeTimeFormat', 'Intl.ListFormat', 'Intl.Locale', 'Intl.Segmenter'].map((name) => {
+        ...[
+          'Object.groupBy',
+          'Map.groupBy',
+          'Array.fromAsync',
+          'Intl.PluralRules',
+          'Intl.RelativeTimeFormat',
+          'Intl.ListFormat',
+          'Intl.Locale',
+          'Intl.Segmenter',
+        ].map((name) => {
           const [object, property] = name.split('.');
           return { object, property, message: 'Hermes lacks it.' };
         }),
@@ -79,19 +141,40 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector: 'MemberExpression[property.name=/^(map|filter|reduce|forEach|some|every|find|flatMap|take|drop|toArray)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+          selector:
+            'MemberExpression[property.name=/^(map|filter|reduce|forEach|some|every|find|flatMap|take|drop|toArray)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
           message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
         },
-        { selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]', message: 'Browser code belongs in dev/browser.' },
+        {
+          selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+          message: 'Browser code belongs in dev/browser.',
+        },
       ],
     },
   },
   {
     files: ['packages/core/src/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE, { regex: '^(react|expo|@expo|drizzle|node:|@/)|/apps/', message: 'Core is pure TypeScript.' }] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            DEV_CODE,
+            {
+              regex: '^(react|expo|@expo|drizzle|node:|@/)|/apps/',
+              message: 'Core is pure TypeScript.',
+            },
+          ],
+        },
+      ],
+    },
   },
-  { files: ['apps/api/src/**'], ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE] }] } },
+  {
+    files: ['apps/api/src/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE] }] },
+  },
   // Errors can contain diary values, so the app logs nothing.
   { files: [`${MOBILE}/{app,src}/**`], rules: { 'no-console': 'error' } },
   restrictLayer('{index.tsx,src/*,app/**,src/components/**}', ['db']),

@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_URL, APP_PORT, APP_URL, CHROMIUM_OPTIONS, getTestDatabaseUrl } from './e2e/support/environment';
+import {
+  API_URL,
+  APP_PORT,
+  APP_URL,
+  CHROMIUM_OPTIONS,
+  getTestDatabaseUrl,
+} from './e2e/support/environment';
 import type { DeviceOptions } from './e2e/support/test';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };

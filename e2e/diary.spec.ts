@@ -3,7 +3,9 @@ import { getControl, getVisibleText, pressControl, setSlider } from './support/c
 import { API_URL } from './support/environment';
 import { expect, test } from './support/test';
 
-test('acceptance 1: a fresh install shows "Log today" and no program after onboarding', async ({ page }) => {
+test('acceptance 1: a fresh install shows "Log today" and no program after onboarding', async ({
+  page,
+}) => {
   await signUp(page);
 
   await expect(getControl(page, 'Log today')).toBeVisible();
@@ -26,7 +28,10 @@ test('acceptance 2: seven taps save an entry that scores 6.0, a flare day', asyn
   await expect(getVisibleText(page, 'Flare day')).toBeVisible();
 });
 
-test('acceptance 5: an entry saved offline is there after reopening the app', async ({ page, context }) => {
+test('acceptance 5: an entry saved offline is there after reopening the app', async ({
+  page,
+  context,
+}) => {
   await signUp(page);
   await context.setOffline(true);
   await pressControl(page, 'Log today');
@@ -46,7 +51,9 @@ test('acceptance 5: an entry saved offline is there after reopening the app', as
 test('the week strip logs an earlier day', async ({ page }) => {
   await signIn(page, 'empty');
 
-  await getControl(page, /not logged$/).first().click();
+  await getControl(page, /not logged$/)
+    .first()
+    .click();
   await pressControl(page, 'All clear: skin');
   await setSlider(page, 'Joint pain', 10);
   await pressControl(page, 'Save');

@@ -5,7 +5,14 @@ import type { DateTimePicker, DateTimePickerProps } from '@/adapters/date-time-p
 import { radii, spacing } from '@/constants/layout';
 import { fontFamilies } from '@/constants/typography';
 
-function Picker({ mode, value, minimumDate, maximumDate, accentColor, onChange }: DateTimePickerProps): ReactNode {
+function Picker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  accentColor,
+  onChange,
+}: DateTimePickerProps): ReactNode {
   const parts = { date: toLocalDate(value), time: toLocalTime(value) };
   return (
     <input
@@ -17,10 +24,16 @@ function Picker({ mode, value, minimumDate, maximumDate, accentColor, onChange }
       max={maximumDate && toLocalDate(maximumDate)}
       onChange={({ target }) => {
         if (!target.validity.valid) return;
-        const { date, time } = { ...parts, [mode]: target.value };
-        onChange(toInstant(date, time));
+        const nextParts = { ...parts, [mode]: target.value };
+        onChange(toInstant(nextParts.date, nextParts.time));
       }}
-      style={{ padding: spacing.md, border: `1px solid ${accentColor}`, borderRadius: radii.control, background: 'none', font: `20px ${fontFamilies.medium}` }}
+      style={{
+        padding: spacing.md,
+        border: `1px solid ${accentColor}`,
+        borderRadius: radii.control,
+        background: 'none',
+        font: `20px ${fontFamilies.medium}`,
+      }}
     />
   );
 }

@@ -14,7 +14,10 @@ export const browserAdapters: Adapters = {
   dateTimePicker: browserDateTimePicker,
   deviceLock: browserDeviceLock,
   fileSystem: browserFileSystem,
-  linking: { ...nativeAdapters.linking, openSettings: async () => alert('On a phone, this opens the system settings.') },
+  linking: {
+    ...nativeAdapters.linking,
+    openSettings: async () => alert('On a phone, this opens the system settings.'),
+  },
   reminders: browserReminders,
   reminderTaps: browserReminderTaps,
   secureStorage: browserKeyValueStorage,

@@ -10,7 +10,8 @@ function getMaxScale(element: HTMLElement): number {
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
   for (let fiber = fiberEntry?.[1] as Fiber | null; fiber; fiber = fiber.return) {
     if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-    if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
+    if (fiber.memoizedProps?.maxFontSizeMultiplier)
+      return fiber.memoizedProps.maxFontSizeMultiplier;
   }
   return Infinity;
 }
@@ -36,5 +37,8 @@ export function emulateTextScale(): void {
   };
   setFontScale();
   Dimensions.addEventListener('change', setFontScale);
-  new MutationObserver(() => scaleNewText(textScale)).observe(document.body, { childList: true, subtree: true });
+  new MutationObserver(() => scaleNewText(textScale)).observe(document.body, {
+    childList: true,
+    subtree: true,
+  });
 }

@@ -1,5 +1,9 @@
 import { addDays, DAYS_PER_WEEK, getWeekday, type LocalDate } from '@psolace/core/dates';
-import { calculateBodySurfaceAreaPercent, type DailyEntry, EMPTY_ENTRY_DRAFT } from '@psolace/core/entries';
+import {
+  calculateBodySurfaceAreaPercent,
+  type DailyEntry,
+  EMPTY_ENTRY_DRAFT,
+} from '@psolace/core/entries';
 import { randomLcg, randomNormal } from 'd3-random';
 
 import { createRecordFields } from '@/db/record-fields';
@@ -24,7 +28,11 @@ const NOTES = [
 /** A flare that settles over the last 8 weeks, after years of winter peaks. */
 function getBaseSeverity(daysAgo: number): number {
   if (daysAgo < RECENT_DAY_COUNT) return 2.8 + 4.6 * (daysAgo / RECENT_DAY_COUNT) ** 1.6;
-  return 3.4 + 1.6 * Math.cos((2 * Math.PI * (daysAgo - RECENT_DAY_COUNT)) / 365) + Math.sin(daysAgo / 41);
+  return (
+    3.4 +
+    1.6 * Math.cos((2 * Math.PI * (daysAgo - RECENT_DAY_COUNT)) / 365) +
+    Math.sin(daysAgo / 41)
+  );
 }
 
 function roundToRange(value: number, min: number, max: number): number {
@@ -38,12 +46,18 @@ interface SampleDay {
   stress: number;
 }
 
-function buildSampleEntry({ date, daysAgo, severity, stress }: SampleDay, drawNoise: () => number): DailyEntry {
+function buildSampleEntry(
+  { date, daysAgo, severity, stress }: SampleDay,
+  drawNoise: () => number,
+): DailyEntry {
   const drawRating = (mean: number): number => roundToRange(mean + 0.5 * drawNoise(), 0, 10);
   const jointPain = drawRating(severity * 0.7);
   const jointSwelling = jointPain >= 6 || daysAgo === 24;
   const regionArea = roundToRange(severity, 0, 10) / 2;
-  const handprints = daysAgo % DAYS_PER_WEEK === 0 ? { head: 0.5, arms: regionArea, trunk: 1, legs: regionArea } : null;
+  const handprints =
+    daysAgo % DAYS_PER_WEEK === 0
+      ? { head: 0.5, arms: regionArea, trunk: 1, legs: regionArea }
+      : null;
   return {
     ...EMPTY_ENTRY_DRAFT,
     ...createRecordFields(),
@@ -76,16 +90,29 @@ function buildSampleEntry({ date, daysAgo, severity, stress }: SampleDay, drawNo
 }
 
 /** Inserts entries up to yesterday, in which stress raises the symptoms two days later. */
-export async function insertSampleEntries({ database, today, dayCount }: SampleContext): Promise<void> {
+export async function insertSampleEntries({
+  database,
+  today,
+  dayCount,
+}: SampleContext): Promise<void> {
   const drawUniform = randomLcg(RANDOM_SEED);
   const drawNoise = randomNormal.source(drawUniform)();
-  const stressLevels = Array.from({ length: dayCount }, () => roundToRange(4 + 2 * drawNoise(), 0, 10));
+  const stressLevels = Array.from({ length: dayCount }, () =>
+    roundToRange(4 + 2 * drawNoise(), 0, 10),
+  );
 
   const entries = stressLevels.flatMap((stress, daysAgo) => {
-    const isUnlogged = daysAgo < RECENT_DAY_COUNT ? RECENT_UNLOGGED_DAYS_AGO.includes(daysAgo) : drawUniform() < 0.05;
+    const isUnlogged =
+      daysAgo < RECENT_DAY_COUNT
+        ? RECENT_UNLOGGED_DAYS_AGO.includes(daysAgo)
+        : drawUniform() < 0.05;
     if (daysAgo === 0 || isUnlogged) return [];
-    const severity = getBaseSeverity(daysAgo) + 0.25 * ((stressLevels[daysAgo + STRESS_LAG_DAYS] ?? 4) - 4);
-    return buildSampleEntry({ date: addDays(today, -daysAgo), daysAgo, severity, stress }, drawNoise);
+    const severity =
+      getBaseSeverity(daysAgo) + 0.25 * ((stressLevels[daysAgo + STRESS_LAG_DAYS] ?? 4) - 4);
+    return buildSampleEntry(
+      { date: addDays(today, -daysAgo), daysAgo, severity, stress },
+      drawNoise,
+    );
   });
   await insertRows(database, dailyEntries, entries.reverse());
 }

@@ -17,7 +17,12 @@ const SAMPLE_DIARIES = [
   { userId: TEST_LOGINS.empty.id, displayName: 'Robin', diagnosis: 'pso', dayCount: 0 },
   { userId: TEST_LOGINS.oneWeek.id, displayName: 'Alex', diagnosis: 'both', dayCount: 7 },
   { userId: TEST_LOGINS.eightWeeks.id, displayName: 'Sam', diagnosis: 'both', dayCount: 56 },
-  { userId: TEST_LOGINS.tenYears.id, displayName: 'Maximiliane-Josephine', diagnosis: 'both', dayCount: 3653 },
+  {
+    userId: TEST_LOGINS.tenYears.id,
+    displayName: 'Maximiliane-Josephine',
+    diagnosis: 'both',
+    dayCount: 3653,
+  },
 ] as const;
 
 async function insertSampleRecords(context: SampleContext): Promise<void> {
@@ -29,7 +34,10 @@ async function insertSampleRecords(context: SampleContext): Promise<void> {
   await insertSamplePhotos(context);
 }
 
-async function createSampleDiary(adapters: Adapters, { userId, dayCount, ...profile }: (typeof SAMPLE_DIARIES)[number]): Promise<void> {
+async function createSampleDiary(
+  adapters: Adapters,
+  { userId, dayCount, ...profile }: (typeof SAMPLE_DIARIES)[number],
+): Promise<void> {
   const handle = await openDiaryDatabase(adapters.sqlite, userId);
   const today = toLocalDate(new Date());
   await handle.database

@@ -16,7 +16,11 @@ export interface SampleContext {
   dayCount: number;
 }
 
-export async function insertRows<Table extends SQLiteTable>(database: Database, table: Table, rows: SQLiteInsertValue<Table>[]): Promise<void> {
+export async function insertRows<Table extends SQLiteTable>(
+  database: Database,
+  table: Table,
+  rows: SQLiteInsertValue<Table>[],
+): Promise<void> {
   for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
     await database.insert(table).values(rows.slice(start, start + INSERT_BATCH_SIZE));
   }

@@ -1,4 +1,9 @@
-import { createCredentials, readMailedCode, submitCredentials, waitForToday } from '../support/accounts';
+import {
+  createCredentials,
+  readMailedCode,
+  submitCredentials,
+  waitForToday,
+} from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { enterText, getControl, getVisibleText, pressControl } from '../support/controls';
 import { expect, test } from '../support/test';

@@ -19,10 +19,16 @@ export function createCredentials(): Credentials {
 }
 
 export async function waitForToday(page: Page): Promise<void> {
-  await expect(getControl(page, 'The last 7 days', 'group')).toBeVisible({ timeout: SIGN_IN_TIMEOUT_MS });
+  await expect(getControl(page, 'The last 7 days', 'group')).toBeVisible({
+    timeout: SIGN_IN_TIMEOUT_MS,
+  });
 }
 
-export async function submitCredentials(page: Page, action: 'Sign in' | 'Create account', { email, password }: Credentials): Promise<void> {
+export async function submitCredentials(
+  page: Page,
+  action: 'Sign in' | 'Create account',
+  { email, password }: Credentials,
+): Promise<void> {
   await page.goto('/');
   await pressControl(page, action);
   await enterText(page, 'E-mail address', email);

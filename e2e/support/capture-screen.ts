@@ -7,7 +7,10 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 function measureHiddenHeight(page: Page): Promise<number> {
   return page.evaluate(() => {
     const scope = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document;
-    const scrollViews = [...scope.querySelectorAll('div')].filter((element) => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'));
+    const scrollViews = [...scope.querySelectorAll('div')].filter(
+      (element) =>
+        getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
+    );
     return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
   });
 }
@@ -19,7 +22,9 @@ async function expectNoAxeViolation(page: Page, name: string): Promise<void> {
     // This rule is about scrolling a web page with the Tab key. A phone scrolls any scroll view.
     .disableRules('scrollable-region-focusable')
     .analyze();
-  const descriptions = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+  const descriptions = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html}`),
+  );
   expect.soft(descriptions, `axe violations on ${name}`).toEqual([]);
 }
 
@@ -35,8 +40,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
-    await page.screenshot({ path: `screenshots/${projectName}/${name}-${colorScheme}.png`, animations: 'disabled' });
+    await page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
+    await page.screenshot({
+      path: `screenshots/${projectName}/${name}-${colorScheme}.png`,
+      animations: 'disabled',
+    });
     if (projectName === 'screens-390') await expectNoAxeViolation(page, `${name}-${colorScheme}`);
   }
   await page.setViewportSize(viewport);

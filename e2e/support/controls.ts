@@ -2,7 +2,11 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 type Role = Parameters<Page['getByRole']>[0];
 
-export function getControl(scope: Page | Locator, name: string | RegExp, role: Role = 'button'): Locator {
+export function getControl(
+  scope: Page | Locator,
+  name: string | RegExp,
+  role: Role = 'button',
+): Locator {
   return scope.getByRole(role, { name, exact: true });
 }
 
@@ -11,7 +15,11 @@ export function getVisibleText(scope: Page | Locator, text: string | RegExp): Lo
   return scope.getByText(text, { exact: true }).filter({ visible: true });
 }
 
-export async function pressControl(scope: Page | Locator, name: string | RegExp, role?: Role): Promise<void> {
+export async function pressControl(
+  scope: Page | Locator,
+  name: string | RegExp,
+  role?: Role,
+): Promise<void> {
   await getControl(scope, name, role).click();
 }
 

@@ -8,7 +8,20 @@ export interface DeviceOptions {
 }
 
 /** Every field that the app may send. None of them holds diary data. */
-const ALLOWED_REQUEST_FIELDS = new Set(['email', 'password', 'currentPassword', 'code', 'displayName', 'diagnosis', 'bio', 'published', 'id', 'text', 'cursor', 'limit']);
+const ALLOWED_REQUEST_FIELDS = new Set([
+  'email',
+  'password',
+  'currentPassword',
+  'code',
+  'displayName',
+  'diagnosis',
+  'bio',
+  'published',
+  'id',
+  'text',
+  'cursor',
+  'limit',
+]);
 
 function findPrivacyViolations(request: Request): string[] {
   const url = new URL(request.url());
@@ -17,7 +30,9 @@ function findPrivacyViolations(request: Request): string[] {
   if (url.origin === APP_URL) return request.postData() ? [`Body sent to ${url.pathname}`] : [];
 
   const fields = [...url.searchParams.keys(), ...Object.keys(request.postDataJSON() ?? {})];
-  return fields.filter((field) => !ALLOWED_REQUEST_FIELDS.has(field)).map((field) => `Field ${field} sent to ${url.pathname}`);
+  return fields
+    .filter((field) => !ALLOWED_REQUEST_FIELDS.has(field))
+    .map((field) => `Field ${field} sent to ${url.pathname}`);
 }
 
 /** Returns a list that grows with each request to another host or with a diary field. */

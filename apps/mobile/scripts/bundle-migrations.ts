@@ -5,6 +5,11 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 const MIGRATIONS_DIRECTORY = 'src/db/migrations';
 
-const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map((migration) => migration.sql.map((statement) => statement.trim()));
+const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map((migration) =>
+  migration.sql.map((statement) => statement.trim()),
+);
 
-writeFileSync(`${MIGRATIONS_DIRECTORY}/statements.json`, `${JSON.stringify(migrations, null, 2)}\n`);
+writeFileSync(
+  `${MIGRATIONS_DIRECTORY}/statements.json`,
+  `${JSON.stringify(migrations, null, 2)}\n`,
+);

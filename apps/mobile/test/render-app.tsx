@@ -41,7 +41,10 @@ export async function flushUpdates(): Promise<void> {
 }
 
 /** Renders the app with its production adapters, on fake timers. */
-export async function launchApp({ now = `${TODAY}T18:00`, adapters }: LaunchOptions = {}): Promise<void> {
+export async function launchApp({
+  now = `${TODAY}T18:00`,
+  adapters,
+}: LaunchOptions = {}): Promise<void> {
   jest.useFakeTimers({ now: new Date(now) });
   hideSnackbar();
   render(<App adapters={{ ...nativeAdapters, ...adapters }} apiUrl="https://api.example.com" />);
@@ -61,10 +64,17 @@ export async function navigateTo(href: Href): Promise<void> {
 }
 
 /** Launches the app signed in. Returns a second connection to the account's database. */
-export async function launchDiary({ href, user = TEST_USER, profile = {}, insertData, ...launchOptions }: DiaryOptions = {}): Promise<Database> {
+export async function launchDiary({
+  href,
+  user = TEST_USER,
+  profile = {},
+  insertData,
+  ...launchOptions
+}: DiaryOptions = {}): Promise<Database> {
   await startSession(nativeAdapters, { token: TEST_TOKEN, user });
   const database = await openTestDatabase(user.id);
-  if (profile) await database.insert(profiles).values(buildProfile({ userId: user.id, ...profile }));
+  if (profile)
+    await database.insert(profiles).values(buildProfile({ userId: user.id, ...profile }));
   await insertData?.(database);
 
   await launchApp(launchOptions);

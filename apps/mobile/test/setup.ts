@@ -11,10 +11,10 @@ import { resetKeyValueStores } from './key-value-stores';
 import { resetNotificationCenter } from './notification-center';
 import { resetSqliteEngine } from './sqlite-engine';
 
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('@/route-context', () => ({
-  routeContext: require('expo-router/testing-library').getMockContext(`${__dirname}/../app`),
-}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('@/route-context', () => require('./route-context'));
 
 fc.configureGlobal({ seed: 20270109 });
 configure({ asyncUtilTimeout: 3000 });

@@ -29,16 +29,24 @@ export function openConnection(fileName: string): Libsql.Database {
   return connection;
 }
 
-export function executeStatement(connection: Libsql.Database, sql: string, parameters: unknown[] = []): unknown[] {
+export function executeStatement(
+  connection: Libsql.Database,
+  sql: string,
+  parameters: unknown[] = [],
+): unknown[] {
   if (!connection.open) throw new Error('Access to closed resource');
   if (sqliteEngine.failurePattern?.test(sql)) throw new Error('database or disk is full');
 
   const statement = connection.prepare(sql);
-  const values = parameters.map((value) => (typeof value === 'boolean' ? Number(value) : (value ?? null)));
+  const values = parameters.map((value) =>
+    typeof value === 'boolean' ? Number(value) : (value ?? null),
+  );
   const returnsRows = statement.columns().length > 0;
   if (!returnsRows) statement.run(values);
   // Copied, because the native module's arrays belong to another realm than the test's.
-  const rows = returnsRows ? Array.from(statement.raw().all(values), (row) => [...(row as unknown[])]) : [];
+  const rows = returnsRows
+    ? Array.from(statement.raw().all(values), (row) => [...(row as unknown[])])
+    : [];
   sqliteEngine.statements.push({ sql, rowCount: rows.length });
   return rows;
 }

@@ -9,5 +9,11 @@ export default function SignInScreen(): ReactNode {
   const { email } = useLocalSearchParams<{ email?: string }>();
   const endedSessionEmail = useSessionStore((session) => session.user?.email);
   const mutation = usePasswordSignIn();
-  return <CredentialsScreen mode="signIn" initialEmail={email ?? endedSessionEmail} mutation={mutation} />;
+  return (
+    <CredentialsScreen
+      mode="signIn"
+      initialEmail={email ?? endedSessionEmail}
+      mutation={mutation}
+    />
+  );
 }

@@ -13,7 +13,13 @@ export default function SignUpScreen(): ReactNode {
   const email = mutation.variables?.email;
   return (
     <CredentialsScreen mode="signUp" mutation={mutation}>
-      {getApiErrorCode(mutation.error) === 'email_taken' && <Button variant="secondary" label={t('signUp.signInInstead')} onPress={() => router.replace({ pathname: '/sign-in', params: { email } })} />}
+      {getApiErrorCode(mutation.error) === 'email_taken' && (
+        <Button
+          variant="secondary"
+          label={t('signUp.signInInstead')}
+          onPress={() => router.replace({ pathname: '/sign-in', params: { email } })}
+        />
+      )}
     </CredentialsScreen>
   );
 }

@@ -29,12 +29,24 @@ export default function WelcomeScreen(): ReactNode {
             <WelcomeIntro hasSessionEnded={hasSessionEnded} />
             <Column gap="md">
               {hasSessionEnded ? (
-                <Button label={t('welcome.continueToDiary')} onPress={() => statusMutation.mutate('diaryOnly')} />
+                <Button
+                  label={t('welcome.continueToDiary')}
+                  onPress={() => statusMutation.mutate('diaryOnly')}
+                />
               ) : (
                 <Button label={t('signUp.title')} onPress={() => router.push('/sign-up')} />
               )}
-              <Button variant="secondary" label={t('signIn.title')} onPress={() => router.push('/sign-in')} />
-              <AppText variant="caption" color="textSecondary" align="center" style={styles.disclaimer}>
+              <Button
+                variant="secondary"
+                label={t('signIn.title')}
+                onPress={() => router.push('/sign-in')}
+              />
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                align="center"
+                style={styles.disclaimer}
+              >
                 {t('common:disclaimer')}
               </AppText>
             </Column>

@@ -18,21 +18,33 @@ export default function OnboardingScreen(): ReactNode {
   const { t } = useTranslation(['common', 'onboarding']);
   const [step, setStep] = useState<StepName>('profile');
   const [programType, setProgramType] = useState<ProgramType | null>(null);
-  const { control, handleSubmit, getValues } = useSchemaForm(profileValuesSchema, { displayName: '', reminderTime: null });
+  const { control, handleSubmit, getValues } = useSchemaForm(profileValuesSchema, {
+    displayName: '',
+    reminderTime: null,
+  });
   const { field: reminderField } = useController({ control, name: 'reminderTime' });
   const mutation = useCompleteOnboarding();
 
   switch (step) {
     case 'profile':
       return (
-        <OnboardingStep name={step} footer={<Button label={t('continue')} onPress={handleSubmit(() => setStep('reminder'))} />}>
+        <OnboardingStep
+          name={step}
+          footer={
+            <Button label={t('continue')} onPress={handleSubmit(() => setStep('reminder'))} />
+          }
+        >
           <ProfileFields control={control} />
           <ExistingDiaryOptions />
         </OnboardingStep>
       );
     case 'reminder':
       return (
-        <OnboardingStep name={step} onBack={() => setStep('profile')} footer={<Button label={t('continue')} onPress={() => setStep('program')} />}>
+        <OnboardingStep
+          name={step}
+          onBack={() => setStep('profile')}
+          footer={<Button label={t('continue')} onPress={() => setStep('program')} />}
+        >
           <ReminderField time={reminderField.value} onChange={reminderField.onChange} />
         </OnboardingStep>
       );
@@ -44,11 +56,19 @@ export default function OnboardingScreen(): ReactNode {
           footer={
             <>
               {mutation.isError && <FieldError message={t('saveError')} />}
-              <Button label={t('onboarding:finish')} loading={mutation.isPending} onPress={handleSubmit((profile) => mutation.mutate({ profile, programType }))} />
+              <Button
+                label={t('onboarding:finish')}
+                loading={mutation.isPending}
+                onPress={handleSubmit((profile) => mutation.mutate({ profile, programType }))}
+              />
             </>
           }
         >
-          <ProgramChoice value={programType} diagnosis={getValues('diagnosis')} onChange={setProgramType} />
+          <ProgramChoice
+            value={programType}
+            diagnosis={getValues('diagnosis')}
+            onChange={setProgramType}
+          />
         </OnboardingStep>
       );
   }

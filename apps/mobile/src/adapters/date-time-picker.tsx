@@ -22,7 +22,11 @@ const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
 
 function Picker({ onChange, ...pickerProps }: DateTimePickerProps): ReactNode {
   return (
-    <NativeDateTimePicker {...pickerProps} display={Platform.OS === 'ios' ? IOS_DISPLAYS[pickerProps.mode] : 'default'} onValueChange={(_event, value) => onChange(value)} />
+    <NativeDateTimePicker
+      {...pickerProps}
+      display={Platform.OS === 'ios' ? IOS_DISPLAYS[pickerProps.mode] : 'default'}
+      onValueChange={(_event, value) => onChange(value)}
+    />
   );
 }
 

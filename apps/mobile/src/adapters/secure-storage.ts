@@ -1,4 +1,9 @@
-import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
 
 import type { KeyValueStorage } from './key-value-storage';
 
@@ -6,6 +11,7 @@ import type { KeyValueStorage } from './key-value-storage';
 export const expoSecureStorage: KeyValueStorage = {
   // A value that the Keystore cannot decrypt counts as missing.
   getItem: (key) => getItemAsync(key).catch(() => null),
-  setItem: (key, value) => setItemAsync(key, value, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+  setItem: (key, value) =>
+    setItemAsync(key, value, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
   removeItem: (key) => deleteItemAsync(key),
 };

@@ -9,7 +9,11 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiClient {
   /** Calls an operation of openapi.json. Rejects with an `ApiError`. */
-  sendRequest: <M extends Method, P extends PathOf<M>>(method: M, pathTemplate: P, options?: RequestOptions<paths[P][M]>) => Promise<ResponseBody<paths[P][M]>>;
+  sendRequest: <M extends Method, P extends PathOf<M>>(
+    method: M,
+    pathTemplate: P,
+    options?: RequestOptions<paths[P][M]>,
+  ) => Promise<ResponseBody<paths[P][M]>>;
 }
 
 interface ApiClientOptions {
@@ -31,16 +35,27 @@ function classifyError({ response }: AxiosError<Partial<ErrorResponse> | undefin
   return { kind: 'rejected', status: response.status, ...error };
 }
 
-export function createApiClient({ baseUrl, getToken, onSessionEnded }: ApiClientOptions): ApiClient {
-  async function sendRequest(method: Method, pathTemplate: string, { path = {}, query, body }: UntypedRequestOptions = {}): Promise<unknown> {
+export function createApiClient({
+  baseUrl,
+  getToken,
+  onSessionEnded,
+}: ApiClientOptions): ApiClient {
+  async function sendRequest(
+    method: Method,
+    pathTemplate: string,
+    { path = {}, query, body }: UntypedRequestOptions = {},
+  ): Promise<unknown> {
     const token = getToken();
     // Android reports axios's own timeout as a network error, so a signal enforces the deadline.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const response = await axios.request<unknown>({ baseURL: baseUrl,
+      const response = await axios.request<unknown>({
+        baseURL: baseUrl,
         method,
-        url: pathTemplate.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(String(path[name]))),
+        url: pathTemplate.replace(/\{(\w+)\}/g, (_, name: string) =>
+          encodeURIComponent(String(path[name])),
+        ),
         params: query,
         data: body,
         headers: token ? { Authorization: `Bearer ${token}` } : {},

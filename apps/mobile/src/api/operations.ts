@@ -7,9 +7,14 @@ export type PathOf<M extends Method> = {
   [P in keyof paths]: paths[P] extends Record<M, object> ? P : never;
 }[keyof paths];
 
-type JsonContent<Value> = Value extends { content: { 'application/json': infer Json } } ? Json : undefined;
+type JsonContent<Value> = Value extends { content: { 'application/json': infer Json } }
+  ? Json
+  : undefined;
 
-export type RequestOptions<Operation> = Operation extends { parameters: infer Parameters; requestBody?: infer Body }
+export type RequestOptions<Operation> = Operation extends {
+  parameters: infer Parameters;
+  requestBody?: infer Body;
+}
   ? Pick<Parameters, Extract<keyof Parameters, 'path' | 'query'>> & { body?: JsonContent<Body> }
   : never;
 

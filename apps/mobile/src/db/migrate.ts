@@ -6,10 +6,15 @@ import type { Database } from './database';
  * Applies the `migrations` that the database lacks, each in one transaction. SQLite's
  * `user_version` holds the number that have been applied.
  */
-export async function migrateDatabase(database: Database, migrations: readonly string[][]): Promise<void> {
+export async function migrateDatabase(
+  database: Database,
+  migrations: readonly string[][],
+): Promise<void> {
   const [appliedCount] = await database.get<[number]>(sql`PRAGMA user_version`);
   if (appliedCount > migrations.length) {
-    throw new Error(`user_version ${appliedCount} is newer than the supported version ${migrations.length}`);
+    throw new Error(
+      `user_version ${appliedCount} is newer than the supported version ${migrations.length}`,
+    );
   }
 
   for (const [index, statements] of migrations.entries()) {

@@ -1,4 +1,9 @@
-import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useId } from 'react';
 
@@ -20,7 +25,11 @@ interface DiaryQueryOptions {
  * Reads diary data and keeps it current after every `useDiaryMutation`. A screen that is not
  * focused reads nothing until it is, so a save costs only the queries of the visible screen.
  */
-export function useDiaryQuery<Data>(key: QueryKey, readData: ReadData<Data>, { enabled, keepsPreviousData }: DiaryQueryOptions = {}): UseQueryResult<Data> {
+export function useDiaryQuery<Data>(
+  key: QueryKey,
+  readData: ReadData<Data>,
+  { enabled, keepsPreviousData }: DiaryQueryOptions = {},
+): UseQueryResult<Data> {
   const { database } = useDiary();
   return useQuery({
     queryKey: [...DIARY_QUERY_KEY, ...key],
@@ -33,7 +42,10 @@ export function useDiaryQuery<Data>(key: QueryKey, readData: ReadData<Data>, { e
 }
 
 /** Reads diary data once per mount and never from a cache: the initial values of a form. */
-export function useDiarySnapshot<Data>(key: QueryKey, readData: ReadData<Data>): UseQueryResult<Data> {
+export function useDiarySnapshot<Data>(
+  key: QueryKey,
+  readData: ReadData<Data>,
+): UseQueryResult<Data> {
   const { database } = useDiary();
   return useQuery({
     queryKey: ['snapshot', useId(), ...key],

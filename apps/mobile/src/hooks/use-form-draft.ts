@@ -11,7 +11,10 @@ import { useDiary } from './use-diary';
  * Stores the form's values under `draftKey` on every change, so that they survive Back and a
  * process restart. The form loads them with `findDraft`; its save calls `deleteDraft`.
  */
-export function useFormDraft<Input extends FieldValues, Output>({ subscribe }: UseFormReturn<Input, unknown, Output>, draftKey: string): void {
+export function useFormDraft<Input extends FieldValues, Output>(
+  { subscribe }: UseFormReturn<Input, unknown, Output>,
+  draftKey: string,
+): void {
   const { t } = useTranslation();
   const { database } = useDiary();
   useEffect(
@@ -19,7 +22,9 @@ export function useFormDraft<Input extends FieldValues, Output>({ subscribe }: U
       subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          saveDraft(database, draftKey, { ...values }).catch(() => showSnackbar({ message: t('draftError') }));
+          saveDraft(database, draftKey, { ...values }).catch(() =>
+            showSnackbar({ message: t('draftError') }),
+          );
         },
       }),
     [subscribe, database, draftKey, t],

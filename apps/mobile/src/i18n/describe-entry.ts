@@ -7,7 +7,10 @@ import { i18n } from './index';
 /** "Right knee" */
 export function describeJoint(jointId: JointId): string {
   const { side, name } = parseJointId(jointId);
-  return i18n.t('entry:jointName', { side: i18n.t(`entry:sides.${side}`), joint: i18n.t(`entry:joints.${name}`).toLowerCase() });
+  return i18n.t('entry:jointName', {
+    side: i18n.t(`entry:sides.${side}`),
+    joint: i18n.t(`entry:joints.${name}`).toLowerCase(),
+  });
 }
 
 export function describeTriggerTag(tag: string): string {
@@ -19,5 +22,8 @@ export function describeTriggerTag(tag: string): string {
 export function describeDay(date: LocalDate, score: number | null, isFlare: boolean): string {
   const dateText = formatDate(date, 'longDay');
   if (score === null) return i18n.t('entry:day.unlogged', { date: dateText });
-  return i18n.t(isFlare ? 'entry:day.flare' : 'entry:day.logged', { date: dateText, score: formatScore(score) });
+  return i18n.t(isFlare ? 'entry:day.flare' : 'entry:day.logged', {
+    date: dateText,
+    score: formatScore(score),
+  });
 }

@@ -30,11 +30,16 @@ const CLOCK_REFERENCE_DATE = '2001-01-15';
 // Constructing a formatter costs far more than using one.
 const dateFormatters = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
 const numberFormatter = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
-const scoreFormatter = new Intl.NumberFormat(undefined, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+const scoreFormatter = new Intl.NumberFormat(undefined, {
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+});
 
 // Local dates and times have no time zone, so they are both parsed and formatted as UTC.
 function formatAsUtc(isoText: string, options: Intl.DateTimeFormatOptions): string {
-  const formatter = dateFormatters.get(options) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  const formatter =
+    dateFormatters.get(options) ??
+    new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
   dateFormatters.set(options, formatter);
   return formatter.format(new Date(isoText));
 }
@@ -44,11 +49,18 @@ export function formatDate(date: LocalDate, style: keyof typeof DATE_STYLES): st
 }
 
 /** Formats `date` with its year only when that is not the year of `today`. */
-export function formatDay(date: LocalDate, today: LocalDate, style: 'dayMonth' | 'longDay' = 'dayMonth'): string {
+export function formatDay(
+  date: LocalDate,
+  today: LocalDate,
+  style: 'dayMonth' | 'longDay' = 'dayMonth',
+): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? style : `${style}Year`);
 }
 
-export function formatDateRange({ startDate, endDate }: DateRange, style: keyof typeof DATE_STYLES = 'dayMonthYear'): string {
+export function formatDateRange(
+  { startDate, endDate }: DateRange,
+  style: keyof typeof DATE_STYLES = 'dayMonthYear',
+): string {
   return `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
 }
 

@@ -1,5 +1,17 @@
-import { addDays, type DateRange, getTrailingRange, isDateInRange, type LocalDate } from '@psolace/core/dates';
-import { calculateBodySurfaceAreaPercent, type DailyEntry, type EntryDraft, type EntryValues, getEditWindow } from '@psolace/core/entries';
+import {
+  addDays,
+  type DateRange,
+  getTrailingRange,
+  isDateInRange,
+  type LocalDate,
+} from '@psolace/core/dates';
+import {
+  calculateBodySurfaceAreaPercent,
+  type DailyEntry,
+  type EntryDraft,
+  type EntryValues,
+  getEditWindow,
+} from '@psolace/core/entries';
 import { getElapsedRange, type ProgramRun } from '@psolace/core/programs';
 
 import type { Database } from '@/db/database';
@@ -35,13 +47,24 @@ export function getEntryDraftKey(date: LocalDate): string {
   return `entry:${date}`;
 }
 
-async function loadDateRules(database: Database, date: LocalDate, today: LocalDate): Promise<Pick<EntryFormData, 'editWindow' | 'programRun'>> {
+async function loadDateRules(
+  database: Database,
+  date: LocalDate,
+  today: LocalDate,
+): Promise<Pick<EntryFormData, 'editWindow' | 'programRun'>> {
   const activeRun = await refreshActiveRun(database, today);
   const runs = activeRun ? [activeRun] : await listProgramRuns(database);
-  return { editWindow: getEditWindow(today, activeRun?.startDate ?? null), programRun: runs.find((run) => isDateInRange(date, getElapsedRange(run, today))) ?? null };
+  return {
+    editWindow: getEditWindow(today, activeRun?.startDate ?? null),
+    programRun: runs.find((run) => isDateInRange(date, getElapsedRange(run, today))) ?? null,
+  };
 }
 
-export async function loadEntryFormData(database: Database, date: LocalDate, today: LocalDate): Promise<EntryFormData> {
+export async function loadEntryFormData(
+  database: Database,
+  date: LocalDate,
+  today: LocalDate,
+): Promise<EntryFormData> {
   return {
     date,
     entry: await findEntry(database, date),
@@ -53,10 +76,15 @@ export async function loadEntryFormData(database: Database, date: LocalDate, tod
 }
 
 /** Stores the entry of `date` with its derived fields. Rejects a date outside the edit window. */
-export async function saveEntry(database: Database, { date, values, today }: EntryChange): Promise<void> {
+export async function saveEntry(
+  database: Database,
+  { date, values, today }: EntryChange,
+): Promise<void> {
   const { editWindow, programRun } = await loadDateRules(database, date, today);
   if (!isDateInRange(date, editWindow)) {
-    throw new EditWindowError(`date ${date} is outside the edit window ${editWindow.startDate} to ${editWindow.endDate}`);
+    throw new EditWindowError(
+      `date ${date} is outside the edit window ${editWindow.startDate} to ${editWindow.endDate}`,
+    );
   }
   await upsertEntry(database, {
     ...values,
@@ -67,7 +95,10 @@ export async function saveEntry(database: Database, { date, values, today }: Ent
   });
 }
 
-export async function saveEntryAndDeleteDraft(database: Database, change: EntryChange): Promise<void> {
+export async function saveEntryAndDeleteDraft(
+  database: Database,
+  change: EntryChange,
+): Promise<void> {
   await database.transaction(async (transaction) => {
     await saveEntry(transaction, change);
     await deleteDraft(transaction, getEntryDraftKey(change.date));

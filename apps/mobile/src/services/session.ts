@@ -10,8 +10,13 @@ type SessionStorage = Pick<Adapters, 'deviceStorage' | 'secureStorage'>;
 type StoredAccount = Pick<Session, 'status' | 'user'>;
 
 async function readSession({ deviceStorage, secureStorage }: SessionStorage): Promise<Session> {
-  const [accountJson, token] = await Promise.all([deviceStorage.getItem(ACCOUNT_KEY), secureStorage.getItem(TOKEN_KEY)]);
-  const { status, user } = accountJson ? (JSON.parse(accountJson) as StoredAccount) : SIGNED_OUT_SESSION;
+  const [accountJson, token] = await Promise.all([
+    deviceStorage.getItem(ACCOUNT_KEY),
+    secureStorage.getItem(TOKEN_KEY),
+  ]);
+  const { status, user } = accountJson
+    ? (JSON.parse(accountJson) as StoredAccount)
+    : SIGNED_OUT_SESSION;
 
   if (!user) {
     // The iOS Keychain can keep the token of a previous installation.
@@ -22,7 +27,10 @@ async function readSession({ deviceStorage, secureStorage }: SessionStorage): Pr
   return { status: status === 'diaryOnly' ? status : 'expired', user, token: null };
 }
 
-async function saveSession({ deviceStorage, secureStorage }: SessionStorage, session: Session): Promise<void> {
+async function saveSession(
+  { deviceStorage, secureStorage }: SessionStorage,
+  session: Session,
+): Promise<void> {
   const { token, ...account } = session;
   await (token ? secureStorage.setItem(TOKEN_KEY, token) : secureStorage.removeItem(TOKEN_KEY));
   await deviceStorage.setItem(ACCOUNT_KEY, JSON.stringify(account satisfies StoredAccount));
@@ -35,7 +43,10 @@ export async function restoreSession(storage: SessionStorage): Promise<void> {
 }
 
 /** Stores the result of a sign-in, or a changed `user` of the current session. */
-export async function startSession(storage: SessionStorage, { token, user }: ApiSession): Promise<void> {
+export async function startSession(
+  storage: SessionStorage,
+  { token, user }: ApiSession,
+): Promise<void> {
   await saveSession(storage, { status: 'signedIn', user, token });
 }
 
@@ -47,7 +58,10 @@ export async function expireSession(storage: SessionStorage, token: string): Pro
 }
 
 /** Moves an ended session between Welcome (`expired`) and its diary (`diaryOnly`). */
-export async function setEndedSessionStatus(storage: SessionStorage, status: 'expired' | 'diaryOnly'): Promise<void> {
+export async function setEndedSessionStatus(
+  storage: SessionStorage,
+  status: 'expired' | 'diaryOnly',
+): Promise<void> {
   const { user } = useSessionStore.getState();
   if (user) await saveSession(storage, { status, user, token: null });
 }

@@ -5,7 +5,9 @@ interface SnackbarMessage {
   action?: { label: string; onPress: () => unknown };
 }
 
-export const useSnackbarStore = create<{ snackbar: SnackbarMessage | null }>(() => ({ snackbar: null }));
+export const useSnackbarStore = create<{ snackbar: SnackbarMessage | null }>(() => ({
+  snackbar: null,
+}));
 
 export function showSnackbar(snackbar: SnackbarMessage): void {
   useSnackbarStore.setState({ snackbar });

@@ -31,7 +31,9 @@ export function CodeScreen({ email, onVerified }: CodeScreenProps): ReactNode {
   const verifyMutation = useVerifyCode();
   const resendMutation = useRequestCode();
 
-  const submitCode = handleSubmit(({ code }) => verifyMutation.mutate({ email, code }, { onSuccess: onVerified }));
+  const submitCode = handleSubmit(({ code }) =>
+    verifyMutation.mutate({ email, code }, { onSuccess: onVerified }),
+  );
   const resendCode = (): void => resendMutation.mutate(email);
   const handleChangeText = (text: string): void => {
     field.onChange(text);
@@ -39,15 +41,36 @@ export function CodeScreen({ email, onVerified }: CodeScreenProps): ReactNode {
   };
 
   return (
-    <Screen title={t('code.title')} footer={<Button label={t('code.submit')} loading={verifyMutation.isPending} onPress={submitCode} />}>
+    <Screen
+      title={t('code.title')}
+      footer={
+        <Button label={t('code.submit')} loading={verifyMutation.isPending} onPress={submitCode} />
+      }
+    >
       <AppText color="textSecondary">{t('code.intro', { email })}</AppText>
       <Card>
-        <TextField label={t('code.label')} inputMode="numeric" autoComplete="one-time-code" autoFocus value={field.value} error={fieldState.error?.message} onChangeText={handleChangeText} style={styles.code} />
+        <TextField
+          label={t('code.label')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          value={field.value}
+          error={fieldState.error?.message}
+          onChangeText={handleChangeText}
+          style={styles.code}
+        />
         <RequestErrorNotice error={verifyMutation.error} onRetry={submitCode} />
       </Card>
       <Card tone="primary">
-        <AppText variant="secondary">{t(resendMutation.isSuccess ? 'code.resent' : 'code.missing')}</AppText>
-        <Button variant="secondary" label={t('code.resend')} loading={resendMutation.isPending} onPress={resendCode} />
+        <AppText variant="secondary">
+          {t(resendMutation.isSuccess ? 'code.resent' : 'code.missing')}
+        </AppText>
+        <Button
+          variant="secondary"
+          label={t('code.resend')}
+          loading={resendMutation.isPending}
+          onPress={resendCode}
+        />
       </Card>
       <RequestErrorNotice error={resendMutation.error} onRetry={resendCode} />
     </Screen>
@@ -55,5 +78,10 @@ export function CodeScreen({ email, onVerified }: CodeScreenProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  code: { fontFamily: fontFamilies.semiBold, fontSize: textVariants.title.fontSize, letterSpacing: spacing.sm, textAlign: 'center' },
+  code: {
+    fontFamily: fontFamilies.semiBold,
+    fontSize: textVariants.title.fontSize,
+    letterSpacing: spacing.sm,
+    textAlign: 'center',
+  },
 });

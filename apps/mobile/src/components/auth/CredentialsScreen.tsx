@@ -4,7 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { emailSchema, newPasswordSchema, PASSWORD_MIN_LENGTH, passwordSchema } from '@/api/input-schemas';
+import {
+  emailSchema,
+  newPasswordSchema,
+  PASSWORD_MIN_LENGTH,
+  passwordSchema,
+} from '@/api/input-schemas';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -28,7 +33,12 @@ interface CredentialsScreenProps {
   children?: ReactNode;
 }
 
-export function CredentialsScreen({ mode, initialEmail = '', mutation, children }: CredentialsScreenProps): ReactNode {
+export function CredentialsScreen({
+  mode,
+  initialEmail = '',
+  mutation,
+  children,
+}: CredentialsScreenProps): ReactNode {
   const { t } = useTranslation('auth');
   const form = useSchemaForm(SCHEMAS[mode], { email: initialEmail, password: '' });
   const codeMutation = useRequestCode();
@@ -39,21 +49,58 @@ export function CredentialsScreen({ mode, initialEmail = '', mutation, children 
     form.clearErrors('password');
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
     const email = emailSchema.parse(form.getValues('email'));
-    codeMutation.mutate(email, { onSuccess: () => router.push({ pathname: '/code', params: { email } }) });
+    codeMutation.mutate(email, {
+      onSuccess: () => router.push({ pathname: '/code', params: { email } }),
+    });
   };
 
   return (
-    <Screen title={t(`${mode}.title`)} footer={<Button label={t(`${mode}.title`)} loading={mutation.isPending} onPress={submitCredentials} />}>
+    <Screen
+      title={t(`${mode}.title`)}
+      footer={
+        <Button
+          label={t(`${mode}.title`)}
+          loading={mutation.isPending}
+          onPress={submitCredentials}
+        />
+      }
+    >
       <AppText color="textSecondary">{t(`${mode}.intro`)}</AppText>
       <RequestErrorNotice error={mutation.error} onRetry={submitCredentials} />
       {children}
       <Card gap="lg">
-        <FormTextField control={form.control} name="email" label={t('email')} inputMode="email" autoComplete="email" textContentType="username" autoCapitalize="none" autoCorrect={false} returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus('password')} />
-        <FormPasswordField control={form.control} name="password" label={t('password')} hint={isSignUp ? t('passwordHint', { count: PASSWORD_MIN_LENGTH }) : undefined} autoComplete={isSignUp ? 'new-password' : 'current-password'} returnKeyType="go" onSubmitEditing={() => void submitCredentials()} />
+        <FormTextField
+          control={form.control}
+          name="email"
+          label={t('email')}
+          inputMode="email"
+          autoComplete="email"
+          textContentType="username"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormPasswordField
+          control={form.control}
+          name="password"
+          label={t('password')}
+          hint={isSignUp ? t('passwordHint', { count: PASSWORD_MIN_LENGTH }) : undefined}
+          autoComplete={isSignUp ? 'new-password' : 'current-password'}
+          returnKeyType="go"
+          onSubmitEditing={() => void submitCredentials()}
+        />
       </Card>
       <Card tone="primary">
         <AppText variant="secondary">{t(`${mode}.codeAlternative`)}</AppText>
-        <Button variant="secondary" icon="mail-outline" label={t('requestCode')} loading={codeMutation.isPending} onPress={requestCode} />
+        <Button
+          variant="secondary"
+          icon="mail-outline"
+          label={t('requestCode')}
+          loading={codeMutation.isPending}
+          onPress={requestCode}
+        />
       </Card>
       <RequestErrorNotice error={codeMutation.error} onRetry={requestCode} />
     </Screen>

@@ -14,5 +14,12 @@ export function AnswerField({ name, hint }: AnswerFieldProps): ReactNode {
   const { t } = useTranslation('entry');
   const { control } = useEntryFormContext();
   const { field } = useController({ control, name });
-  return <YesNoField label={t(`fields.${name}`)} hint={hint} value={field.value} onChange={field.onChange} />;
+  return (
+    <YesNoField
+      label={t(`fields.${name}`)}
+      hint={hint}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
 }

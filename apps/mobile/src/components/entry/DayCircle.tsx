@@ -22,8 +22,20 @@ export function DayCircle({ score, text, isFlare, isToday }: DayCircleProps): Re
   const level = score === null ? null : getSeverityLevel(score);
   return (
     <View style={[styles.ring, isToday && styles.todayRing]}>
-      <View style={[styles.circle, level === null ? !isToday && styles.unlogged : { backgroundColor: colors.severity[level] }]}>
-        <AppText variant="caption" weight="semiBold" color={level === null ? 'textSecondary' : SEVERITY_TEXT_COLORS[level]} maxFontSizeMultiplier={1.3}>
+      <View
+        style={[
+          styles.circle,
+          level === null
+            ? !isToday && styles.unlogged
+            : { backgroundColor: colors.severity[level] },
+        ]}
+      >
+        <AppText
+          variant="caption"
+          weight="semiBold"
+          color={level === null ? 'textSecondary' : SEVERITY_TEXT_COLORS[level]}
+          maxFontSizeMultiplier={1.3}
+        >
           {text}
         </AppText>
       </View>
@@ -34,10 +46,28 @@ export function DayCircle({ score, text, isFlare, isToday }: DayCircleProps): Re
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    ring: { width: '100%', maxWidth: 46, aspectRatio: 1, padding: 2, borderRadius: radii.pill, borderWidth: 2, borderColor: 'transparent' },
+    ring: {
+      width: '100%',
+      maxWidth: 46,
+      aspectRatio: 1,
+      padding: 2,
+      borderRadius: radii.pill,
+      borderWidth: 2,
+      borderColor: 'transparent',
+    },
     todayRing: { borderColor: colors.primary },
     circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
     unlogged: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputBorder },
-    flareMarker: { position: 'absolute', top: 0, right: 0, width: 11, height: 11, borderWidth: 1.5, borderColor: colors.surface, backgroundColor: colors.flare, transform: [{ rotate: '45deg' }] },
+    flareMarker: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      width: 11,
+      height: 11,
+      borderWidth: 1.5,
+      borderColor: colors.surface,
+      backgroundColor: colors.flare,
+      transform: [{ rotate: '45deg' }],
+    },
   });
 }

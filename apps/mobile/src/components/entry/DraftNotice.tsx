@@ -9,5 +9,11 @@ export function DraftNotice({ formData }: { formData: EntryFormData }): ReactNod
   const { t } = useTranslation('entry');
   const discardMutation = useDiscardEntryDraft(formData);
   if (!formData.draft || discardMutation.isSuccess) return null;
-  return <Notice icon="create-outline" message={t('draft.message')} action={{ label: t('draft.discard'), onPress: discardMutation.mutate }} />;
+  return (
+    <Notice
+      icon="create-outline"
+      message={t('draft.message')}
+      action={{ label: t('draft.discard'), onPress: discardMutation.mutate }}
+    />
+  );
 }

@@ -10,7 +10,27 @@ import { describeJoint, describeTriggerTag } from '@/i18n/describe-entry';
 import { formatNumber } from '@/i18n/format';
 
 const FIELD_NAMES = [
-  'jointSwelling', 'swollenJoints', 'nailChanges', 'bodySurfaceAreaPercent', 'highImpactSites', 'morningStiffnessMinutes', 'fatigue', 'dactylitis', 'heelPain', 'lowBackPain', 'sideEffects', 'mood', 'stress', 'sleepHours', 'sleepQuality', 'alcoholUnits', 'exerciseMinutes', 'smoked', 'dietNote', 'triggerTags', 'note',
+  'jointSwelling',
+  'swollenJoints',
+  'nailChanges',
+  'bodySurfaceAreaPercent',
+  'highImpactSites',
+  'morningStiffnessMinutes',
+  'fatigue',
+  'dactylitis',
+  'heelPain',
+  'lowBackPain',
+  'sideEffects',
+  'mood',
+  'stress',
+  'sleepHours',
+  'sleepQuality',
+  'alcoholUnits',
+  'exerciseMinutes',
+  'smoked',
+  'dietNote',
+  'triggerTags',
+  'note',
 ] as const;
 
 /** Every answered field of `entry` other than the five symptoms. */
@@ -20,7 +40,9 @@ export function EntryAnswers({ entry }: { entry: DailyEntry }): ReactNode {
     ...entry,
     swollenJoints: entry.swollenJoints.map(describeJoint).join(', '),
     triggerTags: entry.triggerTags.map(describeTriggerTag).join(', '),
-    highImpactSites: (entry.highImpactSites ?? []).map((site) => t(`highImpactSites.${site}`)).join(', '),
+    highImpactSites: (entry.highImpactSites ?? [])
+      .map((site) => t(`highImpactSites.${site}`))
+      .join(', '),
   };
 
   const formatAnswer = (answer: string | number | boolean | null): string | null => {

@@ -21,16 +21,29 @@ export function EntryFooter({ formData }: { formData: EntryFormData }): ReactNod
   const saveMutation = useSaveEntry(formData);
 
   // The form is several screens long, so an invalid field can be out of view.
-  const invalidLabels = (Object.keys(errors) as (keyof EntryDraft)[]).map((name) => t(`fields.${name}`).toLowerCase());
+  const invalidLabels = (Object.keys(errors) as (keyof EntryDraft)[]).map((name) =>
+    t(`fields.${name}`).toLowerCase(),
+  );
 
   return (
     <>
-      {invalidLabels.length > 0 && <FieldError message={t('invalidFields', { fields: invalidLabels.join(', ') })} />}
-      {saveMutation.isError && <FieldError message={t(saveMutation.error instanceof EditWindowError ? 'readOnly.refused' : 'common:saveError')} />}
+      {invalidLabels.length > 0 && (
+        <FieldError message={t('invalidFields', { fields: invalidLabels.join(', ') })} />
+      )}
+      {saveMutation.isError && (
+        <FieldError
+          message={t(
+            saveMutation.error instanceof EditWindowError ? 'readOnly.refused' : 'common:saveError',
+          )}
+        />
+      )}
       <Row>
         <Column fill>
           <AppText variant="secondary" weight="semiBold">
-            {t('ratedCount', { rated: ratings.filter((rating) => rating !== null).length, total: SYMPTOMS.length })}
+            {t('ratedCount', {
+              rated: ratings.filter((rating) => rating !== null).length,
+              total: SYMPTOMS.length,
+            })}
           </AppText>
           {!isLargeText && (
             <AppText variant="secondary" color="textSecondary">
@@ -38,7 +51,12 @@ export function EntryFooter({ formData }: { formData: EntryFormData }): ReactNod
             </AppText>
           )}
         </Column>
-        <Button fill label={t('common:save')} loading={saveMutation.isPending || saveMutation.isSuccess} onPress={handleSubmit((values) => saveMutation.mutate(values))} />
+        <Button
+          fill
+          label={t('common:save')}
+          loading={saveMutation.isPending || saveMutation.isSuccess}
+          onPress={handleSubmit((values) => saveMutation.mutate(values))}
+        />
       </Row>
     </>
   );

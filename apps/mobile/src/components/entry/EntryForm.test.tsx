@@ -15,7 +15,10 @@ function openNewEntry() {
 
 function openStoredEntry(overrides: Partial<DailyEntry>) {
   const entry = buildDailyEntry(overrides);
-  return launchDiary({ href: `/entry/${entry.date}`, insertData: (database) => database.insert(dailyEntries).values(entry) });
+  return launchDiary({
+    href: `/entry/${entry.date}`,
+    insertData: (database) => database.insert(dailyEntries).values(entry),
+  });
 }
 
 async function saveAllClear() {
@@ -49,7 +52,15 @@ describe('saving', () => {
 
     await saveAllClear();
 
-    expect(await findEntry(database, TODAY)).toMatchObject({ mood: null, stress: null, sleepHours: null, sleepQuality: null, alcoholUnits: null, exerciseMinutes: null, smoked: null });
+    expect(await findEntry(database, TODAY)).toMatchObject({
+      mood: null,
+      stress: null,
+      sleepHours: null,
+      sleepQuality: null,
+      alcoholUnits: null,
+      exerciseMinutes: null,
+      smoked: null,
+    });
   });
 
   it('reads a decimal comma in sleep hours', async () => {
@@ -115,7 +126,9 @@ describe('drafts', () => {
     await restartApp();
     await navigateTo(`/entry/${TODAY}`);
 
-    expect(screen.getByRole('adjustable', { name: 'Itching' })).toHaveAccessibilityValue({ now: 4 });
+    expect(screen.getByRole('adjustable', { name: 'Itching' })).toHaveAccessibilityValue({
+      now: 4,
+    });
   });
 
   it('returns to the stored entry when the draft is discarded', async () => {
@@ -186,5 +199,7 @@ it('re-renders no other field when one slider moves', async () => {
 
   await setSlider('Scaling', 3);
 
-  expect(new Set(fieldLabelSpy.mock.calls.map(([props]) => props.label))).toEqual(new Set(['Scaling']));
+  expect(new Set(fieldLabelSpy.mock.calls.map(([props]) => props.label))).toEqual(
+    new Set(['Scaling']),
+  );
 });

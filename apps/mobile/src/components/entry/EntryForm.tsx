@@ -41,17 +41,32 @@ export function EntryForm({ header, formData }: EntryFormProps): ReactNode {
         <SkinSection date={date} previousRatings={previousEntry} />
         <JointsSection previousRatings={previousEntry} />
         <SkinQuestions date={date} programRun={programRun} />
-<JointQuestions programRun={programRun} />
+        <JointQuestions programRun={programRun} />
         <EntryTreatmentQuestions date={date} programRun={programRun} />
         <WellbeingSection />
         <LifestyleSection />
         <TagsSection usedTags={usedTags} />
         <Section title={t('sections.note')}>
           <Card>
-            <FormTextField control={form.control} name="note" label={t('fields.note')} placeholder={t('placeholders.note')} lengthLimit={FREE_TEXT_MAX_LENGTH} multiline />
+            <FormTextField
+              control={form.control}
+              name="note"
+              label={t('fields.note')}
+              placeholder={t('placeholders.note')}
+              lengthLimit={FREE_TEXT_MAX_LENGTH}
+              multiline
+            />
           </Card>
         </Section>
-        {entry && <Button variant="danger" icon="trash-outline" label={t('delete')} loading={deleteMutation.isPending} onPress={() => deleteMutation.mutate(entry)} />}
+        {entry && (
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label={t('delete')}
+            loading={deleteMutation.isPending}
+            onPress={() => deleteMutation.mutate(entry)}
+          />
+        )}
       </Screen>
     </FormProvider>
   );

@@ -1,4 +1,10 @@
-import { calculateSymptomScore, type DailyEntry, getFlareReason, SYMPTOM_RANGE, SYMPTOMS } from '@psolace/core/entries';
+import {
+  calculateSymptomScore,
+  type DailyEntry,
+  getFlareReason,
+  SYMPTOM_RANGE,
+  SYMPTOMS,
+} from '@psolace/core/entries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -43,17 +49,41 @@ export function EntryScoreCard({ title, entry, children }: EntryScoreCardProps):
         {flareReason && <Badge tone="flare" icon="flame" label={t('flareDay')} />}
       </Row>
       <Row gap="xl" justify="center" wrap>
-        <ScoreRing label={t('score', { score: formatScore(score) })} valueText={formatScore(score)} caption={t('scoreMax')} progress={score / max} color={flareReason ? 'flare' : 'primary'} />
+        <ScoreRing
+          label={t('score', { score: formatScore(score) })}
+          valueText={formatScore(score)}
+          caption={t('scoreMax')}
+          progress={score / max}
+          color={flareReason ? 'flare' : 'primary'}
+        />
         <Column gap="xs" style={{ flexGrow: 1, flexBasis: RATINGS_MIN_WIDTH * fontScale }}>
           {SYMPTOMS.map((symptom) => (
-            <Row key={symptom} accessible role="img" aria-label={`${t(`fields.${symptom}`)} ${t('common:valueOfMax', { value: entry[symptom], max })}`}>
-              <AppText variant="secondary" color="textSecondary" style={{ minWidth: LABEL_WIDTH * fontScale }}>
+            <Row
+              key={symptom}
+              accessible
+              role="img"
+              aria-label={`${t(`fields.${symptom}`)} ${t('common:valueOfMax', { value: entry[symptom], max })}`}
+            >
+              <AppText
+                variant="secondary"
+                color="textSecondary"
+                style={{ minWidth: LABEL_WIDTH * fontScale }}
+              >
                 {t(`fields.${symptom}`)}
               </AppText>
               <Column fill aria-hidden>
-                <ProgressBar label={t(`fields.${symptom}`)} progress={entry[symptom] / max} color={symptom === 'jointPain' ? 'jointSeries' : 'primary'} />
+                <ProgressBar
+                  label={t(`fields.${symptom}`)}
+                  progress={entry[symptom] / max}
+                  color={symptom === 'jointPain' ? 'jointSeries' : 'primary'}
+                />
               </Column>
-              <AppText variant="secondary" weight="semiBold" align="right" style={{ minWidth: VALUE_WIDTH * fontScale }}>
+              <AppText
+                variant="secondary"
+                weight="semiBold"
+                align="right"
+                style={{ minWidth: VALUE_WIDTH * fontScale }}
+              >
                 {entry[symptom]}
               </AppText>
             </Row>

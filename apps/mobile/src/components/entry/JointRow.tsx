@@ -21,7 +21,15 @@ export function JointRow({ name, selectedJoints, onChange }: JointRowProps): Rea
       <Row>
         {JOINT_SIDES.map((side) => {
           const jointId = getJointId(side, name);
-          return <Chip key={side} label={t(`sides.${side}`)} accessibilityLabel={describeJoint(jointId)} checked={selectedJoints.includes(jointId)} onPress={() => onChange(toggleItem(selectedJoints, jointId))} />;
+          return (
+            <Chip
+              key={side}
+              label={t(`sides.${side}`)}
+              accessibilityLabel={describeJoint(jointId)}
+              checked={selectedJoints.includes(jointId)}
+              onPress={() => onChange(toggleItem(selectedJoints, jointId))}
+            />
+          );
         })}
       </Row>
     </FieldLabel>

@@ -12,7 +12,11 @@ import { SwollenJointsField } from './SwollenJointsField';
 import { SymptomSlider } from './SymptomSlider';
 import { ToggleField } from './ToggleField';
 
-export function JointsSection({ previousRatings }: { previousRatings: SymptomRatings | null }): ReactNode {
+export function JointsSection({
+  previousRatings,
+}: {
+  previousRatings: SymptomRatings | null;
+}): ReactNode {
   const { t } = useTranslation('entry');
   const { setValue } = useEntryFormContext();
 
@@ -23,7 +27,18 @@ export function JointsSection({ previousRatings }: { previousRatings: SymptomRat
   };
 
   return (
-    <Section title={t('sections.joints')} action={<Button compact variant="tonal" label={t('allClear')} accessibilityLabel={t('allClearJoints')} onPress={clearSymptoms} />}>
+    <Section
+      title={t('sections.joints')}
+      action={
+        <Button
+          compact
+          variant="tonal"
+          label={t('allClear')}
+          accessibilityLabel={t('allClearJoints')}
+          onPress={clearSymptoms}
+        />
+      }
+    >
       <Card>
         <SymptomSlider name="jointPain" previousRatings={previousRatings} />
         <Divider />

@@ -19,7 +19,13 @@ export function LifestyleSection(): ReactNode {
         <MeasureField name="alcoholUnits" hint={t('hints.alcoholUnits')} />
         <MeasureField name="exerciseMinutes" hint={t('hints.exerciseMinutes')} buttonStep={10} />
         <AnswerField name="smoked" />
-        <FormTextField control={control} name="dietNote" label={t('fields.dietNote')} placeholder={t('placeholders.dietNote')} lengthLimit={FREE_TEXT_MAX_LENGTH} />
+        <FormTextField
+          control={control}
+          name="dietNote"
+          label={t('fields.dietNote')}
+          placeholder={t('placeholders.dietNote')}
+          lengthLimit={FREE_TEXT_MAX_LENGTH}
+        />
       </Card>
     </Section>
   );

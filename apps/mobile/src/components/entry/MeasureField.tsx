@@ -17,5 +17,14 @@ export function MeasureField({ name, ...fieldProps }: MeasureFieldProps): ReactN
   const { t } = useTranslation('entry');
   const { control } = useEntryFormContext();
   const { field, fieldState } = useController({ control, name });
-  return <NumberField {...fieldProps} label={t(`fields.${name}`)} error={fieldState.error?.message} range={MEASURE_RANGES[name]} value={field.value} onChange={field.onChange} />;
+  return (
+    <NumberField
+      {...fieldProps}
+      label={t(`fields.${name}`)}
+      error={fieldState.error?.message}
+      range={MEASURE_RANGES[name]}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
 }

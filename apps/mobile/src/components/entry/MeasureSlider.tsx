@@ -15,5 +15,14 @@ export function MeasureSlider({ name, hint }: MeasureSliderProps): ReactNode {
   const { t } = useTranslation('entry');
   const { control } = useEntryFormContext();
   const { field } = useController({ control, name });
-  return <Slider label={t(`fields.${name}`)} hint={hint} range={MEASURE_RANGES[name]} value={field.value} onChange={field.onChange} onClear={() => field.onChange(null)} />;
+  return (
+    <Slider
+      label={t(`fields.${name}`)}
+      hint={hint}
+      range={MEASURE_RANGES[name]}
+      value={field.value}
+      onChange={field.onChange}
+      onClear={() => field.onChange(null)}
+    />
+  );
 }

@@ -20,8 +20,21 @@ export function NewTagSheet({ onAdd, onClose }: NewTagSheetProps): ReactNode {
   const { control, handleSubmit } = useSchemaForm(newTagSchema, { tag: '' });
   const submitTag = handleSubmit(({ tag }) => onAdd(tag));
   return (
-    <Sheet visible title={t('tags.addTitle')} onClose={onClose} footer={<Button label={t('tags.add')} onPress={submitTag} />}>
-      <FormTextField control={control} name="tag" label={t('tags.label')} placeholder={t('tags.placeholder')} lengthLimit={TRIGGER_TAG_MAX_LENGTH} autoFocus onSubmitEditing={() => void submitTag()} />
+    <Sheet
+      visible
+      title={t('tags.addTitle')}
+      onClose={onClose}
+      footer={<Button label={t('tags.add')} onPress={submitTag} />}
+    >
+      <FormTextField
+        control={control}
+        name="tag"
+        label={t('tags.label')}
+        placeholder={t('tags.placeholder')}
+        lengthLimit={TRIGGER_TAG_MAX_LENGTH}
+        autoFocus
+        onSubmitEditing={() => void submitTag()}
+      />
     </Sheet>
   );
 }

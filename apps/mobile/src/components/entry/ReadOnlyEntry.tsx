@@ -21,12 +21,29 @@ export function ReadOnlyEntry({ date, entry, editWindow }: EntryFormData): React
       <>
         <EntryScoreCard title={t('readOnly.logged')} entry={entry} />
         <EntryAnswers entry={entry} />
-        <Notice icon="lock-closed-outline" message={date > editWindow.endDate ? t('readOnly.futureMessage') : message} />
+        <Notice
+          icon="lock-closed-outline"
+          message={date > editWindow.endDate ? t('readOnly.futureMessage') : message}
+        />
       </>
     );
   }
   if (date > editWindow.endDate) {
-    return <EmptyState icon="time-outline" title={t('readOnly.futureTitle')} message={t('readOnly.futureMessage')} action={action} />;
+    return (
+      <EmptyState
+        icon="time-outline"
+        title={t('readOnly.futureTitle')}
+        message={t('readOnly.futureMessage')}
+        action={action}
+      />
+    );
   }
-  return <EmptyState icon="calendar-outline" title={t('readOnly.emptyTitle')} message={message} action={action} />;
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title={t('readOnly.emptyTitle')}
+      message={message}
+      action={action}
+    />
+  );
 }

@@ -29,7 +29,18 @@ export function SkinSection({ date, previousRatings }: SkinSectionProps): ReactN
   };
 
   return (
-    <Section title={t('sections.skin')} action={<Button compact variant="tonal" label={t('allClear')} accessibilityLabel={t('allClearSkin')} onPress={clearSymptoms} />}>
+    <Section
+      title={t('sections.skin')}
+      action={
+        <Button
+          compact
+          variant="tonal"
+          label={t('allClear')}
+          accessibilityLabel={t('allClearSkin')}
+          onPress={clearSymptoms}
+        />
+      }
+    >
       <Card gap="xs">
         {SKIN_SYMPTOMS.map((name) => (
           <SymptomSlider key={name} name={name} previousRatings={previousRatings} />

@@ -22,13 +22,27 @@ export function SwollenJointsField(): ReactNode {
 
   return (
     <>
-      <SelectField label={t('fields.swollenJoints')} valueText={field.value.map(describeJoint).join(', ') || t('jointPicker.empty')} onPress={() => setIsOpen(true)} />
-      <Sheet visible={isOpen} title={t('fields.swollenJoints')} onClose={closeSheet} footer={<Button label={t('common:done')} onPress={closeSheet} />}>
+      <SelectField
+        label={t('fields.swollenJoints')}
+        valueText={field.value.map(describeJoint).join(', ') || t('jointPicker.empty')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        title={t('fields.swollenJoints')}
+        onClose={closeSheet}
+        footer={<Button label={t('common:done')} onPress={closeSheet} />}
+      >
         <AppText color="textSecondary">{t('jointPicker.intro')}</AppText>
         {JOINT_GROUPS.map((group) => (
           <Section key={group.name} title={t(`jointPicker.groups.${group.name}`)}>
             {group.joints.map((name) => (
-              <JointRow key={name} name={name} selectedJoints={field.value} onChange={field.onChange} />
+              <JointRow
+                key={name}
+                name={name}
+                selectedJoints={field.value}
+                onChange={field.onChange}
+              />
             ))}
           </Section>
         ))}

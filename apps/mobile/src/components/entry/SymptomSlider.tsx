@@ -16,6 +16,15 @@ export function SymptomSlider({ name, previousRatings }: SymptomSliderProps): Re
   const { control } = useEntryFormContext();
   const { field, fieldState } = useController({ control, name });
   return (
-    <Slider tone="severity" label={t(`fields.${name}`)} hint={name === 'redness' ? t('hints.redness') : undefined} error={fieldState.error && t('unrated')} range={SYMPTOM_RANGE} value={field.value} markerValue={previousRatings?.[name]} onChange={field.onChange} />
+    <Slider
+      tone="severity"
+      label={t(`fields.${name}`)}
+      hint={name === 'redness' ? t('hints.redness') : undefined}
+      error={fieldState.error && t('unrated')}
+      range={SYMPTOM_RANGE}
+      value={field.value}
+      markerValue={previousRatings?.[name]}
+      onChange={field.onChange}
+    />
   );
 }

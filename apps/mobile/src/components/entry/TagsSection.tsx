@@ -33,9 +33,21 @@ export function TagsSection({ usedTags }: { usedTags: string[] }): ReactNode {
       <Card>
         <Row wrap>
           {offeredTags.map((tag) => (
-            <Chip key={tag} label={describeTriggerTag(tag)} checked={field.value.includes(tag)} onPress={() => field.onChange(toggleItem(field.value, tag))} />
+            <Chip
+              key={tag}
+              label={describeTriggerTag(tag)}
+              checked={field.value.includes(tag)}
+              onPress={() => field.onChange(toggleItem(field.value, tag))}
+            />
           ))}
-          <Button compact variant="tonal" icon="add" label={t('tags.addOwn')} accessibilityLabel={t('tags.addTitle')} onPress={() => setIsAdding(true)} />
+          <Button
+            compact
+            variant="tonal"
+            icon="add"
+            label={t('tags.addOwn')}
+            accessibilityLabel={t('tags.addTitle')}
+            onPress={() => setIsAdding(true)}
+          />
         </Row>
         <FieldError message={fieldState.error?.message} />
         <AppText variant="caption" color="textSecondary">

@@ -17,7 +17,12 @@ export function ToggleField({ name, children }: ToggleFieldProps): ReactNode {
   const { field } = useController({ control, name });
   return (
     <>
-      <SwitchRow title={t(`fields.${name}`)} subtitle={t(`hints.${name}`)} value={field.value} onChange={field.onChange} />
+      <SwitchRow
+        title={t(`fields.${name}`)}
+        subtitle={t(`hints.${name}`)}
+        value={field.value}
+        onChange={field.onChange}
+      />
       {field.value && children}
     </>
   );

@@ -18,7 +18,11 @@ export function WellbeingSection(): ReactNode {
         <MeasureSlider name="mood" hint={t('hints.mood')} />
         <MeasureSlider name="stress" hint={t('hints.stress')} />
         <Divider />
-        <MeasureField name="sleepHours" hint={t('hints.sleepHours')} initialValue={TYPICAL_SLEEP_HOURS} />
+        <MeasureField
+          name="sleepHours"
+          hint={t('hints.sleepHours')}
+          initialValue={TYPICAL_SLEEP_HOURS}
+        />
         <MeasureSlider name="sleepQuality" hint={t('hints.sleepQuality')} />
       </Card>
     </Section>

@@ -11,7 +11,12 @@ export function ExistingDiaryOptions(): ReactNode {
   return (
     <Section title={t('existingDiary')}>
       <ListCard>
-        <ListRow icon="download-outline" title={t('restore.title')} subtitle={t('restore.subtitle')} onPress={() => router.push('/restore')} />
+        <ListRow
+          icon="download-outline"
+          title={t('restore.title')}
+          subtitle={t('restore.subtitle')}
+          onPress={() => router.push('/restore')}
+        />
       </ListCard>
     </Section>
   );

@@ -24,9 +24,20 @@ export function OnboardingStep({ name, onBack, footer, children }: OnboardingSte
   const progressText = t('progress', { number: stepNumber, total: STEP_NAMES.length });
 
   return (
-    <Screen key={name} navigation={onBack ? 'back' : 'none'} onNavigate={onBack} eyebrow={progressText} title={t('title')} footer={footer}>
+    <Screen
+      key={name}
+      navigation={onBack ? 'back' : 'none'}
+      onNavigate={onBack}
+      eyebrow={progressText}
+      title={t('title')}
+      footer={footer}
+    >
       <Column gap="xl">
-        <ProgressBar label={progressText} progress={stepNumber / STEP_NAMES.length} segmentCount={STEP_NAMES.length} />
+        <ProgressBar
+          label={progressText}
+          progress={stepNumber / STEP_NAMES.length}
+          segmentCount={STEP_NAMES.length}
+        />
         <Column gap="xs">
           <AppText role="heading" variant={onBack ? 'title' : 'heading'}>
             {t(`steps.${name}.heading`)}

@@ -14,10 +14,25 @@ export function ProfileFields({ control }: { control: Control<ProfileValues> }):
   const { field, fieldState } = useController({ control, name: 'diagnosis' });
   return (
     <Column gap="xl">
-      <FormTextField control={control} name="displayName" label={t('displayName')} hint={t('displayNameHint')} lengthLimit={DISPLAY_NAME_MAX_LENGTH} autoComplete="given-name" autoCapitalize="words" returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('displayName')}
+        hint={t('displayNameHint')}
+        lengthLimit={DISPLAY_NAME_MAX_LENGTH}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
       <Column gap="sm">
         <FieldLabel label={t('diagnosis')} />
-        <ChoiceList label={t('diagnosis')} options={DIAGNOSES.map((value) => ({ value, label: t(`common:diagnoses.${value}`) }))} value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+        <ChoiceList
+          label={t('diagnosis')}
+          options={DIAGNOSES.map((value) => ({ value, label: t(`common:diagnoses.${value}`) }))}
+          value={field.value}
+          error={fieldState.error?.message}
+          onChange={field.onChange}
+        />
       </Column>
     </Column>
   );

@@ -1,6 +1,10 @@
-import type { LocalDate } from '@psolace/core/dates';import type { ProgramRun } from '@psolace/core/programs';
+import type { LocalDate } from '@psolace/core/dates';
+import type { ProgramRun } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
 
-export function SkinQuestions(_props: { date: LocalDate; programRun: ProgramRun | null }): ReactNode {
+export function SkinQuestions(_props: {
+  date: LocalDate;
+  programRun: ProgramRun | null;
+}): ReactNode {
   return null;
 }

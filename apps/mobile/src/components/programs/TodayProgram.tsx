@@ -1,4 +1,3 @@
-
 import type { ReactNode } from 'react';
 
 export function TodayProgram(): ReactNode {

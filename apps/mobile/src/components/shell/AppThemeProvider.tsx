@@ -15,7 +15,10 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
   const navigationTheme = useMemo(() => {
     const baseTheme = theme.scheme === 'dark' ? DarkTheme : DefaultTheme;
     const { background, surface, border, primary, text } = theme.colors;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background, card: surface, border, primary, text } };
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background, card: surface, border, primary, text },
+    };
   }, [theme]);
 
   return (

@@ -21,7 +21,9 @@ export function DiaryProvider({ userId, children }: DiaryProviderProps): ReactNo
   useEffect(() => {
     if (hasFailed) return;
     const handlePromise = openDiaryDatabase(sqlite, userId).catch(() => null);
-    void handlePromise.then((handle) => (handle ? setDiary({ ...handle, userId }) : setHasFailed(true)));
+    void handlePromise.then((handle) =>
+      handle ? setDiary({ ...handle, userId }) : setHasFailed(true),
+    );
     return () => void handlePromise.then((handle) => handle?.closeDatabase());
   }, [sqlite, userId, hasFailed]);
 

@@ -11,7 +11,12 @@ export function NotFoundScreen(): ReactNode {
   useHiddenSplashScreen();
   return (
     <Screen>
-      <EmptyState icon="compass-outline" title={t('notFound.title')} message={t('notFound.message')} action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/') }} />
+      <EmptyState
+        icon="compass-outline"
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/') }}
+      />
     </Screen>
   );
 }

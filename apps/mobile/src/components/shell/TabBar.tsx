@@ -24,25 +24,46 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles(createStyles);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.filter((tab) => state.routeNames.includes(tab.routeName)).map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        const color = isSelected ? 'primary' : 'textSecondary';
-        return (
-          <Touchable key={routeName} role="tab" label={t(labelKey)} aria-selected={isSelected} accessibilityShowsLargeContentViewer accessibilityLargeContentTitle={t(labelKey)} onPress={() => navigation.navigate(routeName)} style={styles.tab}>
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-            <AppText variant="caption" weight={isSelected ? 'semiBold' : 'medium'} color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {t(labelKey)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {TABS.filter((tab) => state.routeNames.includes(tab.routeName)).map(
+        ({ routeName, labelKey, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          const color = isSelected ? 'primary' : 'textSecondary';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              label={t(labelKey)}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(labelKey)}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+              <AppText
+                variant="caption"
+                weight={isSelected ? 'semiBold' : 'medium'}
+                color={color}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {t(labelKey)}
+              </AppText>
+            </Touchable>
+          );
+        },
+      )}
     </View>
   );
 }
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+    bar: {
+      flexDirection: 'row',
+      borderTopWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
     tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   });
 }

@@ -17,7 +17,12 @@ export function EntryStatusCard({ recentEntries }: { recentEntries: DailyEntry[]
   if (!todayEntry) return <LogPromptCard recentEntries={recentEntries} />;
   return (
     <EntryScoreCard title={t('logged')} entry={todayEntry}>
-      <Button compact variant="tonal" label={t('editEntry')} onPress={() => router.push(`/entry/${today}`)} />
+      <Button
+        compact
+        variant="tonal"
+        label={t('editEntry')}
+        onPress={() => router.push(`/entry/${today}`)}
+      />
     </EntryScoreCard>
   );
 }

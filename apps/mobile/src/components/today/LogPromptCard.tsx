@@ -1,5 +1,9 @@
 import { addDays } from '@psolace/core/dates';
-import { calculateSymptomScore, compareWithUsualScore, type DailyEntry } from '@psolace/core/entries';
+import {
+  calculateSymptomScore,
+  compareWithUsualScore,
+  type DailyEntry,
+} from '@psolace/core/entries';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,11 +35,22 @@ export function LogPromptCard({ recentEntries }: { recentEntries: DailyEntry[] }
           {t(`question.${diagnosis}`)}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          {yesterdayEntry ? t(`yesterday.${compareWithUsualScore(yesterdayEntry, earlierEntries)}`, { score: formatScore(calculateSymptomScore(yesterdayEntry)) }) : t('yesterday.missing')}
+          {yesterdayEntry
+            ? t(`yesterday.${compareWithUsualScore(yesterdayEntry, earlierEntries)}`, {
+                score: formatScore(calculateSymptomScore(yesterdayEntry)),
+              })
+            : t('yesterday.missing')}
         </AppText>
       </Column>
       <Button icon="add" label={t('logToday')} onPress={() => router.push(`/entry/${today}`)} />
-      {yesterdayEntry && <Button variant="secondary" label={t('copyYesterday')} loading={copyMutation.isPending} onPress={() => copyMutation.mutate(yesterdayEntry)} />}
+      {yesterdayEntry && (
+        <Button
+          variant="secondary"
+          label={t('copyYesterday')}
+          loading={copyMutation.isPending}
+          onPress={() => copyMutation.mutate(yesterdayEntry)}
+        />
+      )}
     </Card>
   );
 }

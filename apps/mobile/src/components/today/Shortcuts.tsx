@@ -27,7 +27,12 @@ export function Shortcuts(): ReactNode {
   return (
     <Row wrap>
       {SHORTCUTS.map(({ name, icon, href }) => (
-        <Touchable key={name} label={t(`shortcuts.${name}`)} onPress={() => router.navigate(href)} style={{ flexGrow: 1, flexBasis }}>
+        <Touchable
+          key={name}
+          label={t(`shortcuts.${name}`)}
+          onPress={() => router.navigate(href)}
+          style={{ flexGrow: 1, flexBasis }}
+        >
           <Card gap="xs" style={styles.tile}>
             <Icon name={icon} size={24} />
             <AppText variant="secondary" weight="medium">

@@ -24,11 +24,21 @@ export function WeekStrip({ recentEntries }: { recentEntries: DailyEntry[] }): R
         const score = entry ? calculateSymptomScore(entry) : null;
         const isFlare = Boolean(entry && getFlareReason(entry));
         return (
-          <Touchable key={date} label={describeDay(date, score, isFlare)} onPress={() => router.push(`/entry/${date}`)} style={styles.day}>
+          <Touchable
+            key={date}
+            label={describeDay(date, score, isFlare)}
+            onPress={() => router.push(`/entry/${date}`)}
+            style={styles.day}
+          >
             <AppText variant="caption" color="textSecondary">
               {formatDate(date, 'narrowWeekday')}
             </AppText>
-            <DayCircle score={score} text={score === null ? undefined : formatScore(score)} isFlare={isFlare} isToday={date === today} />
+            <DayCircle
+              score={score}
+              text={score === null ? undefined : formatScore(score)}
+              isFlare={isFlare}
+              isToday={date === today}
+            />
           </Touchable>
         );
       })}
@@ -37,6 +47,11 @@ export function WeekStrip({ recentEntries }: { recentEntries: DailyEntry[] }): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   day: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2 },
 });

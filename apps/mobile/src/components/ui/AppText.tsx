@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { fontFamilies, type FontWeight, MAX_FONT_SCALES, type TextVariant, textVariants } from '@/constants/typography';
+import {
+  fontFamilies,
+  type FontWeight,
+  MAX_FONT_SCALES,
+  type TextVariant,
+  textVariants,
+} from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
 
 interface AppTextProps extends TextProps {
@@ -12,7 +18,14 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function AppText({ variant = 'body', weight, color = 'text', align, style, ...textProps }: AppTextProps): ReactNode {
+export function AppText({
+  variant = 'body',
+  weight,
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Text

@@ -11,7 +11,10 @@ import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'text' | 'danger' | 'dangerFilled';
 
-const VARIANT_COLORS: Record<ButtonVariant, { text: ColorName; fill?: ColorName; border?: ColorName }> = {
+const VARIANT_COLORS: Record<
+  ButtonVariant,
+  { text: ColorName; fill?: ColorName; border?: ColorName }
+> = {
   primary: { text: 'onPrimary', fill: 'primary' },
   secondary: { text: 'primary', fill: 'surface', border: 'border' },
   tonal: { text: 'primary', fill: 'primaryContainer' },
@@ -34,7 +37,17 @@ interface ButtonProps {
   loading?: boolean;
 }
 
-export function Button({ label, onPress, accessibilityLabel = label, variant = 'primary', icon, compact, fill, disabled = false, loading = false }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  variant = 'primary',
+  icon,
+  compact,
+  fill,
+  disabled = false,
+  loading = false,
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const variantColors = VARIANT_COLORS[variant];
   return (
@@ -53,7 +66,12 @@ export function Button({ label, onPress, accessibilityLabel = label, variant = '
     >
       {loading && <ActivityIndicator aria-hidden color={colors[variantColors.text]} />}
       {icon && !loading && <Icon name={icon} size={20} color={variantColors.text} />}
-      <AppText variant={compact ? 'secondary' : 'body'} weight="semiBold" color={variantColors.text} align="center">
+      <AppText
+        variant={compact ? 'secondary' : 'body'}
+        weight="semiBold"
+        color={variantColors.text}
+        align="center"
+      >
         {label}
       </AppText>
     </Touchable>

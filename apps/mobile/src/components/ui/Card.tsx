@@ -17,7 +17,12 @@ export function Card({ tone = 'surface', gap = 'md', style, ...viewProps }: Card
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     card: { padding: spacing.lg, borderRadius: radii.card },
-    surface: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border, boxShadow: CARD_SHADOW },
+    surface: {
+      backgroundColor: colors.surface,
+      borderWidth: 1,
+      borderColor: colors.border,
+      boxShadow: CARD_SHADOW,
+    },
     primary: { backgroundColor: colors.primaryContainer },
     error: { backgroundColor: colors.errorContainer },
   });

@@ -17,10 +17,24 @@ interface ChipProps {
   disabled?: boolean;
 }
 
-export function Chip({ label, accessibilityLabel = label, role = 'checkbox', checked, onPress, disabled }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  role = 'checkbox',
+  checked,
+  onPress,
+  disabled,
+}: ChipProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
-    <Touchable role={role} label={accessibilityLabel} aria-checked={checked} disabled={disabled} onPress={() => onPress()} style={[styles.chip, checked && styles.checkedChip]}>
+    <Touchable
+      role={role}
+      label={accessibilityLabel}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.chip, checked && styles.checkedChip]}
+    >
       <AppText variant="secondary" weight="medium" color={checked ? 'onPrimary' : 'text'}>
         {label}
       </AppText>

@@ -23,7 +23,13 @@ interface ChoiceListProps<Value> {
 }
 
 /** A radio group of cards. */
-export function ChoiceList<Value>({ label, options, value, onChange, error }: ChoiceListProps<Value>): ReactNode {
+export function ChoiceList<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+}: ChoiceListProps<Value>): ReactNode {
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
   return (
@@ -31,18 +37,31 @@ export function ChoiceList<Value>({ label, options, value, onChange, error }: Ch
       {options.map((option, index) => {
         const isChecked = option.value === value;
         return (
-          <Touchable key={index} role="radio" label={option.label} accessibilityHint={option.description} aria-checked={isChecked} onPress={() => onChange(option.value)}>
+          <Touchable
+            key={index}
+            role="radio"
+            label={option.label}
+            accessibilityHint={option.description}
+            aria-checked={isChecked}
+            onPress={() => onChange(option.value)}
+          >
             <Card style={[styles.option, isChecked && styles.checkedOption]}>
               {option.icon && !isLargeText && <IconTile icon={option.icon} />}
               <Column fill>
-                <AppText weight={isChecked || option.description ? 'semiBold' : 'regular'}>{option.label}</AppText>
+                <AppText weight={isChecked || option.description ? 'semiBold' : 'regular'}>
+                  {option.label}
+                </AppText>
                 {!!option.description && (
                   <AppText variant="secondary" color="textSecondary">
                     {option.description}
                   </AppText>
                 )}
               </Column>
-              <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isChecked ? 'primary' : 'inputBorder'} />
+              <Icon
+                name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+                size={24}
+                color={isChecked ? 'primary' : 'inputBorder'}
+              />
             </Card>
           </Touchable>
         );
@@ -55,6 +74,11 @@ export function ChoiceList<Value>({ label, options, value, onChange, error }: Ch
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     option: { flexDirection: 'row', alignItems: 'center' },
-    checkedOption: { padding: spacing.lg - 1, borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+    checkedOption: {
+      padding: spacing.lg - 1,
+      borderWidth: 2,
+      borderColor: colors.primary,
+      backgroundColor: colors.primaryContainer,
+    },
   });
 }

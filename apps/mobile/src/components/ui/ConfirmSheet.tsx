@@ -20,15 +20,34 @@ interface ConfirmSheetProps {
   children?: ReactNode;
 }
 
-export function ConfirmSheet({ message, confirmLabel, cancelLabel, destructive, loading, error, onConfirm, children, ...sheetProps }: ConfirmSheetProps): ReactNode {
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  loading,
+  error,
+  onConfirm,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet
       {...sheetProps}
       footer={
         <>
-          <Button variant={destructive ? 'dangerFilled' : 'primary'} label={confirmLabel} loading={loading} onPress={onConfirm} />
-          <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={sheetProps.onClose} />
+          <Button
+            variant={destructive ? 'dangerFilled' : 'primary'}
+            label={confirmLabel}
+            loading={loading}
+            onPress={onConfirm}
+          />
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('cancel')}
+            onPress={sheetProps.onClose}
+          />
         </>
       }
     >

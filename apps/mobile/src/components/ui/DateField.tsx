@@ -17,12 +17,23 @@ interface DateFieldProps {
   onChange: (value: LocalDate) => unknown;
 }
 
-export function DateField({ value, minDate, maxDate, onChange, ...fieldProps }: DateFieldProps): ReactNode {
+export function DateField({
+  value,
+  minDate,
+  maxDate,
+  onChange,
+  ...fieldProps
+}: DateFieldProps): ReactNode {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <SelectField {...fieldProps} icon="calendar-outline" valueText={value && formatDate(value, 'dayMonthYear')} onPress={() => setIsOpen(true)} />
+      <SelectField
+        {...fieldProps}
+        icon="calendar-outline"
+        valueText={value && formatDate(value, 'dayMonthYear')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <DateTimeDialog
           mode="date"

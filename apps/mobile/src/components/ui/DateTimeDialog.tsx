@@ -9,7 +9,10 @@ import { Button } from './Button';
 import { Column } from './Column';
 import { Sheet } from './Sheet';
 
-interface DateTimeDialogProps extends Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
+interface DateTimeDialogProps extends Pick<
+  DateTimePickerProps,
+  'mode' | 'minimumDate' | 'maximumDate'
+> {
   title: string;
   initialValue: Date;
   onConfirm: (value: Date) => unknown;
@@ -17,7 +20,13 @@ interface DateTimeDialogProps extends Pick<DateTimePickerProps, 'mode' | 'minimu
 }
 
 /** Shows the platform's picker for as long as it is mounted. */
-export function DateTimeDialog({ title, initialValue, onConfirm, onClose, ...limits }: DateTimeDialogProps): ReactNode {
+export function DateTimeDialog({
+  title,
+  initialValue,
+  onConfirm,
+  onClose,
+  ...limits
+}: DateTimeDialogProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { Picker, presentation } = useAdapters().dateTimePicker;
@@ -33,7 +42,12 @@ export function DateTimeDialog({ title, initialValue, onConfirm, onClose, ...lim
     return <Picker {...pickerProps} onChange={confirmValue} onDismiss={onClose} />;
   }
   return (
-    <Sheet visible title={title} onClose={onClose} footer={<Button label={t('done')} onPress={() => confirmValue(value)} />}>
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('done')} onPress={() => confirmValue(value)} />}
+    >
       <Column align="center">
         <Picker {...pickerProps} onChange={setValue} />
       </Column>

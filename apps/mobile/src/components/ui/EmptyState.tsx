@@ -41,6 +41,11 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xxxl },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxxl,
+  },
   action: { minWidth: 180 },
 });

@@ -13,8 +13,21 @@ interface ErrorStateProps {
   onRetry: () => unknown;
 }
 
-export function ErrorState({ icon = 'alert-circle-outline', title, message, onRetry }: ErrorStateProps): ReactNode {
+export function ErrorState({
+  icon = 'alert-circle-outline',
+  title,
+  message,
+  onRetry,
+}: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(title);
-  return <EmptyState icon={icon} tone="error" title={title} message={message} action={{ label: t('retry'), onPress: onRetry }} />;
+  return (
+    <EmptyState
+      icon={icon}
+      tone="error"
+      title={title}
+      message={message}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
 }

@@ -5,11 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
 import { IconButton } from './IconButton';
 
-interface FormPasswordFieldProps<Input extends FieldValues, Output> extends FormTextFieldProps<Input, Output> {
+interface FormPasswordFieldProps<Input extends FieldValues, Output> extends FormTextFieldProps<
+  Input,
+  Output
+> {
   autoComplete: 'current-password' | 'new-password';
 }
 
-export function FormPasswordField<Input extends FieldValues, Output>(props: FormPasswordFieldProps<Input, Output>): ReactNode {
+export function FormPasswordField<Input extends FieldValues, Output>(
+  props: FormPasswordFieldProps<Input, Output>,
+): ReactNode {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   return (
@@ -19,7 +24,11 @@ export function FormPasswordField<Input extends FieldValues, Output>(props: Form
       autoCapitalize="none"
       autoCorrect={false}
       trailing={
-        <IconButton icon={isVisible ? 'eye-off-outline' : 'eye-outline'} label={t(isVisible ? 'hidePassword' : 'showPassword')} onPress={() => setIsVisible(!isVisible)} />
+        <IconButton
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          label={t(isVisible ? 'hidePassword' : 'showPassword')}
+          onPress={() => setIsVisible(!isVisible)}
+        />
       }
     />
   );

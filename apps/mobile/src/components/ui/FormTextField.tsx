@@ -9,7 +9,11 @@ export interface FormTextFieldProps<Input extends FieldValues, Output> extends T
 }
 
 /** A `TextField` bound to one field of a React Hook Form. */
-export function FormTextField<Input extends FieldValues, Output>({ control, name, ...fieldProps }: FormTextFieldProps<Input, Output>): ReactNode {
+export function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Input, Output>): ReactNode {
   return (
     <Controller
       control={control}

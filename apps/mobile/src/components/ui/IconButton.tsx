@@ -13,7 +13,13 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'tonal', disabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'tonal',
+  disabled,
+}: IconButtonProps): ReactNode {
   return (
     <Touchable label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
       {variant === 'tonal' ? <IconTile icon={icon} /> : <Icon name={icon} color="textSecondary" />}

@@ -12,11 +12,20 @@ interface IconTileProps {
   tone?: 'primary' | 'error';
 }
 
-export function IconTile({ icon, size = MIN_TOUCH_SIZE, tone = 'primary' }: IconTileProps): ReactNode {
+export function IconTile({
+  icon,
+  size = MIN_TOUCH_SIZE,
+  tone = 'primary',
+}: IconTileProps): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = colors[`${tone}Container`];
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.28, backgroundColor }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: size * 0.28, backgroundColor },
+      ]}
+    >
       <Icon name={icon} size={size / 2} color={tone} />
     </View>
   );

@@ -24,7 +24,15 @@ interface ListRowProps {
   onPress?: () => unknown;
 }
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+}: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
   const row = (
     <Row gap="md" style={styles.row}>

@@ -11,7 +11,10 @@ import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 
-const DEFAULT_ICONS = { primary: 'information-circle-outline', error: 'alert-circle-outline' } as const;
+const DEFAULT_ICONS = {
+  primary: 'information-circle-outline',
+  error: 'alert-circle-outline',
+} as const;
 
 interface NoticeProps {
   tone?: 'primary' | 'error';
@@ -22,7 +25,13 @@ interface NoticeProps {
 }
 
 /** An inline message about the content around it. */
-export function Notice({ tone = 'primary', icon = DEFAULT_ICONS[tone], title, message, action }: NoticeProps): ReactNode {
+export function Notice({
+  tone = 'primary',
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  action,
+}: NoticeProps): ReactNode {
   const isError = tone === 'error';
   useAnnouncement(isError ? message : undefined);
   return (

@@ -30,7 +30,16 @@ interface NumberFieldProps {
 }
 
 /** A number that is typed, with a decimal point or comma, or set with − and +. */
-export function NumberField({ label, hint, error, value, range, buttonStep = range.step, initialValue, onChange }: NumberFieldProps): ReactNode {
+export function NumberField({
+  label,
+  hint,
+  error,
+  value,
+  range,
+  buttonStep = range.step,
+  initialValue,
+  onChange,
+}: NumberFieldProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [typedText, setTypedText] = useState('');
   // Typed text such as "7," stays as typed for as long as it stands for `value`.
@@ -72,5 +81,11 @@ export function NumberField({ label, hint, error, value, range, buttonStep = ran
 
 const styles = StyleSheet.create({
   controls: { marginRight: -spacing.sm },
-  input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs, paddingVertical: spacing.xs, textAlign: 'center', fontFamily: fontFamilies.semiBold },
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+    textAlign: 'center',
+    fontFamily: fontFamilies.semiBold,
+  },
 });

@@ -15,15 +15,30 @@ interface ProgressBarProps {
   color?: ColorName;
 }
 
-export function ProgressBar({ label, progress, segmentCount = 1, color = 'primary' }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  label,
+  progress,
+  segmentCount = 1,
+  color = 'primary',
+}: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={Math.round(progress * 100)} gap="xs">
+    <Row
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(progress * 100)}
+      gap="xs"
+    >
       {Array.from({ length: segmentCount }, (_, index) => {
         const filledShare = Math.min(1, Math.max(0, progress * segmentCount - index));
         return (
           <View key={index} style={[styles.segment, { backgroundColor: colors.track }]}>
-            <View style={{ flex: 1, width: `${filledShare * 100}%`, backgroundColor: colors[color] }} />
+            <View
+              style={{ flex: 1, width: `${filledShare * 100}%`, backgroundColor: colors[color] }}
+            />
           </View>
         );
       })}

@@ -13,11 +13,21 @@ interface QueryViewProps<Data> {
 }
 
 /** Renders the loading, error or loaded state of a diary query. */
-export function QueryView<Data>({ query, skeletonHeights, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeletonHeights,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.isPending) return <Skeleton heights={skeletonHeights} />;
   if (query.isError) {
-    return <ErrorState title={t('readError.title')} message={t('readError.message')} onRetry={query.refetch} />;
+    return (
+      <ErrorState
+        title={t('readError.title')}
+        message={t('readError.message')}
+        onRetry={query.refetch}
+      />
+    );
   }
   return children?.(query.data);
 }

@@ -15,5 +15,11 @@ interface RequestErrorNoticeProps {
 export function RequestErrorNotice({ error, onRetry }: RequestErrorNoticeProps): ReactNode {
   const { t } = useTranslation();
   if (!error) return null;
-  return <Notice tone="error" message={describeApiError(error)} action={getApiErrorCode(error) ? undefined : { label: t('retry'), onPress: onRetry }} />;
+  return (
+    <Notice
+      tone="error"
+      message={describeApiError(error)}
+      action={getApiErrorCode(error) ? undefined : { label: t('retry'), onPress: onRetry }}
+    />
+  );
 }

@@ -10,7 +10,14 @@ interface RowProps extends ViewProps {
   wrap?: boolean;
 }
 
-export function Row({ gap = 'sm', align = 'center', justify, wrap, style, ...viewProps }: RowProps): ReactNode {
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  wrap,
+  style,
+  ...viewProps
+}: RowProps): ReactNode {
   const layout: FlexStyle = {
     flexDirection: 'row',
     flexWrap: wrap ? 'wrap' : 'nowrap',

@@ -11,7 +11,13 @@ const SIZE = 124;
 const STROKE_WIDTH = 11;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE_PROPS = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
+const CIRCLE_PROPS = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: RADIUS,
+  fill: 'none',
+  strokeWidth: STROKE_WIDTH,
+};
 
 interface ScoreRingProps {
   /** What a screen reader announces. */
@@ -23,13 +29,26 @@ interface ScoreRingProps {
   color?: ColorName;
 }
 
-export function ScoreRing({ label, valueText, caption, progress, color = 'primary' }: ScoreRingProps): ReactNode {
+export function ScoreRing({
+  label,
+  valueText,
+  caption,
+  progress,
+  color = 'primary',
+}: ScoreRingProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label={label} style={styles.ring}>
       <Svg width={SIZE} height={SIZE} style={styles.arc}>
         <Circle {...CIRCLE_PROPS} stroke={colors.track} />
-        {progress > 0 && <Circle {...CIRCLE_PROPS} stroke={colors[color]} strokeLinecap="round" strokeDasharray={[progress * CIRCUMFERENCE, CIRCUMFERENCE]} />}
+        {progress > 0 && (
+          <Circle
+            {...CIRCLE_PROPS}
+            stroke={colors[color]}
+            strokeLinecap="round"
+            strokeDasharray={[progress * CIRCUMFERENCE, CIRCUMFERENCE]}
+          />
+        )}
       </Svg>
       <AppText variant="metric">{valueText}</AppText>
       <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>

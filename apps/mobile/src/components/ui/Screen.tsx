@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
@@ -27,7 +31,14 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 }
 
 /** The frame of every screen: safe areas, header, keyboard handling, footer and snackbar. */
-export function Screen({ title, footer, scrollable = true, scrollRef, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  footer,
+  scrollable = true,
+  scrollRef,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -35,11 +46,18 @@ export function Screen({ title, footer, scrollable = true, scrollRef, children, 
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}>
+    <View
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}
+    >
       {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
       <View style={styles.body}>
         {scrollable ? (
-          <KeyboardAwareScrollView ref={scrollRef} bottomOffset={footerHeight + spacing.xxxl} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={footerHeight + spacing.xxxl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </KeyboardAwareScrollView>
         ) : (
@@ -49,7 +67,10 @@ export function Screen({ title, footer, scrollable = true, scrollRef, children, 
       </View>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}>
+          <View
+            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
+          >
             {footer}
           </View>
         </KeyboardStickyView>
@@ -63,6 +84,13 @@ function createStyles({ colors }: Theme) {
     screen: { flex: 1, backgroundColor: colors.background },
     body: { flex: 1 },
     content: { ...SCREEN_PADDING, flexGrow: 1, gap: spacing.md },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+    footer: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.md,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
   });
 }

@@ -24,18 +24,35 @@ export interface ScreenHeaderProps {
   headerAction?: ReactNode;
 }
 
-export function ScreenHeader({ title, eyebrow, navigation = 'back', onNavigate = navigateBack, headerAction }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  eyebrow,
+  navigation = 'back',
+  onNavigate = navigateBack,
+  headerAction,
+}: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="md" style={styles.header}>
-      {navigation !== 'none' && <IconButton icon={navigation === 'back' ? 'chevron-back' : 'close'} label={t(navigation)} onPress={onNavigate} />}
+      {navigation !== 'none' && (
+        <IconButton
+          icon={navigation === 'back' ? 'chevron-back' : 'close'}
+          label={t(navigation)}
+          onPress={onNavigate}
+        />
+      )}
       <Column fill>
         {!!eyebrow && (
           <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {eyebrow}
           </AppText>
         )}
-        <AppText role="heading" variant={navigation === 'none' ? 'title' : 'heading'} numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText
+          role="heading"
+          variant={navigation === 'none' ? 'title' : 'heading'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
       </Column>

@@ -15,7 +15,12 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => unknown;
 }
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles(createStyles);
   const minWidth = `${90 / options.length}%` as const;
   return (
@@ -23,8 +28,20 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
       {options.map((option) => {
         const isChecked = option.value === value;
         return (
-          <Touchable key={option.label} role="radio" label={option.label} aria-checked={isChecked} onPress={() => onChange(option.value)} style={[styles.segment, { minWidth }, isChecked && styles.checkedSegment]}>
-            <AppText variant="secondary" weight={isChecked ? 'semiBold' : 'medium'} color={isChecked ? 'text' : 'textSecondary'} align="center">
+          <Touchable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isChecked}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, { minWidth }, isChecked && styles.checkedSegment]}
+          >
+            <AppText
+              variant="secondary"
+              weight={isChecked ? 'semiBold' : 'medium'}
+              color={isChecked ? 'text' : 'textSecondary'}
+              align="center"
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -36,8 +53,19 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    track: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: radii.control, backgroundColor: colors.track },
-    segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.control - 2 },
+    track: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      padding: 2,
+      borderRadius: radii.control,
+      backgroundColor: colors.track,
+    },
+    segment: {
+      flexGrow: 1,
+      justifyContent: 'center',
+      paddingHorizontal: spacing.xs,
+      borderRadius: radii.control - 2,
+    },
     checkedSegment: { backgroundColor: colors.surface, boxShadow: CARD_SHADOW },
   });
 }

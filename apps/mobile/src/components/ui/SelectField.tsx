@@ -22,14 +22,25 @@ interface SelectFieldProps {
 }
 
 /** A field whose value is chosen in a picker or sheet that `onPress` opens. */
-export function SelectField({ label, hint, error, valueText, icon = 'chevron-down', onPress }: SelectFieldProps): ReactNode {
+export function SelectField({
+  label,
+  hint,
+  error,
+  valueText,
+  icon = 'chevron-down',
+  onPress,
+}: SelectFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const text = valueText ?? t('notSet');
   return (
     <Column gap="sm">
       <FieldLabel label={label} hint={hint} />
-      <Touchable label={`${label}, ${text}`} onPress={onPress} style={[styles.box, !!error && styles.invalid]}>
+      <Touchable
+        label={`${label}, ${text}`}
+        onPress={onPress}
+        style={[styles.box, !!error && styles.invalid]}
+      >
         <AppText color={valueText === null ? 'textSecondary' : 'text'}>{text}</AppText>
         <Icon name={icon} />
       </Touchable>

@@ -30,12 +30,27 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flexGrow: 1, minHeight: insets.top + spacing.xxl }} />
-          <Animated.View entering={FadeInDown.duration(durations.medium).easing(Easing.out(Easing.ease))} onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={{ flexGrow: 1, minHeight: insets.top + spacing.xxl }}
+          />
+          <Animated.View
+            entering={FadeInDown.duration(durations.medium).easing(Easing.out(Easing.ease))}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom }]}
+          >
             <Row justify="space-between" style={styles.header}>
               <AppText role="heading" variant="heading">
                 {title}
@@ -56,8 +71,18 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     scrim: { flex: 1, backgroundColor: colors.scrim },
-    sheet: { flexShrink: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card, backgroundColor: colors.surface },
-    header: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
+    sheet: {
+      flexShrink: 1,
+      borderTopLeftRadius: radii.card,
+      borderTopRightRadius: radii.card,
+      backgroundColor: colors.surface,
+    },
+    header: {
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.sm,
+      paddingTop: spacing.md,
+      paddingBottom: spacing.xs,
+    },
     section: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   });
 }

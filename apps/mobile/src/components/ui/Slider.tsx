@@ -30,7 +30,17 @@ interface SliderProps {
   onClear?: () => void;
 }
 
-export function Slider({ label, hint, error, value, markerValue, range, tone = 'primary', onChange, onClear }: SliderProps): ReactNode {
+export function Slider({
+  label,
+  hint,
+  error,
+  value,
+  markerValue,
+  range,
+  tone = 'primary',
+  onChange,
+  onClear,
+}: SliderProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { haptics } = useAdapters();
@@ -47,7 +57,14 @@ export function Slider({ label, hint, error, value, markerValue, range, tone = '
     <View>
       <FieldLabel label={label}>
         <View style={styles.controls}>
-          {onClear && value !== null && <IconButton variant="plain" icon="backspace-outline" label={t('clear', { label })} onPress={onClear} />}
+          {onClear && value !== null && (
+            <IconButton
+              variant="plain"
+              icon="backspace-outline"
+              label={t('clear', { label })}
+              onPress={onClear}
+            />
+          )}
           <Stepper label={label} value={value} range={range} onStep={stepValue}>
             <AppText aria-hidden variant="heading" align="center" style={styles.value}>
               {value ?? '–'}
@@ -69,9 +86,19 @@ export function Slider({ label, hint, error, value, markerValue, range, tone = '
         aria-valuenow={value ?? range.min}
         aria-valuetext={value === null ? t('notSet') : t('valueOfMax', { value, max: range.max })}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={(event) => stepValue(event.nativeEvent.actionName === 'increment' ? 1 : -1)}
+        onAccessibilityAction={(event) =>
+          stepValue(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
       >
-        <SliderTrack value={value} markerValue={markerValue} range={range} fillColor={tone === 'severity' ? colors.severity[getSeverityLevel(value ?? 0)] : colors.primary} onSlide={setValue} />
+        <SliderTrack
+          value={value}
+          markerValue={markerValue}
+          range={range}
+          fillColor={
+            tone === 'severity' ? colors.severity[getSeverityLevel(value ?? 0)] : colors.primary
+          }
+          onSlide={setValue}
+        />
       </View>
       <FieldError message={error} />
     </View>

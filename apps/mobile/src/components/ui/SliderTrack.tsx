@@ -24,24 +24,42 @@ interface SliderTrackProps {
   onSlide: (value: number) => void;
 }
 
-export function SliderTrack({ value, markerValue = null, range, fillColor, onSlide }: SliderTrackProps): ReactNode {
+export function SliderTrack({
+  value,
+  markerValue = null,
+  range,
+  fillColor,
+  onSlide,
+}: SliderTrackProps): ReactNode {
   const styles = useStyles(createStyles);
   const [scaleWidth, setScaleWidth] = useState(0);
   const span = range.max - range.min;
-  const getOffset = (scaleValue: number): number => INSET + ((scaleValue - range.min) / span) * scaleWidth;
-  const handleTouch = ({ x }: { x: number }): void => onSlide(range.min + ((x - INSET) / scaleWidth) * span);
+  const getOffset = (scaleValue: number): number =>
+    INSET + ((scaleValue - range.min) / span) * scaleWidth;
+  const handleTouch = ({ x }: { x: number }): void =>
+    onSlide(range.min + ((x - INSET) / scaleWidth) * span);
 
   // Both gestures fail on vertical movement, so scrolling across the track never changes it.
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-2 * GESTURE_THRESHOLD, 2 * GESTURE_THRESHOLD]).failOffsetY([-GESTURE_THRESHOLD, GESTURE_THRESHOLD]).onUpdate(handleTouch),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-2 * GESTURE_THRESHOLD, 2 * GESTURE_THRESHOLD])
+      .failOffsetY([-GESTURE_THRESHOLD, GESTURE_THRESHOLD])
+      .onUpdate(handleTouch),
     Gesture.Tap().runOnJS(true).maxDuration(5000).maxDeltaY(GESTURE_THRESHOLD).onStart(handleTouch),
   );
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.touchArea} onLayout={(event) => setScaleWidth(event.nativeEvent.layout.width - 2 * INSET)}>
+      <View
+        collapsable={false}
+        style={styles.touchArea}
+        onLayout={(event) => setScaleWidth(event.nativeEvent.layout.width - 2 * INSET)}
+      >
         <View style={styles.track}>
-          {value !== null && <View style={[styles.fill, { width: getOffset(value), backgroundColor: fillColor }]} />}
+          {value !== null && (
+            <View style={[styles.fill, { width: getOffset(value), backgroundColor: fillColor }]} />
+          )}
           {Array.from({ length: span / range.step + 1 }, (_, index) => (
             <View key={index} style={styles.tick} />
           ))}
@@ -71,7 +89,13 @@ function createStyles({ colors }: Theme) {
       overflow: 'hidden',
     },
     fill: { position: 'absolute', left: 0, top: 0, bottom: 0 },
-    tick: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: colors.text, opacity: 0.3 },
+    tick: {
+      width: 4,
+      height: 4,
+      borderRadius: radii.pill,
+      backgroundColor: colors.text,
+      opacity: 0.3,
+    },
     marker: { position: 'absolute', bottom: -MARKER_SIZE / 3 },
     thumb: {
       position: 'absolute',

@@ -24,14 +24,21 @@ export function Snackbar(): ReactNode {
 
   useEffect(() => {
     if (!snackbar) return;
-    const timer = setTimeout(hideSnackbar, snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    const timer = setTimeout(
+      hideSnackbar,
+      snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [snackbar]);
 
   if (!snackbar) return null;
   const { message, action } = snackbar;
   return (
-    <Animated.View role="status" entering={FadeInDown.duration(durations.long)} style={[styles.snackbar, !action && styles.passive]}>
+    <Animated.View
+      role="status"
+      entering={FadeInDown.duration(durations.long)}
+      style={[styles.snackbar, !action && styles.passive]}
+    >
       <AppText variant="secondary" color="background" style={styles.message}>
         {message}
       </AppText>

@@ -10,7 +10,11 @@ import { Column } from './Column';
 import { Row } from './Row';
 
 /** Two or three headline figures side by side. */
-export function StatTiles({ stats }: { stats: readonly { value: string; label: string }[] }): ReactNode {
+export function StatTiles({
+  stats,
+}: {
+  stats: readonly { value: string; label: string }[];
+}): ReactNode {
   const isLargeText = useIsLargeText();
   const Container = isLargeText ? Column : Row;
   return (

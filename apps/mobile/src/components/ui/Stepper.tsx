@@ -19,11 +19,21 @@ export function Stepper({ label, value, range, onStep, children }: StepperProps)
   const { t } = useTranslation();
   return (
     <View style={styles.stepper}>
-      <Touchable label={t('decrease', { label })} disabled={value === range.min} onPress={() => onStep(-1)} style={styles.button}>
+      <Touchable
+        label={t('decrease', { label })}
+        disabled={value === range.min}
+        onPress={() => onStep(-1)}
+        style={styles.button}
+      >
         <Icon name="remove-circle-outline" size={30} />
       </Touchable>
       {children}
-      <Touchable label={t('increase', { label })} disabled={value === range.max} onPress={() => onStep(1)} style={styles.button}>
+      <Touchable
+        label={t('increase', { label })}
+        disabled={value === range.max}
+        onPress={() => onStep(1)}
+        style={styles.button}
+      >
         <Icon name="add-circle-outline" size={30} />
       </Touchable>
     </View>

@@ -20,17 +20,34 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the switch, which is an easier target for sore hands than the thumb alone. */
-export function SwitchRow({ title, subtitle, icon, value, onChange, disabled }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  title,
+  subtitle,
+  icon,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
-    <Touchable role="switch" label={title} accessibilityHint={subtitle} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)}>
+    <Touchable
+      role="switch"
+      label={title}
+      accessibilityHint={subtitle}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
       <ListRow
         title={title}
         subtitle={subtitle}
         icon={icon}
         trailing={
           <View style={[styles.track, value && styles.checkedTrack]}>
-            <Animated.View layout={LinearTransition.duration(durations.short)} style={styles.thumb} />
+            <Animated.View
+              layout={LinearTransition.duration(durations.short)}
+              style={styles.thumb}
+            />
           </View>
         }
       />
@@ -40,7 +57,12 @@ export function SwitchRow({ title, subtitle, icon, value, onChange, disabled }: 
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    track: { width: 52, padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.inputBorder },
+    track: {
+      width: 52,
+      padding: spacing.xs,
+      borderRadius: radii.pill,
+      backgroundColor: colors.inputBorder,
+    },
     checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
     thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.surface },
   });

@@ -13,7 +13,14 @@ export interface TextBoxProps extends TextInputProps {
 }
 
 /** A themed input without a visible label, such as a search box. Forms use `TextField`. */
-export function TextBox({ label, invalid, style, onFocus, onBlur, ...inputProps }: TextBoxProps): ReactNode {
+export function TextBox({
+  label,
+  invalid,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextBoxProps): ReactNode {
   const { colors, scheme } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
@@ -32,7 +39,13 @@ export function TextBox({ label, invalid, style, onFocus, onBlur, ...inputProps 
         setIsFocused(false);
         onBlur?.(event);
       }}
-      style={[styles.input, inputProps.multiline && styles.multiline, isFocused && styles.focused, invalid && styles.invalid, style]}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        isFocused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
     />
   );
 }
@@ -52,7 +65,12 @@ function createStyles({ colors }: Theme) {
       fontSize: textVariants.body.fontSize,
     },
     multiline: { minHeight: 2 * CONTROL_HEIGHT, textAlignVertical: 'top' },
-    focused: { borderColor: colors.primary, outlineColor: colors.primary, outlineStyle: 'solid', outlineWidth: 1 },
+    focused: {
+      borderColor: colors.primary,
+      outlineColor: colors.primary,
+      outlineStyle: 'solid',
+      outlineWidth: 1,
+    },
     invalid: { borderColor: colors.error, outlineColor: colors.error },
   });
 }

@@ -22,7 +22,13 @@ export interface TextFieldProps extends Omit<TextBoxProps, 'invalid'> {
   trailing?: ReactNode;
 }
 
-export function TextField({ hint, error, lengthLimit = Infinity, trailing, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  hint,
+  error,
+  lengthLimit = Infinity,
+  trailing,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const length = countCodePoints(inputProps.value?.trim() ?? '');
   return (
     <Column gap="sm">
@@ -35,7 +41,11 @@ export function TextField({ hint, error, lengthLimit = Infinity, trailing, ...in
       </Row>
       <FieldError message={error} />
       {length >= lengthLimit * COUNTER_THRESHOLD && (
-        <AppText variant="caption" color={length > lengthLimit ? 'error' : 'textSecondary'} align="right">
+        <AppText
+          variant="caption"
+          color={length > lengthLimit ? 'error' : 'textSecondary'}
+          align="right"
+        >
           {formatNumber(length)} / {formatNumber(lengthLimit)}
         </AppText>
       )}

@@ -18,9 +18,20 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <SelectField {...fieldProps} icon="time-outline" valueText={formatTime(value)} onPress={() => setIsOpen(true)} />
+      <SelectField
+        {...fieldProps}
+        icon="time-outline"
+        valueText={formatTime(value)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <DateTimeDialog mode="time" title={fieldProps.label} initialValue={toClockInstant(value)} onConfirm={(instant) => onChange(toLocalTime(instant))} onClose={() => setIsOpen(false)} />
+        <DateTimeDialog
+          mode="time"
+          title={fieldProps.label}
+          initialValue={toClockInstant(value)}
+          onConfirm={(instant) => onChange(toLocalTime(instant))}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

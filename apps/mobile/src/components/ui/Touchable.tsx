@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/constants/motion';
@@ -11,13 +17,23 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a labelled, thumb-sized target that shows when it is pressed. */
-export function Touchable({ label, role = 'button', style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role={role}
       aria-label={label}
       {...pressableProps}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
     />
   );
 }

@@ -21,7 +21,14 @@ export function YesNoField({ label, hint, value, onChange }: YesNoFieldProps): R
         {[false, true].map((answer) => {
           const answerLabel = t(answer ? 'yes' : 'no');
           return (
-            <Chip key={answerLabel} role="radio" label={answerLabel} accessibilityLabel={`${label}: ${answerLabel}`} checked={value === answer} onPress={() => onChange(value === answer ? null : answer)} />
+            <Chip
+              key={answerLabel}
+              role="radio"
+              label={answerLabel}
+              accessibilityLabel={`${label}: ${answerLabel}`}
+              checked={value === answer}
+              onPress={() => onChange(value === answer ? null : answer)}
+            />
           );
         })}
       </Row>

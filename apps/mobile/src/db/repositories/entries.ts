@@ -43,6 +43,9 @@ export async function deleteEntry(database: Database, date: LocalDate): Promise<
 
 /** Returns the distinct tags of the entries in `range`. */
 export async function listTriggerTags(database: Database, range: DateRange): Promise<string[]> {
-  const rows = await database.selectDistinct({ tags: dailyEntries.triggerTags }).from(dailyEntries).where(between(dailyEntries.date, range.startDate, range.endDate));
+  const rows = await database
+    .selectDistinct({ tags: dailyEntries.triggerTags })
+    .from(dailyEntries)
+    .where(between(dailyEntries.date, range.startDate, range.endDate));
   return [...new Set(rows.flatMap((row) => row.tags))];
 }

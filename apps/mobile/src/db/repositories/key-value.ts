@@ -14,12 +14,18 @@ interface KeyValueRepository {
 function createKeyValueRepository(table: typeof drafts | typeof preferences): KeyValueRepository {
   return {
     async findValue<Value>(database: Database, key: string) {
-      const [row] = await database.select({ value: table.value }).from(table).where(eq(table.key, key));
+      const [row] = await database
+        .select({ value: table.value })
+        .from(table)
+        .where(eq(table.key, key));
       return row ? (row.value as Value) : null;
     },
     async saveValue(database, key, value) {
       const { id, updatedAt } = createRecordFields();
-      await database.insert(table).values({ id, updatedAt, key, value }).onConflictDoUpdate({ target: table.key, set: { value, updatedAt } });
+      await database
+        .insert(table)
+        .values({ id, updatedAt, key, value })
+        .onConflictDoUpdate({ target: table.key, set: { value, updatedAt } });
     },
     async deleteValue(database, key) {
       await database.delete(table).where(eq(table.key, key));
@@ -27,6 +33,11 @@ function createKeyValueRepository(table: typeof drafts | typeof preferences): Ke
   };
 }
 
-export const { findValue: findDraft, saveValue: saveDraft, deleteValue: deleteDraft } = createKeyValueRepository(drafts);
+export const {
+  findValue: findDraft,
+  saveValue: saveDraft,
+  deleteValue: deleteDraft,
+} = createKeyValueRepository(drafts);
 
-export const { findValue: findPreference, saveValue: savePreference } = createKeyValueRepository(preferences);
+export const { findValue: findPreference, saveValue: savePreference } =
+  createKeyValueRepository(preferences);

@@ -9,11 +9,20 @@ export async function findProfile(database: Database): Promise<Profile | null> {
   return profile ?? null;
 }
 
-export async function insertProfile(database: Database, userId: string, values: ProfileValues): Promise<void> {
+export async function insertProfile(
+  database: Database,
+  userId: string,
+  values: ProfileValues,
+): Promise<void> {
   const recordFields = createRecordFields();
-  await database.insert(profiles).values({ ...values, ...recordFields, userId, createdAt: recordFields.updatedAt });
+  await database
+    .insert(profiles)
+    .values({ ...values, ...recordFields, userId, createdAt: recordFields.updatedAt });
 }
 
-export async function updateProfile(database: Database, values: Partial<ProfileValues>): Promise<void> {
+export async function updateProfile(
+  database: Database,
+  values: Partial<ProfileValues>,
+): Promise<void> {
   await database.update(profiles).set({ ...values, updatedAt: getCurrentTimestamp() });
 }

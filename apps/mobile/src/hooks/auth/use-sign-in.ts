@@ -11,10 +11,14 @@ export interface Credentials {
   password: string;
 }
 
-function useSessionMutation<Body>(requestSession: (api: ApiClient, body: Body) => Promise<ApiSession>): UseMutationResult<void, Error, Body> {
+function useSessionMutation<Body>(
+  requestSession: (api: ApiClient, body: Body) => Promise<ApiSession>,
+): UseMutationResult<void, Error, Body> {
   const adapters = useAdapters();
   const api = useApi();
-  return useMutation({ mutationFn: async (body: Body) => startSession(adapters, await requestSession(api, body)) });
+  return useMutation({
+    mutationFn: async (body: Body) => startSession(adapters, await requestSession(api, body)),
+  });
 }
 
 export function useSignUp(): UseMutationResult<void, Error, Credentials> {
@@ -32,11 +36,17 @@ export function useVerifyCode(): UseMutationResult<void, Error, { email: string;
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
   const api = useApi();
-  return useMutation({ mutationFn: (email: string) => api.sendRequest('post', '/auth/code', { body: { email } }) });
+  return useMutation({
+    mutationFn: (email: string) => api.sendRequest('post', '/auth/code', { body: { email } }),
+  });
 }
 
 /** Moves an ended session to its diary (`diaryOnly`) or back to Welcome (`expired`). */
-export function useSetEndedSessionStatus(): UseMutationResult<void, Error, 'expired' | 'diaryOnly'> {
+export function useSetEndedSessionStatus(): UseMutationResult<
+  void,
+  Error,
+  'expired' | 'diaryOnly'
+> {
   const adapters = useAdapters();
   return useMutation({ mutationFn: (status) => setEndedSessionStatus(adapters, status) });
 }

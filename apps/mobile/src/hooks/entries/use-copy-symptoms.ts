@@ -16,10 +16,17 @@ export function useCopySymptoms(): UseMutationResult<void, Error, DailyEntry> {
   const today = useToday();
   const undoMutation = useDiaryMutation(deleteEntry);
 
-  return useDiaryMutation((database, source: DailyEntry) => saveEntry(database, { date: today, today, values: copySymptoms(source) }), {
-    onSuccess: () => {
-      haptics.playSuccess();
-      showSnackbar({ message: t('copied'), action: { label: t('common:undo'), onPress: () => undoMutation.mutate(today) } });
+  return useDiaryMutation(
+    (database, source: DailyEntry) =>
+      saveEntry(database, { date: today, today, values: copySymptoms(source) }),
+    {
+      onSuccess: () => {
+        haptics.playSuccess();
+        showSnackbar({
+          message: t('copied'),
+          action: { label: t('common:undo'), onPress: () => undoMutation.mutate(today) },
+        });
+      },
     },
-  });
+  );
 }

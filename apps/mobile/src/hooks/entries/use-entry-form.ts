@@ -1,5 +1,11 @@
 import type { LocalDate } from '@psolace/core/dates';
-import { type DailyEntry, EMPTY_ENTRY_DRAFT, type EntryDraft, type EntryValues, entryValuesSchema } from '@psolace/core/entries';
+import {
+  type DailyEntry,
+  EMPTY_ENTRY_DRAFT,
+  type EntryDraft,
+  type EntryValues,
+  entryValuesSchema,
+} from '@psolace/core/entries';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useFormContext, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,18 +19,30 @@ import { useDiarySnapshot } from '@/hooks/use-diary-query';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useToday } from '@/hooks/use-today';
-import { deleteEntryAndDraft, type EntryFormData, getEntryDraftKey, loadEntryFormData, saveEntryAndDeleteDraft } from '@/services/entries';
+import {
+  deleteEntryAndDraft,
+  type EntryFormData,
+  getEntryDraftKey,
+  loadEntryFormData,
+  saveEntryAndDeleteDraft,
+} from '@/services/entries';
 import { showSnackbar } from '@/store/snackbar';
 
 type EntryForm = UseFormReturn<EntryDraft, unknown, EntryValues>;
 
 export function useEntryFormData(date: LocalDate): UseQueryResult<EntryFormData> {
   const today = useToday();
-  return useDiarySnapshot(['entryForm', date], (database) => loadEntryFormData(database, date, today));
+  return useDiarySnapshot(['entryForm', date], (database) =>
+    loadEntryFormData(database, date, today),
+  );
 }
 
 export function useEntryForm({ date, entry, draft }: EntryFormData): EntryForm {
-  const form = useSchemaForm<EntryDraft, EntryValues>(entryValuesSchema, { ...EMPTY_ENTRY_DRAFT, ...entry, ...draft });
+  const form = useSchemaForm<EntryDraft, EntryValues>(entryValuesSchema, {
+    ...EMPTY_ENTRY_DRAFT,
+    ...entry,
+    ...draft,
+  });
   useFormDraft(form, getEntryDraftKey(date));
   return form;
 }
@@ -33,12 +51,16 @@ export function useEntryFormContext(): EntryForm {
   return useFormContext();
 }
 
-export function useSaveEntry({ date, editWindow }: EntryFormData): UseMutationResult<void, Error, EntryValues> {
+export function useSaveEntry({
+  date,
+  editWindow,
+}: EntryFormData): UseMutationResult<void, Error, EntryValues> {
   const { t } = useTranslation('entry');
   const { haptics } = useAdapters();
   return useDiaryMutation(
     // The window of the day on which the form opened applies, also after midnight.
-    (database, values: EntryValues) => saveEntryAndDeleteDraft(database, { date, values, today: editWindow.endDate }),
+    (database, values: EntryValues) =>
+      saveEntryAndDeleteDraft(database, { date, values, today: editWindow.endDate }),
     {
       hasInlineError: true,
       onSuccess: () => {
@@ -53,16 +75,25 @@ export function useSaveEntry({ date, editWindow }: EntryFormData): UseMutationRe
 export function useDeleteEntry(): UseMutationResult<void, Error, DailyEntry> {
   const { t } = useTranslation(['entry', 'common']);
   const undoMutation = useDiaryMutation(upsertEntry);
-  return useDiaryMutation((database, entry: DailyEntry) => deleteEntryAndDraft(database, entry.date), {
-    onSuccess: (_result, entry) => {
-      navigateBack();
-      showSnackbar({ message: t('deleted'), action: { label: t('common:undo'), onPress: () => undoMutation.mutate(entry) } });
+  return useDiaryMutation(
+    (database, entry: DailyEntry) => deleteEntryAndDraft(database, entry.date),
+    {
+      onSuccess: (_result, entry) => {
+        navigateBack();
+        showSnackbar({
+          message: t('deleted'),
+          action: { label: t('common:undo'), onPress: () => undoMutation.mutate(entry) },
+        });
+      },
     },
-  });
+  );
 }
 
 /** Returns the form to the stored entry and deletes its draft. */
-export function useDiscardEntryDraft({ date, entry }: EntryFormData): UseMutationResult<void, Error, void> {
+export function useDiscardEntryDraft({
+  date,
+  entry,
+}: EntryFormData): UseMutationResult<void, Error, void> {
   const { reset } = useEntryFormContext();
   return useDiaryMutation(async (database) => {
     // In this order, because a reset is a change that stores a draft.

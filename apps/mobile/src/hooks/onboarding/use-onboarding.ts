@@ -29,7 +29,8 @@ export function useCompleteOnboarding(): UseMutationResult<void, Error, Onboardi
       hasInlineError: true,
       onSuccess: (_result, { programType }) => {
         // This program needs a treatment, which its own start step asks for.
-        if (programType === 'my_treatment') usePendingRouteStore.setState({ href: '/programs/start/my_treatment' });
+        if (programType === 'my_treatment')
+          usePendingRouteStore.setState({ href: '/programs/start/my_treatment' });
       },
     },
   );

@@ -17,7 +17,12 @@ export function useLaunch(): UseQueryResult {
     queryKey: ['launch'],
     queryFn: () =>
       Promise.all([
-        loadAsync({ WorkSans_400Regular, WorkSans_500Medium, WorkSans_600SemiBold, WorkSans_700Bold }),
+        loadAsync({
+          WorkSans_400Regular,
+          WorkSans_500Medium,
+          WorkSans_600SemiBold,
+          WorkSans_700Bold,
+        }),
         Ionicons.loadFont(),
         restoreAppearance(adapters),
         restoreSession(adapters),

@@ -7,7 +7,8 @@ export const apiErrors = {
     invalid_request: 'This was not accepted. Check it and try again.',
     invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
     incorrect_password: 'That password is not right.',
-    invalid_credentials: 'The address and password do not match. Try again, or sign in with a code.',
+    invalid_credentials:
+      'The address and password do not match. Try again, or sign in with a code.',
     unauthenticated: 'Your session has ended. Please sign in again.',
     forbidden: 'You do not have permission to do this.',
     email_unverified: 'Confirm your e-mail address first.',

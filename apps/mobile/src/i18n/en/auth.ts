@@ -16,7 +16,8 @@ export const auth = {
   requestCode: 'E-mail me a code',
   signUp: {
     title: 'Create account',
-    intro: 'Your account opens your diary on this phone. Your entries, photos and notes are never sent to us.',
+    intro:
+      'Your account opens your diary on this phone. Your entries, photos and notes are never sent to us.',
     codeAlternative: 'Would you rather not have a password?',
     signInInstead: 'Sign in instead',
   },

@@ -23,11 +23,17 @@ export const common = {
   decrease: 'Decrease {{label}}',
   clear: 'Clear {{label}}',
   valueOfMax: '{{value}} of {{max}}',
-  disclaimer: 'Psolace is a diary, not medical advice. Talk to your doctor before you change a treatment.',
+  disclaimer:
+    'Psolace is a diary, not medical advice. Talk to your doctor before you change a treatment.',
   diagnoses: { pso: 'Psoriasis', psa: 'Psoriatic arthritis', both: 'Both' },
-  diagnosesInFull: { pso: 'Psoriasis', psa: 'Psoriatic arthritis', both: 'Psoriasis and psoriatic arthritis' },
+  diagnosesInFull: {
+    pso: 'Psoriasis',
+    psa: 'Psoriatic arthritis',
+    both: 'Psoriasis and psoriatic arthritis',
+  },
   tabs: { today: 'Today', overview: 'Overview', photos: 'Photos', community: 'Community' },
-  saveError: 'This could not be saved. What you entered is still here. Check that your phone has free space, then try again.',
+  saveError:
+    'This could not be saved. What you entered is still here. Check that your phone has free space, then try again.',
   changeError: 'That change could not be saved. Please try again.',
   draftError: 'Your draft could not be stored. Check that your phone has free space.',
   readError: {
@@ -36,7 +42,8 @@ export const common = {
   },
   diaryError: {
     title: 'Your diary could not be opened',
-    message: 'Nothing was changed or removed. Check that your phone has free space and that Psolace is up to date, then try again.',
+    message:
+      'Nothing was changed or removed. Check that your phone has free space and that Psolace is up to date, then try again.',
   },
   unexpectedError: {
     title: 'Something went wrong',

@@ -104,7 +104,12 @@ export const entry = {
   jointPicker: {
     intro: 'Left and right are your own.',
     empty: 'Choose joints',
-    groups: { upperBody: 'Jaw and arms', fingers: 'Fingers', lowerBody: 'Legs and feet', toes: 'Toes' },
+    groups: {
+      upperBody: 'Jaw and arms',
+      fingers: 'Fingers',
+      lowerBody: 'Legs and feet',
+      toes: 'Toes',
+    },
   },
   jointName: '{{side}} {{joint}}',
   sides: { left: 'Left', right: 'Right' },

@@ -2,9 +2,19 @@ export const onboarding = {
   title: 'Set up your diary',
   progress: 'Step {{number}} of {{total}}',
   steps: {
-    profile: { heading: 'First, a little about you', intro: 'This stays on your phone, and you can change it later.' },
-    reminder: { heading: 'Would a daily reminder help?', intro: 'It stays quiet on days you have already logged.' },
-    program: { heading: 'Would you like a guided program?', intro: 'Eight weeks, with one short read and a few small tasks a week. You can also start one later.' },
+    profile: {
+      heading: 'First, a little about you',
+      intro: 'This stays on your phone, and you can change it later.',
+    },
+    reminder: {
+      heading: 'Would a daily reminder help?',
+      intro: 'It stays quiet on days you have already logged.',
+    },
+    program: {
+      heading: 'Would you like a guided program?',
+      intro:
+        'Eight weeks, with one short read and a few small tasks a week. You can also start one later.',
+    },
   },
   displayName: 'Display name',
   displayNameHint: 'What Psolace calls you',

@@ -28,7 +28,18 @@ export default function TodayScreen(): ReactNode {
   const entriesQuery = useRecentEntries();
 
   return (
-    <Screen navigation="none" eyebrow={formatDate(today, 'longDay')} title={t(`greeting.${dayPeriod}`, { name: displayName })} headerAction={<IconButton icon="settings-outline" label={t('settings')} onPress={() => router.push('/settings')} />}>
+    <Screen
+      navigation="none"
+      eyebrow={formatDate(today, 'longDay')}
+      title={t(`greeting.${dayPeriod}`, { name: displayName })}
+      headerAction={
+        <IconButton
+          icon="settings-outline"
+          label={t('settings')}
+          onPress={() => router.push('/settings')}
+        />
+      }
+    >
       <QueryView query={entriesQuery} skeletonHeights={[218, 90]}>
         {(recentEntries) => (
           <>
@@ -43,7 +54,12 @@ export default function TodayScreen(): ReactNode {
       <BackupSuggestionCard />
       <CommunityInvitationCard />
       <Card>
-        <ListRow icon="help-buoy-outline" title={t('help.title')} subtitle={t('help.subtitle')} onPress={() => router.push('/help')} />
+        <ListRow
+          icon="help-buoy-outline"
+          title={t('help.title')}
+          subtitle={t('help.subtitle')}
+          onPress={() => router.push('/help')}
+        />
       </Card>
     </Screen>
   );

@@ -22,7 +22,11 @@ function EntryScreen({ date }: { date: LocalDate }): ReactNode {
   const { t } = useTranslation('entry');
   const today = useToday();
   const query = useEntryFormData(date);
-  const header: ScreenHeaderProps = { navigation: 'close', eyebrow: formatDay(date, today, 'longDay'), title: t('title') };
+  const header: ScreenHeaderProps = {
+    navigation: 'close',
+    eyebrow: formatDay(date, today, 'longDay'),
+    title: t('title'),
+  };
 
   if (query.data && isDateInRange(date, query.data.editWindow)) {
     return <EntryForm header={header} formData={query.data} />;
