@@ -1,12 +1,18 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { usePhotoRecovery } from '@/hooks/photos/use-photo-recovery';
+import { useReminderSync } from '@/hooks/reminders/use-reminder-sync';
+import { useReminderTaps } from '@/hooks/reminders/use-reminder-taps';
 import { usePendingRoute } from '@/hooks/shell/use-pending-route';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MainLayout(): ReactNode {
   usePendingRoute();
+  usePhotoRecovery();
+  useReminderSync();
+  useReminderTaps();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
