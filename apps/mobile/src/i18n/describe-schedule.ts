@@ -1,60 +1,61 @@
 import { DAYS_PER_WEEK } from '@psolace/core/dates';
 import type { Schedule } from '@psolace/core/treatments';
-import type { TFunction } from 'i18next';
+
+import { i18n } from '@/i18n';
 
 /** Returns the weekdays in display order, Monday first. */
-export function listWeekdayOptions(t: TFunction): { value: number; label: string }[] {
-  const options = t('schedules:weekdays', { returnObjects: true }).map((label, value) => ({
+export function listWeekdayOptions(): { value: number; label: string }[] {
+  const options = i18n.t('schedules:weekdays', { returnObjects: true }).map((label, value) => ({
     value,
     label,
   }));
   return [...options.slice(1), ...options.slice(0, 1)];
 }
 
-function describeWeekdays(weekdays: number[], t: TFunction): string {
+function describeWeekdays(weekdays: number[]): string {
   const names = listWeekdayOptions(t)
     .filter(({ value }) => weekdays.includes(value))
     .map(({ label }) => label);
   if (names.length < 2) return names.join('');
-  return t('schedules:description.weekdayList', {
+  return i18n.t('schedules:description.weekdayList', {
     leadingWeekdays: names.slice(0, -1).join(', '),
     lastWeekday: names.at(-1),
   });
 }
 
-function describeInterval(dayCount: number, t: TFunction): string {
+function describeInterval(dayCount: number): string {
   return dayCount % DAYS_PER_WEEK === 0
-    ? t('schedules:description.intervalWeeks', { count: dayCount / DAYS_PER_WEEK })
-    : t('schedules:description.intervalDays', { count: dayCount });
+    ? i18n.t('schedules:description.intervalWeeks', { count: dayCount / DAYS_PER_WEEK })
+    : i18n.t('schedules:description.intervalDays', { count: dayCount });
 }
 
-export function describeSchedule(schedule: Schedule, t: TFunction): string {
+export function describeSchedule(schedule: Schedule): string {
   switch (schedule.type) {
     case 'daily': {
-      const frequency = t('schedules:description.daily', { count: schedule.dosesPerDay });
+      const frequency = i18n.t('schedules:description.daily', { count: schedule.dosesPerDay });
       if (schedule.courseDayCount === null) return frequency;
-      return t('schedules:description.course', { frequency, count: schedule.courseDayCount });
+      return i18n.t('schedules:description.course', { frequency, count: schedule.courseDayCount });
     }
     case 'weekly': {
-      const weekdays = describeWeekdays(schedule.weekdays, t);
+      const weekdays = describeWeekdays(schedule.weekdays);
       if (schedule.laterPhase === null) {
-        return t('schedules:description.weekly', { weekdays, count: schedule.weekdays.length });
+        return i18n.t('schedules:description.weekly', { weekdays, count: schedule.weekdays.length });
       }
-      return t('schedules:description.phases', {
+      return i18n.t('schedules:description.phases', {
         weekdays,
         count: schedule.laterPhase.afterWeekCount,
-        laterWeekdays: describeWeekdays(schedule.laterPhase.weekdays, t),
+        laterWeekdays: describeWeekdays(schedule.laterPhase.weekdays),
       });
     }
     case 'interval': {
-      const interval = describeInterval(schedule.intervalDayCount, t);
+      const interval = describeInterval(schedule.intervalDayCount);
       if (schedule.loadingWeeks.length === 0) {
-        return t('schedules:description.interval', { interval });
+        return i18n.t('schedules:description.interval', { interval });
       }
       const weeks = [0, ...schedule.loadingWeeks].join(', ');
-      return t('schedules:description.loading', { weeks, interval });
+      return i18n.t('schedules:description.loading', { weeks, interval });
     }
     case 'asNeeded':
-      return t('schedules:description.asNeeded');
+      return i18n.t('schedules:description.asNeeded');
   }
 }
