@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+
+import { buildSymptomRatings } from '../../test/entries';
+import { compareWithUsualScore } from './usual-score';
+
+it.each([
+  [5, 'above'],
+  [4, 'near'],
+  [3, 'below'],
+])('rates a score of %i as "%s" against a mean of 4', (score, expected) => {
+  expect(
+    compareWithUsualScore(buildSymptomRatings(score), [3, 4, 5].map(buildSymptomRatings)),
+  ).toBe(expected);
+});
+
+it('makes no comparison with fewer than 3 reference days', () => {
+  expect(compareWithUsualScore(buildSymptomRatings(9), [1, 1].map(buildSymptomRatings))).toBe(
+    'unknown',
+  );
+});
