@@ -4,6 +4,7 @@ import type { Database } from '../../db/connection.js';
 import { profileReports, profiles, users } from '../../db/schema.js';
 import { insertUnlessDuplicate, retryOnDeadlock, runTransaction } from '../../db/writes.js';
 import type { ProfileRepository } from '../community.js';
+import { forceJoinOrder } from './join-order.js';
 import { buildVisibleProfileCondition } from './visibility.js';
 
 const PUBLIC_COLUMNS = {
@@ -28,7 +29,7 @@ export function createProfileRepository(database: Database): ProfileRepository {
     .prepare();
 
   const pageQuery = database
-    .select({ sequence: profiles.sequence, item: PUBLIC_COLUMNS })
+    .select({ sequence: forceJoinOrder(profiles.sequence), item: PUBLIC_COLUMNS })
     .from(profiles, { forceIndex: 'PRIMARY' })
     .innerJoin(users, eq(users.id, profiles.userId))
     .where(

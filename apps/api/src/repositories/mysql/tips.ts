@@ -5,6 +5,7 @@ import { profiles, tipReports, tips, users } from '../../db/schema.js';
 import { insertUnlessDuplicate, retryOnDeadlock, runTransaction } from '../../db/writes.js';
 import type { Tip } from '../../schemas/community.js';
 import type { Sequenced, TipRepository } from '../community.js';
+import { forceJoinOrder } from './join-order.js';
 import { buildVisibleProfileCondition, VIEWER_ID } from './visibility.js';
 
 const TIP_COLUMNS = {
@@ -21,7 +22,6 @@ interface PreparedPageQuery {
   execute(placeholders: Record<string, unknown>): Promise<Sequenced<Tip>[]>;
 }
 
-/** Without `forceIndex`, MySQL may start from the smaller `users` table and sort every tip. */
 function preparePageQuery(database: Database, forceIndex: string, filter?: SQL): PreparedPageQuery {
   const viewerReport = database
     .select({ tipId: tipReports.tipId })
@@ -29,7 +29,7 @@ function preparePageQuery(database: Database, forceIndex: string, filter?: SQL):
     .where(and(eq(tipReports.reporterId, VIEWER_ID), eq(tipReports.tipId, tips.id)));
 
   return database
-    .select({ sequence: tips.sequence, item: TIP_COLUMNS })
+    .select({ sequence: forceJoinOrder(tips.sequence), item: TIP_COLUMNS })
     .from(tips, { forceIndex })
     .innerJoin(profiles, eq(profiles.userId, tips.authorId))
     .innerJoin(users, eq(users.id, tips.authorId))
