@@ -5,6 +5,8 @@ export interface ValueAxis {
   min: number;
   max: number;
   ticks: readonly number[];
+  /** The values 1 and 0 stand for yes and no. */
+  isYesNo?: boolean;
 }
 
 export interface ChartLine {

@@ -7,7 +7,7 @@ function createAxis({ min, max }: { min: number; max: number }): ValueAxis {
 }
 
 export const SYMPTOM_AXIS = createAxis(SYMPTOM_RANGE);
-export const YES_NO_AXIS: ValueAxis = { min: 0, max: 1, ticks: [0, 1] };
+export const YES_NO_AXIS: ValueAxis = { min: 0, max: 1, ticks: [0, 1], isYesNo: true };
 
 /** Returns an axis from 0 that contains `series` and whose middle tick is a round number. */
 function fitAxis(series: Series): ValueAxis {

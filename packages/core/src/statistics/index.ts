@@ -29,7 +29,9 @@ export {
 } from './period-comparison';
 export {
   calculateMean,
+  countYesDays,
   findPeak,
+  findValue,
   type Series,
   type SeriesPoint,
   shiftSeries,

@@ -18,6 +18,16 @@ export function shiftSeries(series: Series, dayCount: number): Series {
   return series.map((point) => ({ date: addDays(point.date, dayCount), value: point.value }));
 }
 
+/** Returns the value on `date`; of several, the last. */
+export function findValue(series: Series, date: LocalDate): number | null {
+  return series.findLast((point) => point.date === date)?.value ?? null;
+}
+
+/** Counts the days on which a yes/no series is yes. */
+export function countYesDays(series: Series): number {
+  return series.filter((point) => point.value === 1).length;
+}
+
 export function calculateMean(series: Series): number | null {
   if (series.length === 0) return null;
   return series.reduce((sum, point) => sum + point.value, 0) / series.length;

@@ -11,14 +11,14 @@ export const triggers = {
     points_other: 'about {{count, number}} points',
   },
   delays: {
-    0: 'on',
-    1: 'the day after',
-    2: 'two days after',
-    3: 'three days after',
-    4: 'four days after',
-    5: 'five days after',
-    6: 'six days after',
-    7: 'a week after',
+    sameDay: 'on',
+    oneDay: 'the day after',
+    twoDays: 'two days after',
+    threeDays: 'three days after',
+    fourDays: 'four days after',
+    fiveDays: 'five days after',
+    sixDays: 'six days after',
+    oneWeek: 'a week after',
   },
   longDelay: 'about {{lagDays}} days after',
   days: {
@@ -42,22 +42,22 @@ export const triggers = {
   medicineWarning: 'Do not stop a medicine without asking your doctor.',
   ownTagWarning: 'If this is a medicine, do not stop it without asking your doctor.',
   sampleSize: 'Based on {{sampleSize}} days',
-  showChart: 'See the chart',
   caveat:
     'This is association, not cause: something else may lie behind both. Talk it over with your doctor before making a big change.',
-  searching: 'Looking for patterns in your last 12 months…',
+  searching: {
+    title: 'Looking for patterns',
+    message: 'Checking stress, sleep, lifestyle and tags in your last 12 months.',
+  },
   none: {
     title: 'No clear pattern found',
     tooFewDays:
-      'More days would help. The search starts at {{minEntryCount}} logged days, and you have {{entryCount}}.',
-    noAnswers:
-      'More days would help if you also fill in stress, sleep, lifestyle or tags. Those are what your symptoms are checked against.',
+      'More days would help. The search needs at least {{minDayCount}} days with stress, sleep, lifestyle or tags filled in, and you have {{dayCount}}.',
     moreDaysHelp:
-      'Nothing stands out from chance in your {{entryCount}} logged days. More days would help: a real pattern often takes three or four months to show.',
+      'Nothing you track stands out from chance in {{dayCount}} days. More days would help: a real pattern often takes three or four months to show.',
     enoughDays:
-      'Nothing you track stands out from chance in your {{entryCount}} logged days. That is enough for a large effect to show, so more days would only reveal a small one.',
+      'Nothing you track stands out from chance in {{dayCount}} days. More days would only help to find a small effect, or something that happens rarely.',
   },
-  chart: {
-    title: 'Possible trigger',
-  },
+  method:
+    'The search allows for your recent symptom level, slow trends and weekends. The plain r does not, so it can look small even where there is a pattern.',
+  chartTitle: 'Possible trigger',
 } as const;

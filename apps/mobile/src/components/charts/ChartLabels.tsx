@@ -1,0 +1,64 @@
+import type { ChartGeometry } from '@psolace/core/charts';
+import { countDaysInRange } from '@psolace/core/dates';
+import { memo, type ReactNode } from 'react';
+import { G, Text } from 'react-native-svg';
+
+import { fontFamilies } from '@/constants/typography';
+import { useTheme } from '@/hooks/use-theme';
+import { formatDate } from '@/i18n/format';
+
+import { type ChartContent, formatChartValue } from './chart-content';
+
+/** In a longer range, a date label without its year would be ambiguous. */
+const MAX_DAY_COUNT_WITHOUT_YEAR = 300;
+
+interface ChartLabelsProps {
+  content: ChartContent;
+  geometry: ChartGeometry;
+}
+
+export const ChartLabels = memo(function ChartLabels({
+  content: { range, axis, bars },
+  geometry,
+}: ChartLabelsProps): ReactNode {
+  const { colors } = useTheme();
+  const dateStyle = countDaysInRange(range) > MAX_DAY_COUNT_WITHOUT_YEAR ? 'monthYear' : 'dayMonth';
+  return (
+    <G
+      fontFamily={fontFamilies.regular}
+      fontSize={geometry.layout.fontSize}
+      fill={colors.textSecondary}
+    >
+      {geometry.valueLabels.map(({ value, ...position }) => (
+        <Text key={value} {...position}>
+          {formatChartValue(value, axis)}
+        </Text>
+      ))}
+      {bars &&
+        geometry.barValueLabels.map(({ value, ...position }) => (
+          <Text key={value} {...position} fill={colors.lifestyleSeries}>
+            {formatChartValue(value, bars.axis)}
+          </Text>
+        ))}
+      {geometry.dateLabels.map(({ date, ...position }) => (
+        <Text key={date} {...position}>
+          {formatDate(date, dateStyle)}
+        </Text>
+      ))}
+      {geometry.bands.map(({ min, label, labelPosition }) => (
+        <Text key={min} {...labelPosition} fill={colors.text}>
+          {label}
+        </Text>
+      ))}
+      {geometry.eventLabels.map(({ text, ...position }, index) => (
+        <G key={index}>
+          {/* The outline keeps the label legible where a line runs behind it. */}
+          <Text {...position} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
+            {text}
+          </Text>
+          <Text {...position}>{text}</Text>
+        </G>
+      ))}
+    </G>
+  );
+});

@@ -1,0 +1,50 @@
+import { getDaysPerBucket } from '@psolace/core/charts';
+import { DAYS_PER_WEEK } from '@psolace/core/dates';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { spacing } from '@/constants/layout';
+import type { TextVariant } from '@/constants/typography';
+
+import { type ChartContent, listPlottedSeries } from './chart-content';
+import { LegendItem } from './LegendItem';
+
+interface ChartLegendProps {
+  content: ChartContent;
+  textVariant: TextVariant;
+}
+
+export function ChartLegend({ content, textVariant }: ChartLegendProps): ReactNode {
+  const { t } = useTranslation('charts');
+  const daysPerBucket = getDaysPerBucket(content.range);
+  const isAggregated = daysPerBucket > 1 && content.lines.some((line) => !line.isSparse);
+  return (
+    <Column gap="xs">
+      <Row wrap style={styles.items}>
+        {listPlottedSeries(content).map(({ mark, label }) => (
+          <LegendItem key={label} mark={mark} label={label} textVariant={textVariant} />
+        ))}
+        {!!content.flareDates?.length && (
+          <LegendItem
+            mark="flare"
+            label={t(isAggregated ? 'flareDays' : 'flareDay')}
+            textVariant={textVariant}
+          />
+        )}
+      </Row>
+      {isAggregated && (
+        <AppText variant={textVariant} color="textSecondary">
+          {t('aggregation', { count: daysPerBucket / DAYS_PER_WEEK })}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  items: { columnGap: spacing.md, rowGap: spacing.xs },
+});
