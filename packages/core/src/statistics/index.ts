@@ -4,6 +4,7 @@ export {
   type Correlation,
   MIN_CORRELATION_PAIR_COUNT,
 } from './correlation';
+export { countOccurrences, type Occurrence } from './count-occurrences';
 export {
   type AnswerSeriesName,
   extractSeries,

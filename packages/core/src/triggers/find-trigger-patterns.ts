@@ -1,0 +1,112 @@
+import { sum } from 'jstat';
+
+import { getEarlierDate, getLaterDate, getTrailingRange, listDatesInRange } from '../dates';
+import type { DailyEntry } from '../entries';
+import { type DiaryDays, listFactorSeries } from './factor-series';
+import { getDirectionShare, type Hypothesis, listHypotheses } from './hypotheses';
+import { TRIGGER_MIN_ENTRY_COUNT, TRIGGER_WINDOW_DAYS } from './limits';
+import { createSlopeTest, type SlopeTest, type SlopeTestResult } from './slope-test';
+import { buildSymptomModel, type SymptomModel } from './symptom-model';
+import type { TriggerPattern } from './trigger-pattern';
+
+/** Half of the 5% limit on diaries with a false pattern: real diaries depart from the model. */
+const SIGNIFICANCE_LEVEL = 0.025;
+
+type Finding = Hypothesis & SlopeTestResult;
+
+function selectRecentEntries(entries: readonly DailyEntry[]): DailyEntry[] {
+  const lastDate = entries.map(({ date }) => date).reduce(getLaterDate);
+  const { startDate } = getTrailingRange(lastDate, TRIGGER_WINDOW_DAYS);
+  return entries.filter(({ date }) => date >= startDate);
+}
+
+function toDiaryDays(entries: DailyEntry[]): DiaryDays {
+  const entriesByDate = new Map(entries.map((entry) => [entry.date, entry]));
+  const dates = [...entriesByDate.keys()];
+  const range = { startDate: dates.reduce(getEarlierDate), endDate: dates.reduce(getLaterDate) };
+  return listDatesInRange(range).map((date) => entriesByDate.get(date));
+}
+
+function compareEvidence(first: Finding, second: Finding): number {
+  return first.pValue / first.weight - second.pValue / second.weight;
+}
+
+function findBestLag(
+  hypotheses: Hypothesis[],
+  model: SymptomModel,
+  testSlope: SlopeTest,
+): Finding | undefined {
+  const findings = hypotheses.map((hypothesis) => ({
+    ...hypothesis,
+    ...testSlope(model.buildExposure(hypothesis.series, hypothesis.lagDays)),
+  }));
+  return findings.sort(compareEvidence)[0];
+}
+
+/** The weighted Bonferroni correction: the thresholds of all hypotheses sum to the level. */
+function isSignificant({ pValue, series, slope, weight }: Finding, totalWeight: number): boolean {
+  return pValue < (SIGNIFICANCE_LEVEL * weight * getDirectionShare(series.id, slope)) / totalWeight;
+}
+
+/** Tests `finding` again with `confirmedFindings` among the controls. */
+function retestFinding(
+  finding: Finding,
+  confirmedFindings: Finding[],
+  model: SymptomModel,
+): Finding {
+  // The following day's exposure lets a confirmed effect fade at its own rate.
+  const exposures = confirmedFindings.flatMap(({ series, lagDays }) => [
+    model.buildExposure(series, lagDays),
+    model.buildExposure(series, lagDays + 1),
+  ]);
+  const testSlope = createSlopeTest(model.scores, [...model.calendarControls, ...exposures]);
+  return { ...finding, ...testSlope(model.buildExposure(finding.series, finding.lagDays)) };
+}
+
+/** Drops a factor that only follows a stronger one, as sleep quality follows sleep hours. */
+function removeRedundantFindings(
+  findings: Finding[],
+  model: SymptomModel,
+  totalWeight: number,
+): Finding[] {
+  const confirmedFindings = findings.slice(0, 1);
+  for (const finding of findings.slice(1)) {
+    const adjustedFinding = retestFinding(finding, confirmedFindings, model);
+    if (isSignificant(adjustedFinding, totalWeight)) confirmedFindings.push(adjustedFinding);
+  }
+  return confirmedFindings;
+}
+
+/** Returns null when the following day's exposure reverses the direction of the effect. */
+function estimatePattern(finding: Finding, model: SymptomModel): TriggerPattern | null {
+  const { series, lagDays, sampleSize } = finding;
+  // Without this control, an effect that fades faster than the model assumes is underestimated.
+  const controls = [...model.calendarControls, model.buildExposure(series, lagDays + 1)];
+  const { slope } = createSlopeTest(model.scores, controls)(model.buildExposure(series, lagDays));
+  if (Math.sign(slope) !== Math.sign(finding.slope)) return null;
+  return { ...series.id, lagDays, effectSize: slope * series.contrast, sampleSize };
+}
+
+/**
+ * Returns the factors associated with the symptom score in the latest 365 days of `entries`,
+ * strongest evidence first. docs/trigger-finder.md explains the method.
+ */
+export function findTriggerPatterns(entries: readonly DailyEntry[]): TriggerPattern[] {
+  if (entries.length === 0) return [];
+  const recentEntries = selectRecentEntries(entries);
+  if (recentEntries.length < TRIGGER_MIN_ENTRY_COUNT) return [];
+
+  const days = toDiaryDays(recentEntries);
+  const model = buildSymptomModel(days);
+  const testSlope = createSlopeTest(model.scores, model.calendarControls);
+  const hypothesesByFactor = listFactorSeries(days).map((series) => listHypotheses(days, series));
+  const totalWeight = sum(hypothesesByFactor.flat().map(({ weight }) => weight));
+
+  const findings = hypothesesByFactor
+    .flatMap((hypotheses) => findBestLag(hypotheses, model, testSlope) ?? [])
+    .filter((finding) => isSignificant(finding, totalWeight))
+    .sort(compareEvidence);
+  return removeRedundantFindings(findings, model, totalWeight).flatMap(
+    (finding) => estimatePattern(finding, model) ?? [],
+  );
+}

@@ -1,0 +1,7 @@
+export { findTriggerPatterns } from './find-trigger-patterns';
+export {
+  TRIGGER_MIN_ENTRY_COUNT,
+  TRIGGER_RELIABLE_ENTRY_COUNT,
+  TRIGGER_WINDOW_DAYS,
+} from './limits';
+export { TRIGGER_FIELDS, type TriggerField, type TriggerPattern } from './trigger-pattern';
