@@ -17,7 +17,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { reminders as reminderText } from '@/i18n/en/reminders';
+import { i18n } from '@/i18n';
 
 import { runSystemDialog } from './system-dialog';
 
@@ -54,7 +54,7 @@ const mutex = new Mutex();
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await setNotificationChannelAsync(CHANNEL_ID, {
-    name: reminderText.channelName,
+    name: i18n.t('reminders:title'),
     importance: AndroidImportance.DEFAULT,
   });
 }

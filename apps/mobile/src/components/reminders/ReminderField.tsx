@@ -1,9 +1,39 @@
 import type { LocalTime } from '@psolace/core/dates';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ReminderField(_props: {
+import { Card } from '@/components/ui/Card';
+import { TimeField } from '@/components/ui/TimeField';
+
+import { ReminderSwitch } from './ReminderSwitch';
+
+const DEFAULT_TIME = '20:00';
+
+interface ReminderFieldProps {
+  /** Null while the reminder is off. */
   time: LocalTime | null;
   onChange: (time: LocalTime | null) => void;
-}): ReactNode {
-  return null;
+}
+
+/** The diary reminder's switch and time. */
+export function ReminderField({ time, onChange }: ReminderFieldProps): ReactNode {
+  const { t } = useTranslation('reminders');
+  const enabledTime = time ?? DEFAULT_TIME;
+  return (
+    <Card>
+      <ReminderSwitch
+        title={t('diary.title')}
+        subtitle={t('diary.subtitle')}
+        value={time !== null}
+        onChange={(isOn) => onChange(isOn ? enabledTime : null)}
+      >
+        <TimeField
+          label={t('diary.time')}
+          hint={t('diary.privacyHint')}
+          value={enabledTime}
+          onChange={onChange}
+        />
+      </ReminderSwitch>
+    </Card>
+  );
 }

@@ -1,8 +1,19 @@
 export const reminders = {
-  channelName: 'Reminders',
+  title: 'Reminders',
+  diary: {
+    title: 'Daily reminder',
+    subtitle: 'Only if you have not logged yet',
+    time: 'Reminder time',
+    privacyHint: 'The message never names your condition.',
+  },
+  denied: {
+    title: 'Notifications are off for Psolace',
+    message: 'To get reminders, allow notifications in your phone’s settings.',
+  },
+  error: 'Your reminders could not be updated. Reopen Psolace to try again.',
   // Shown on the lock screen, so this text names no condition and no medicine.
   notifications: {
     diary: { title: 'Time for your diary', body: 'How was today? It takes about a minute.' },
-    dose: { title: 'Something is due today', body: 'Open the app to see your schedule.' },
+    dose: { title: 'Something on your schedule is due', body: 'Open the app to see what it is.' },
   },
 } as const;

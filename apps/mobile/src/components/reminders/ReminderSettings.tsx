@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '@/components/ui/Section';
+import { useProfile, useUpdateProfile } from '@/hooks/use-profile';
+
+import { ReminderField } from './ReminderField';
+
+export function ReminderSettings(): ReactNode {
+  const { t } = useTranslation('reminders');
+  const profile = useProfile();
+  const updateMutation = useUpdateProfile();
+  return (
+    <Section title={t('title')}>
+      <ReminderField
+        time={profile.reminderTime}
+        onChange={(reminderTime) => updateMutation.mutate({ reminderTime })}
+      />
+    </Section>
+  );
+}
