@@ -1,4 +1,8 @@
-import type { AnswerSeriesName, SymptomSeriesName } from '../statistics';
+import {
+  type AnswerSeriesName,
+  MIN_CORRELATION_PAIR_COUNT,
+  type SymptomSeriesName,
+} from '../statistics';
 
 export const COMPARISON_LAG_DAYS = [0, 1, 2, 3, 7, 14, 28];
 
@@ -9,9 +13,26 @@ export type FactorSelection =
 /** `symptom` is compared with the value that the factor had `lagDays` days earlier. */
 export type ComparisonSelection = FactorSelection & { symptom: SymptomSeriesName; lagDays: number };
 
-export const DEFAULT_COMPARISON_SELECTION: ComparisonSelection = {
-  source: 'field',
-  factor: 'stress',
-  symptom: 'symptomScore',
-  lagDays: 0,
-};
+/** In order of preference. */
+const DEFAULT_FACTORS = [
+  'stress',
+  'sleepHours',
+  'sleepQuality',
+  'alcoholUnits',
+  'exerciseMinutes',
+  'smoked',
+  'mood',
+] as const;
+
+/** The number of entries in which each factor is answered. */
+export type AnswerCounts = Record<(typeof DEFAULT_FACTORS)[number], number>;
+
+/** Chooses the first factor that has enough answers for a correlation, or else the most answered. */
+export function getDefaultComparison(answerCounts: AnswerCounts): ComparisonSelection {
+  const factor = DEFAULT_FACTORS.reduce((best, candidate) =>
+    answerCounts[best] >= Math.min(MIN_CORRELATION_PAIR_COUNT, answerCounts[candidate])
+      ? best
+      : candidate,
+  );
+  return { source: 'field', factor, symptom: 'symptomScore', lagDays: 0 };
+}

@@ -1,8 +1,9 @@
 export {
+  type AnswerCounts,
   COMPARISON_LAG_DAYS,
   type ComparisonSelection,
-  DEFAULT_COMPARISON_SELECTION,
   type FactorSelection,
+  getDefaultComparison,
 } from './comparison-selection';
 export { getPresetRange, RANGE_PRESETS, type RangePreset } from './overview-range';
 export { buildSymptomCourse, MIN_CHART_ENTRY_COUNT, type SymptomCourse } from './symptom-course';

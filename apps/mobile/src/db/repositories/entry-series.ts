@@ -1,12 +1,12 @@
 import type { DateRange } from '@psolace/core/dates';
-import type { FactorSelection } from '@psolace/core/overview';
+import type { AnswerCounts, FactorSelection } from '@psolace/core/overview';
 import {
   type AnswerSeriesName,
   type Series,
   type SymptomEntry,
   toSeriesValue,
 } from '@psolace/core/statistics';
-import { and, between, isNotNull, type SQL } from 'drizzle-orm';
+import { and, between, count, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { dailyEntries } from '@/db/schema/entries';
@@ -26,6 +26,23 @@ export async function listSymptomEntries(
     .from(dailyEntries)
     .where(buildRangeCondition(range))
     .orderBy(date);
+}
+
+export async function countAnswers(database: Database, range: DateRange): Promise<AnswerCounts> {
+  const [answerCounts] = await database
+    .select({
+      mood: count(dailyEntries.mood),
+      stress: count(dailyEntries.stress),
+      sleepHours: count(dailyEntries.sleepHours),
+      sleepQuality: count(dailyEntries.sleepQuality),
+      alcoholUnits: count(dailyEntries.alcoholUnits),
+      exerciseMinutes: count(dailyEntries.exerciseMinutes),
+      smoked: count(dailyEntries.smoked),
+    })
+    .from(dailyEntries)
+    .where(buildRangeCondition(range));
+  // An aggregate query without GROUP BY always returns one row.
+  return answerCounts as AnswerCounts;
 }
 
 async function getAnswerSeries(

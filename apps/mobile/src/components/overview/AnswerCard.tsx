@@ -1,0 +1,79 @@
+import { getSeriesAxis } from '@psolace/core/charts';
+import { type AnswerSeriesName, calculateMean, countYesDays } from '@psolace/core/statistics';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chart } from '@/components/charts/Chart';
+import {
+  type ChartContent,
+  createSeriesLine,
+  getSeriesLabel,
+} from '@/components/charts/chart-content';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { spacing } from '@/constants/layout';
+import { useFactorSeries } from '@/hooks/overview/use-chart-queries';
+import { i18n } from '@/i18n';
+import { formatNumber } from '@/i18n/format';
+
+import type { Timeline } from './CourseCard';
+import { AnswerOptions } from './FactorOptions';
+import { InlineSelect } from './InlineSelect';
+import { ReadErrorNotice } from './ReadErrorNotice';
+
+function describeAnswers({ lines: [{ series }], axis }: ChartContent): string {
+  const mean = calculateMean(series);
+  if (mean === null) return i18n.t('overview:answers.empty');
+  const count = series.length;
+  return axis.isYesNo
+    ? i18n.t('overview:answers.yesDays', { yesCount: countYesDays(series), count })
+    : i18n.t('overview:answers.mean', { mean: formatNumber(mean), count });
+}
+
+/** The course of one wellbeing, lifestyle or program answer, which the user chooses. */
+export function AnswerCard({ timeline: { range, flareDates } }: { timeline: Timeline }): ReactNode {
+  const { t } = useTranslation(['overview', 'common']);
+  const [name, setName] = useState<AnswerSeriesName>('mood');
+  const query = useFactorSeries({ source: 'field', factor: name }, range);
+  const content = useMemo<ChartContent>(() => {
+    const series = query.data ?? [];
+    const line = createSeriesLine(name, series);
+    return {
+      range,
+      flareDates,
+      axis: getSeriesAxis(name, series),
+      lines: [{ ...line, variant: 'lifestyle' }],
+    };
+  }, [name, query.data, range, flareDates]);
+
+  return (
+    <Card style={{ paddingTop: spacing.xs }}>
+      <Column align="flex-start">
+        <InlineSelect<AnswerSeriesName>
+          label={t('answers.picker')}
+          valueText={getSeriesLabel(name)}
+          onChange={setName}
+        >
+          {(selectName) => (
+            <AnswerOptions
+              groups={['wellbeing', 'lifestyle', 'program']}
+              value={name}
+              onChange={selectName}
+            />
+          )}
+        </InlineSelect>
+        {!query.isError && (
+          <AppText variant="secondary" color="textSecondary">
+            {query.isPending ? t('common:loading') : describeAnswers(content)}
+          </AppText>
+        )}
+      </Column>
+      {query.isError ? (
+        <ReadErrorNotice onRetry={query.refetch} />
+      ) : (
+        <Chart content={content} opensEntries />
+      )}
+    </Card>
+  );
+}

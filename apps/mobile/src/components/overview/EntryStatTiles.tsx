@@ -1,0 +1,35 @@
+import {
+  calculateMean,
+  extractSeries,
+  listFlareDates,
+  type SymptomEntry,
+} from '@psolace/core/statistics';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatTiles } from '@/components/ui/StatTiles';
+import { formatNumber, formatScore } from '@/i18n/format';
+
+export function EntryStatTiles({ entries }: { entries: SymptomEntry[] }): ReactNode {
+  const { t } = useTranslation('overview');
+  const meanScore = calculateMean(extractSeries(entries, 'symptomScore'));
+  const flareDayCount = listFlareDates(entries).length;
+  return (
+    <StatTiles
+      stats={[
+        {
+          value: meanScore === null ? '–' : formatScore(meanScore),
+          label: t('stats.averageScore'),
+        },
+        {
+          value: formatNumber(flareDayCount),
+          label: t('stats.flareDays', { count: flareDayCount }),
+        },
+        {
+          value: formatNumber(entries.length),
+          label: t('stats.daysLogged', { count: entries.length }),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+
+/** The error state of one card, while the rest of the screen stays usable. */
+export function ReadErrorNotice({ onRetry }: { onRetry: () => unknown }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="error"
+      title={t('readError.title')}
+      message={t('readError.message')}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type { DateRange } from '@psolace/core/dates';
+import {
+  type ComparisonSelection,
+  type FactorSelection,
+  getDefaultComparison,
+  getPresetRange,
+  type RangePreset,
+} from '@psolace/core/overview';
+import type { Series, SymptomEntry } from '@psolace/core/statistics';
+import type { Treatment } from '@psolace/core/treatments';
+import { useIsFetching, type UseQueryResult } from '@tanstack/react-query';
+
+import { findFirstEntryDate, listTriggerTags } from '@/db/repositories/entries';
+import { countAnswers, getFactorSeries, listSymptomEntries } from '@/db/repositories/entry-series';
+import { listTreatments } from '@/db/repositories/treatments';
+import { DIARY_QUERY_KEY, useDiaryQuery } from '@/hooks/use-diary-query';
+import { useToday } from '@/hooks/use-today';
+
+const CHART_QUERY_KEY = 'charts';
+
+export interface OverviewData {
+  range: DateRange;
+  entries: SymptomEntry[];
+  hasEarlierEntries: boolean;
+  treatments: Treatment[];
+  defaultComparison: ComparisonSelection;
+}
+
+export function useOverview(preset: RangePreset): UseQueryResult<OverviewData> {
+  const today = useToday();
+  return useDiaryQuery(
+    [CHART_QUERY_KEY, 'overview', preset, today],
+    async (database) => {
+      const firstDate = await findFirstEntryDate(database);
+      const range = getPresetRange(preset, today, firstDate);
+      return {
+        range,
+        entries: await listSymptomEntries(database, range),
+        hasEarlierEntries: firstDate !== null && firstDate < range.startDate,
+        treatments: await listTreatments(database),
+        defaultComparison: getDefaultComparison(await countAnswers(database, range)),
+      };
+    },
+    { keepsPreviousData: true },
+  );
+}
+
+export function useFactorSeries(
+  selection: FactorSelection,
+  range: DateRange,
+): UseQueryResult<Series> {
+  return useDiaryQuery([CHART_QUERY_KEY, selection.source, selection.factor, range], (database) =>
+    getFactorSeries(database, selection, range),
+  );
+}
+
+export function useTagsInRange(range: DateRange): UseQueryResult<string[]> {
+  return useDiaryQuery([CHART_QUERY_KEY, 'tags', range], (database) =>
+    listTriggerTags(database, range),
+  );
+}
+
+export function useIsChartLoading(): boolean {
+  return useIsFetching({ queryKey: [...DIARY_QUERY_KEY, CHART_QUERY_KEY] }) > 0;
+}
