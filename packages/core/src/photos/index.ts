@@ -49,4 +49,5 @@ export {
   type PhotoDetails,
   photoSchema,
 } from './photo';
+export { photoFormSchema, type PhotoFormValues } from './photo-form';
 export { suggestBodySite } from './site-suggestion';

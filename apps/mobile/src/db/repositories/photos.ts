@@ -1,14 +1,21 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
+import { calculateSkinScore } from '@psolace/core/entries';
 import type { BodyPoint, Photo, PhotoDetails } from '@psolace/core/photos';
 import { between, desc, eq, min } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { getCurrentTimestamp } from '@/db/record-fields';
+import { dailyEntries } from '@/db/schema/entries';
 import { bodyPoints, photos } from '@/db/schema/photos';
 
 export interface PhotoWithBodyPoint {
   photo: Photo;
   bodyPoint: BodyPoint;
+}
+
+export interface ScoredPhoto extends Photo {
+  /** Null when the photo's date has no entry. */
+  skinScore: number | null;
 }
 
 // SQLite treats a negative LIMIT as no limit.
@@ -32,13 +39,19 @@ export async function listBodyPointPhotos(
   database: Database,
   bodyPointId: string,
   limit: number = NO_LIMIT,
-): Promise<Photo[]> {
-  return database
-    .select()
+): Promise<ScoredPhoto[]> {
+  const { redness, scaling, itching, skinPain, jointPain } = dailyEntries;
+  const rows = await database
+    .select({ photo: photos, ratings: { redness, scaling, itching, skinPain, jointPain } })
     .from(photos)
+    .leftJoin(dailyEntries, eq(dailyEntries.date, photos.date))
     .where(eq(photos.bodyPointId, bodyPointId))
     .orderBy(desc(photos.takenAt))
     .limit(limit);
+  return rows.map(({ photo, ratings }) => ({
+    ...photo,
+    skinScore: ratings && calculateSkinScore(ratings),
+  }));
 }
 
 export async function listPhotoFileUris(database: Database): Promise<string[]> {

@@ -9,6 +9,7 @@ export { entry } from './entry';
 export { help } from './help';
 export { onboarding } from './onboarding';
 export { overview } from './overview';
+export { photos } from './photos';
 export { programs } from './programs';
 export { reminders } from './reminders';
 export { schedules } from './schedules';
