@@ -21,3 +21,10 @@ export async function setSlider(label: string, value: number): Promise<void> {
   } while (slider.props['aria-valuenow'] !== value);
   await flushUpdates();
 }
+
+/** Rates every symptom 0 in the open entry form and saves it. */
+export async function saveAllClearEntry(): Promise<void> {
+  await pressControl('All clear: skin');
+  await pressControl('All clear: joints and nails');
+  await pressControl('Save');
+}

@@ -10,6 +10,7 @@ import { resetDeviceStorage } from './device-storage';
 import { resetKeyValueStores } from './key-value-stores';
 import { resetNotificationCenter } from './notification-center';
 import { resetSqliteEngine } from './sqlite-engine';
+import { setTimeZone } from './time-zone';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -18,6 +19,8 @@ jest.mock('@/route-context', () => require('./route-context'));
 
 fc.configureGlobal({ seed: 20270109 });
 configure({ asyncUtilTimeout: 3000 });
+
+beforeEach(() => setTimeZone('Europe/Berlin'));
 
 afterEach(() => {
   cleanup();

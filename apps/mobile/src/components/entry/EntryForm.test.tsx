@@ -1,6 +1,6 @@
 import type { DailyEntry } from '@psolace/core/entries';
 import { buildDailyEntry } from '@psolace/core/testing/entries';
-import { enterText, pressControl, setSlider } from '@test/interactions';
+import { enterText, pressControl, saveAllClearEntry, setSlider } from '@test/interactions';
 import { launchDiary, navigateTo, restartApp, TODAY } from '@test/render-app';
 import { sqliteEngine } from '@test/sqlite-engine';
 import { screen } from '@testing-library/react-native';
@@ -21,16 +21,10 @@ function openStoredEntry(overrides: Partial<DailyEntry>) {
   });
 }
 
-async function saveAllClear() {
-  await pressControl('All clear: skin');
-  await pressControl('All clear: joints and nails');
-  await pressControl('Save');
-}
-
 describe('saving', () => {
   it('acceptance 5: keeps an entry saved without a server across a restart', async () => {
     await openNewEntry();
-    await saveAllClear();
+    await saveAllClearEntry();
 
     await restartApp();
 
@@ -50,7 +44,7 @@ describe('saving', () => {
   it('stores untouched wellbeing and lifestyle fields as null', async () => {
     const database = await openNewEntry();
 
-    await saveAllClear();
+    await saveAllClearEntry();
 
     expect(await findEntry(database, TODAY)).toMatchObject({
       mood: null,
@@ -67,7 +61,7 @@ describe('saving', () => {
     const database = await openNewEntry();
     await enterText('Sleep hours', ' 7,5 ');
 
-    await saveAllClear();
+    await saveAllClearEntry();
 
     expect(await findEntry(database, TODAY)).toMatchObject({ sleepHours: 7.5 });
   });
@@ -80,7 +74,7 @@ describe('saving', () => {
     await openNewEntry();
     await enterText(label, text);
 
-    await saveAllClear();
+    await saveAllClearEntry();
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -111,7 +105,7 @@ describe('saving', () => {
     await enterText('Note', 'Itchy night');
     sqliteEngine.failurePattern = /insert into "daily_entries"/;
 
-    await saveAllClear();
+    await saveAllClearEntry();
 
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Itchy night');

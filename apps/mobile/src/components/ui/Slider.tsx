@@ -73,9 +73,7 @@ export function Slider({
         </View>
       </FieldLabel>
       {!!hint && (
-        <AppText variant="caption" color="textSecondary">
-          {hint}
-        </AppText>
+<View style={styles.hint}><AppText variant="caption" color="textSecondary">{hint}</AppText></View>
       )}
       <View
         accessible
@@ -107,5 +105,7 @@ export function Slider({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', marginRight: -spacing.sm },
+  // Drawn into the touch area of − and +, to sit close under the label.
+  hint: { marginTop: -spacing.sm, pointerEvents: 'none' },
   value: { minWidth: spacing.xxxl },
 });

@@ -70,7 +70,7 @@ export const entry = {
   flareDay: 'Flare day',
   explanation: {
     none: 'Your score is the average of these five ratings.',
-    symptomScore: 'Your score is the average of the five. 6 or more is a flare day.',
+    symptomScore: 'An average of 6 or more makes this a flare day.',
     jointSwelling: 'A swollen joint makes this a flare day, whatever the score.',
   },
   day: {

@@ -1,0 +1,42 @@
+import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import { setTimeZone } from '@test/time-zone';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { nativeAdapters } from '@/adapters';
+import { AdaptersContext } from '@/hooks/use-adapters';
+import { TodayContext } from '@/hooks/use-today';
+
+import { DateField } from './DateField';
+
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+
+function openPicker(onChange = jest.fn()) {
+  render(
+    <AdaptersContext value={nativeAdapters}>
+      <TodayContext value="2027-01-09">
+        <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+          <DateField label="Start" value="2027-01-05" maxDate="2027-01-09" onChange={onChange} />
+        </SafeAreaInsetsContext>
+      </TodayContext>
+    </AdaptersContext>,
+  );
+  fireEvent.press(screen.getByRole('button', { name: /^Start/ }));
+  return screen.UNSAFE_getByType(NativeDateTimePicker).props;
+}
+
+it('reports the local date of the native picker’s value', () => {
+  setTimeZone('America/Los_Angeles');
+  const onChange = jest.fn();
+  const pickerProps = openPicker(onChange);
+
+  act(() => void pickerProps.onValueChange({}, new Date('2027-01-03T23:30-08:00')));
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(onChange.mock.calls).toEqual([['2027-01-03']]);
+});
+
+it('lets the native picker reach the whole of the last date', () => {
+  expect(openPicker().maximumDate).toEqual(new Date('2027-01-09T23:59'));
+});
