@@ -22,7 +22,7 @@ const RAW_PRIMITIVES = {
 };
 const DEVICE_PACKAGES = {
   regex:
-    '^(expo-(camera|file-system|haptics|image-(picker|manipulator)|linking|local-authentication|notifications|print|screen-capture|secure-store|sharing|sqlite)|@react-native-community/)',
+    '^(expo-(camera|clipboard|file-system|haptics|image-(picker|manipulator)|linking|local-authentication|notifications|print|screen-capture|secure-store|sharing|sqlite)|@react-native-community/)',
   allowTypeImports: true,
   message: 'Reach the device through an adapter.',
 };

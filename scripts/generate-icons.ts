@@ -14,7 +14,11 @@ const IMAGES = [
   { name: 'icon', size: 1024, svg: wrapGlyph('1 3 46 46', `background: ${lightColors.primary}`) },
   // Android shows only the middle two thirds of an adaptive icon.
   { name: 'adaptive-icon', size: 1024, svg: wrapGlyph('-10 -8 68 68') },
-  { name: 'notification-icon', size: 96, svg: wrapGlyph('6 8 36 36', 'filter: brightness(0) invert(1)') },
+  {
+    name: 'notification-icon',
+    size: 96,
+    svg: wrapGlyph('6 8 36 36', 'filter: brightness(0) invert(1)'),
+  },
   { name: 'splash-icon', size: 512, svg: BRAND_MARK_SVG },
 ];
 

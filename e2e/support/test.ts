@@ -19,6 +19,7 @@ const ALLOWED_REQUEST_FIELDS = new Set([
   'published',
   'id',
   'text',
+  'authorId',
   'cursor',
   'limit',
 ]);

@@ -19,7 +19,9 @@ async function submitSignIn(email: string) {
 }
 
 function launchWithTodayLogged() {
-  return launchDiary({ insertData: (database) => database.insert(dailyEntries).values(buildDailyEntry()) });
+  return launchDiary({
+    insertData: (database) => database.insert(dailyEntries).values(buildDailyEntry()),
+  });
 }
 
 describe('sign-in', () => {
@@ -65,7 +67,11 @@ describe('onboarding', () => {
 
     await pressControl('Start my diary');
 
-    expect(await findProfile(database)).toMatchObject({ displayName: 'Åsa', diagnosis: 'psa', reminderTime: null });
+    expect(await findProfile(database)).toMatchObject({
+      displayName: 'Åsa',
+      diagnosis: 'psa',
+      reminderTime: null,
+    });
   });
 
   it('shows what is missing beside each field', async () => {

@@ -17,6 +17,12 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('@/route-context', () => require('./route-context'));
 
+// React Native has these globals, and its Jest preset does not.
+Object.assign(globalThis, {
+  requestIdleCallback: (callback: () => void) => setTimeout(callback),
+  cancelIdleCallback: (id: number) => clearTimeout(id),
+});
+
 fc.configureGlobal({ seed: 20270109 });
 configure({ asyncUtilTimeout: 3000 });
 

@@ -1,5 +1,7 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import type { ComponentType, ReactNode } from 'react';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { type ComponentType, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 export interface DateTimePickerProps {
@@ -18,19 +20,32 @@ export interface DateTimePicker {
   Picker: ComponentType<DateTimePickerProps>;
 }
 
-const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
-
-function Picker({ onChange, ...pickerProps }: DateTimePickerProps): ReactNode {
+function IosPicker({ onChange, onDismiss, ...pickerProps }: DateTimePickerProps): ReactNode {
   return (
     <NativeDateTimePicker
       {...pickerProps}
-      display={Platform.OS === 'ios' ? IOS_DISPLAYS[pickerProps.mode] : 'default'}
+      display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
       onValueChange={(_event, value) => onChange(value)}
     />
   );
 }
 
-export const nativeDateTimePicker: DateTimePicker = {
-  presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-  Picker,
-};
+// The library's Android component reopens its dialog on each render, which resets the selection.
+function AndroidPicker({ onChange, accentColor, ...pickerProps }: DateTimePickerProps): ReactNode {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      onValueChange: (_event, value) => onChange(value),
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(pickerProps.mode);
+  }, [pickerProps.mode]);
+  return null;
+}
+
+export const nativeDateTimePicker: DateTimePicker =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', Picker: AndroidPicker }
+    : { presentation: 'inline', Picker: IosPicker };

@@ -1,5 +1,6 @@
 import { nativeBackButton } from './back-button';
 import { expoCamera } from './camera';
+import { expoClipboard } from './clipboard';
 import { nativeDateTimePicker } from './date-time-picker';
 import { expoDeviceLock } from './device-lock';
 import { expoFileSystem } from './file-system';
@@ -8,6 +9,7 @@ import { expoImageManipulator } from './image-manipulator';
 import { expoImagePicker } from './image-picker';
 import { expoDeviceStorage } from './key-value-storage';
 import { expoLinking } from './linking';
+import { nativeNetwork } from './network';
 import { expoReminderTaps } from './reminder-taps';
 import { expoReminders } from './reminders';
 import { expoSecureStorage } from './secure-storage';
@@ -19,6 +21,7 @@ import { nativeSystemAppearance } from './system-appearance';
 export const nativeAdapters = {
   backButton: nativeBackButton,
   camera: expoCamera,
+  clipboard: expoClipboard,
   dateTimePicker: nativeDateTimePicker,
   deviceLock: expoDeviceLock,
   deviceStorage: expoDeviceStorage,
@@ -27,6 +30,7 @@ export const nativeAdapters = {
   imageManipulator: expoImageManipulator,
   imagePicker: expoImagePicker,
   linking: expoLinking,
+  network: nativeNetwork,
   reminders: expoReminders,
   reminderTaps: expoReminderTaps,
   secureStorage: expoSecureStorage,

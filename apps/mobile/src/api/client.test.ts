@@ -3,7 +3,11 @@ import { apiMock, buildErrorResponse } from '@test/api-mock';
 import { createApiClient } from './client';
 
 const onSessionEnded = jest.fn(async () => {});
-const { sendRequest } = createApiClient({ baseUrl: 'https://api.example.com', getToken: () => 'token', onSessionEnded });
+const { sendRequest } = createApiClient({
+  baseUrl: 'https://api.example.com',
+  getToken: () => 'token',
+  onSessionEnded,
+});
 
 it('sends the session token as a bearer header', async () => {
   apiMock.onGet('/account').reply(200);
@@ -24,12 +28,19 @@ it('encodes path parameters', async () => {
 it('reports a network error as offline', async () => {
   apiMock.onGet().networkError();
 
-  await expect(sendRequest('get', '/account')).rejects.toMatchObject({ failure: { kind: 'offline' } });
+  await expect(sendRequest('get', '/account')).rejects.toMatchObject({
+    failure: { kind: 'offline' },
+  });
 });
 
 it('reports a timeout after 15 seconds', async () => {
   jest.useFakeTimers();
-  apiMock.onGet().reply(({ signal }) => new Promise((_resolve, reject) => signal?.addEventListener?.('abort', reject)));
+  apiMock
+    .onGet()
+    .reply(
+      ({ signal }) =>
+        new Promise((_resolve, reject) => signal?.addEventListener?.('abort', reject)),
+    );
   const resultPromise = sendRequest('get', '/account').catch((error: unknown) => error);
 
   await jest.advanceTimersByTimeAsync(15_000);

@@ -26,7 +26,9 @@ it('updates the first entry on a second save of its date', async () => {
 
   await saveValues({ itching: 9 });
 
-  expect(await database.select().from(dailyEntries)).toMatchObject([{ id: firstEntry?.id, itching: 9 }]);
+  expect(await database.select().from(dailyEntries)).toMatchObject([
+    { id: firstEntry?.id, itching: 9 },
+  ]);
 });
 
 it.each(['2027-01-10', '2026-12-09'])('rejects %s, outside the edit window', async (date) => {

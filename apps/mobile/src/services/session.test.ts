@@ -13,7 +13,9 @@ const storage = { deviceStorage: expoDeviceStorage, secureStorage: expoSecureSto
 beforeEach(() => startSession(storage, { token: 'secret', user: TEST_USER }));
 
 it('keeps the token in the Keychain of this device only', () => {
-  expect(setItemAsync).toHaveBeenCalledWith(expect.any(String), 'secret', { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY });
+  expect(setItemAsync).toHaveBeenCalledWith(expect.any(String), 'secret', {
+    keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  });
   expect([...deviceValues.values()].join()).not.toContain('secret');
 });
 

@@ -9,10 +9,23 @@ import { dailyEntries } from '@/db/schema';
 
 const COPY_LABEL = 'Same symptoms as yesterday';
 
-const yesterdayEntry = buildDailyEntry({ date: '2027-01-08', itching: 7, nailChanges: true, jointSwelling: true, swollenJoints: ['left.knee'], sleepHours: 6, alcoholUnits: 3, triggerTags: ['infection'], sideEffects: 'Stinging', note: 'Long day' });
+const yesterdayEntry = buildDailyEntry({
+  date: '2027-01-08',
+  itching: 7,
+  nailChanges: true,
+  jointSwelling: true,
+  swollenJoints: ['left.knee'],
+  sleepHours: 6,
+  alcoholUnits: 3,
+  triggerTags: ['infection'],
+  sideEffects: 'Stinging',
+  note: 'Long day',
+});
 
 function launchWithYesterday() {
-  return launchDiary({ insertData: (database) => database.insert(dailyEntries).values(yesterdayEntry) });
+  return launchDiary({
+    insertData: (database) => database.insert(dailyEntries).values(yesterdayEntry),
+  });
 }
 
 it('copies symptoms, nails and swelling in one tap', async () => {
@@ -20,7 +33,12 @@ it('copies symptoms, nails and swelling in one tap', async () => {
 
   await pressControl(COPY_LABEL);
 
-  expect(await findEntry(database, TODAY)).toMatchObject({ itching: 7, nailChanges: true, jointSwelling: true, swollenJoints: ['left.knee'] });
+  expect(await findEntry(database, TODAY)).toMatchObject({
+    itching: 7,
+    nailChanges: true,
+    jointSwelling: true,
+    swollenJoints: ['left.knee'],
+  });
 });
 
 it('copies no wellbeing, lifestyle, treatment or note', async () => {
@@ -28,7 +46,13 @@ it('copies no wellbeing, lifestyle, treatment or note', async () => {
 
   await pressControl(COPY_LABEL);
 
-  expect(await findEntry(database, TODAY)).toMatchObject({ sleepHours: null, alcoholUnits: null, triggerTags: [], sideEffects: null, note: null });
+  expect(await findEntry(database, TODAY)).toMatchObject({
+    sleepHours: null,
+    alcoholUnits: null,
+    triggerTags: [],
+    sideEffects: null,
+    note: null,
+  });
 });
 
 it('removes the copy on Undo', async () => {

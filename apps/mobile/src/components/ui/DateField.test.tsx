@@ -1,7 +1,6 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import { getOpenPicker, pickDateOrTime } from '@test/date-time-picker';
 import { setTimeZone } from '@test/time-zone';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { nativeAdapters } from '@/adapters';
@@ -9,8 +8,6 @@ import { AdaptersContext } from '@/hooks/use-adapters';
 import { TodayContext } from '@/hooks/use-today';
 
 import { DateField } from './DateField';
-
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 
 function openPicker(onChange = jest.fn()) {
   render(
@@ -23,20 +20,20 @@ function openPicker(onChange = jest.fn()) {
     </AdaptersContext>,
   );
   fireEvent.press(screen.getByRole('button', { name: /^Start/ }));
-  return screen.UNSAFE_getByType(NativeDateTimePicker).props;
 }
 
 it('reports the local date of the native picker’s value', () => {
   setTimeZone('America/Los_Angeles');
   const onChange = jest.fn();
-  const pickerProps = openPicker(onChange);
+  openPicker(onChange);
 
-  act(() => void pickerProps.onValueChange({}, new Date('2027-01-03T23:30-08:00')));
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  pickDateOrTime(new Date('2027-01-03T23:30-08:00'));
 
   expect(onChange.mock.calls).toEqual([['2027-01-03']]);
 });
 
 it('lets the native picker reach the whole of the last date', () => {
-  expect(openPicker().maximumDate).toEqual(new Date('2027-01-09T23:59'));
+  openPicker();
+
+  expect(getOpenPicker().maximumDate).toEqual(new Date('2027-01-09T23:59'));
 });

@@ -73,7 +73,11 @@ export function Slider({
         </View>
       </FieldLabel>
       {!!hint && (
-<View style={styles.hint}><AppText variant="caption" color="textSecondary">{hint}</AppText></View>
+        <View style={styles.hint}>
+          <AppText variant="caption" color="textSecondary">
+            {hint}
+          </AppText>
+        </View>
       )}
       <View
         accessible

@@ -1,19 +1,18 @@
 import type { NumericRange } from '@psolace/core/entries';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_SIZE, radii } from '@/constants/layout';
 import { type Theme, useStyles } from '@/hooks/use-theme';
 
+import { createHorizontalGesture } from './horizontal-gesture';
 import { Icon } from './Icon';
 
 const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 16;
 const MARKER_SIZE = 12;
 const INSET = THUMB_SIZE / 2;
-/** The distance, in points, after which a touch counts as a drag or as a scroll. */
-const GESTURE_THRESHOLD = 8;
 
 interface SliderTrackProps {
   value: number | null;
@@ -36,17 +35,8 @@ export function SliderTrack({
   const span = range.max - range.min;
   const getOffset = (scaleValue: number): number =>
     INSET + ((scaleValue - range.min) / span) * scaleWidth;
-  const handleTouch = ({ x }: { x: number }): void =>
-    onSlide(range.min + ((x - INSET) / scaleWidth) * span);
-
-  // Both gestures fail on vertical movement, so scrolling across the track never changes it.
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-2 * GESTURE_THRESHOLD, 2 * GESTURE_THRESHOLD])
-      .failOffsetY([-GESTURE_THRESHOLD, GESTURE_THRESHOLD])
-      .onUpdate(handleTouch),
-    Gesture.Tap().runOnJS(true).maxDuration(5000).maxDeltaY(GESTURE_THRESHOLD).onStart(handleTouch),
+  const gesture = createHorizontalGesture((x) =>
+    onSlide(range.min + ((x - INSET) / scaleWidth) * span),
   );
 
   return (

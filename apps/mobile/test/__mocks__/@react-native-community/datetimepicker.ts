@@ -1,0 +1,3 @@
+export default jest.fn(() => null);
+
+export const DateTimePickerAndroid = { open: jest.fn(), dismiss: jest.fn(async () => true) };
