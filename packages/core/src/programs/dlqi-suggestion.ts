@@ -1,5 +1,6 @@
 import { addDays, type DateRange, type LocalDate } from '../dates';
-import { PROGRAM_DAY_COUNT, type ProgramRun } from './program-run';
+import { PROGRAM_DAY_COUNT } from './program';
+import type { ProgramRun } from './program-run';
 
 export type DlqiCheckpoint = 'baseline' | 'midpoint' | 'final';
 

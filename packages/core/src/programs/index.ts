@@ -10,24 +10,13 @@ export {
   PROGRAM_DAY_COUNT,
   PROGRAM_TYPES,
   PROGRAM_WEEK_COUNT,
-  type ProgramRun,
-  programRunSchema,
   type ProgramType,
   WEEK_NUMBERS,
   type WeekNumber,
-} from './program-run';
-export {
-  getAskedQuestionGroup,
-  QUESTION_GROUP_FIELDS,
-  type QuestionGroup,
-} from './question-groups';
-export {
-  getElapsedRange,
-  getRunProgress,
-  getRunStatus,
-  getWeekRange,
-  type RunProgress,
-} from './run-calendar';
-export { calculateRunResults, type RunResults, type SeriesResult } from './run-results';
+} from './program';
+export { type ProgramRun, programRunSchema } from './program-run';
+export { getElapsedRange, getRunProgress, getRunStatus, getWeekRange } from './run-calendar';
+export { calculateRunResults, type RunResults } from './run-results';
+export { isSkinAreaDue } from './skin-area';
 export { calculateTaskProgress, type TaskProgress } from './task-progress';
 export { type TaskId } from './weekly-tasks';

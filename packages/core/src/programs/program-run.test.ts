@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildProgramRun } from '../../test/programs';
-import { getProgramEndDate, type ProgramRun, programRunSchema } from './program-run';
+import { getProgramEndDate } from './program';
+import { type ProgramRun, programRunSchema } from './program-run';
 
 describe('getProgramEndDate', () => {
   it.each([

@@ -1,24 +1,8 @@
 import { z } from 'zod';
 
-import {
-  addDays,
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  isDateInRange,
-  type LocalDate,
-  localDateSchema,
-  storedRecordSchema,
-} from '../dates';
+import { countDaysBetween, isDateInRange, localDateSchema, storedRecordSchema } from '../dates';
 import { createOptionalTextSchema } from '../text';
-
-export const PROGRAM_TYPES = ['my_psoriasis', 'my_psa', 'my_treatment'] as const;
-export type ProgramType = (typeof PROGRAM_TYPES)[number];
-
-export const WEEK_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
-export type WeekNumber = (typeof WEEK_NUMBERS)[number];
-
-export const PROGRAM_WEEK_COUNT = WEEK_NUMBERS.length;
-export const PROGRAM_DAY_COUNT = PROGRAM_WEEK_COUNT * DAYS_PER_WEEK;
+import { PROGRAM_DAY_COUNT, PROGRAM_TYPES, PROGRAM_WEEK_COUNT, WEEK_NUMBERS } from './program';
 
 export const programRunSchema = storedRecordSchema
   .extend({
@@ -47,7 +31,3 @@ export const programRunSchema = storedRecordSchema
     { error: 'treatmentId is required while a "my_treatment" run is active' },
   );
 export type ProgramRun = z.infer<typeof programRunSchema>;
-
-export function getProgramEndDate(startDate: LocalDate): LocalDate {
-  return addDays(startDate, PROGRAM_DAY_COUNT - 1);
-}

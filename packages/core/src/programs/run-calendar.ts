@@ -7,9 +7,10 @@ import {
   getLaterDate,
   type LocalDate,
 } from '../dates';
-import type { ProgramRun, WeekNumber } from './program-run';
+import type { WeekNumber } from './program';
+import type { ProgramRun } from './program-run';
 
-export interface RunProgress {
+interface RunProgress {
   /** 1 to 56. */
   dayNumber: number;
   weekNumber: WeekNumber;
@@ -32,9 +33,14 @@ export function getElapsedRange(run: ProgramRun, today: LocalDate): DateRange {
   return { startDate: run.startDate, endDate };
 }
 
-export function getRunProgress(run: ProgramRun, date: LocalDate): RunProgress {
-  const dayNumber = countDaysInRange(getElapsedRange(run, date));
-  return { dayNumber, weekNumber: Math.ceil(dayNumber / DAYS_PER_WEEK) as WeekNumber };
+/** `date` must be one of the run's days. */
+export function getWeekNumber({ startDate }: ProgramRun, date: LocalDate): WeekNumber {
+  return Math.ceil(countDaysInRange({ startDate, endDate: date }) / DAYS_PER_WEEK) as WeekNumber;
+}
+
+export function getRunProgress(run: ProgramRun, today: LocalDate): RunProgress {
+  const range = getElapsedRange(run, today);
+  return { dayNumber: countDaysInRange(range), weekNumber: getWeekNumber(run, range.endDate) };
 }
 
 export function getWeekRange(run: ProgramRun, weekNumber: WeekNumber): DateRange {

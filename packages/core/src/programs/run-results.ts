@@ -16,7 +16,7 @@ import { getElapsedRange } from './run-calendar';
 
 const JOINT_SIGNS = ['dactylitis', 'heelPain', 'lowBackPain'] as const;
 
-export interface SeriesResult {
+interface SeriesResult {
   series: Series;
   /** The first against the last two weeks. */
   comparison: PeriodComparison | null;

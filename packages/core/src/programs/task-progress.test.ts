@@ -8,7 +8,8 @@ import {
   buildTreatment,
   buildWeeklySchedule,
 } from '../../test/treatments';
-import { PROGRAM_TYPES, type ProgramRun, WEEK_NUMBERS, type WeekNumber } from './program-run';
+import { PROGRAM_TYPES, WEEK_NUMBERS, type WeekNumber } from './program';
+import type { ProgramRun } from './program-run';
 import { calculateTaskProgress, type TaskProgress, type TaskRecords } from './task-progress';
 import { listTaskIds, type TaskId } from './weekly-tasks';
 

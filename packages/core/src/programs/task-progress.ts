@@ -2,7 +2,8 @@ import { type DateRange, isDateInRange, type LocalDate } from '../dates';
 import type { DailyEntry } from '../entries';
 import { type Dose, listDoseSlots, type Treatment } from '../treatments';
 import { getCheckpointRange } from './dlqi-suggestion';
-import type { ProgramRun, WeekNumber } from './program-run';
+import type { WeekNumber } from './program';
+import type { ProgramRun } from './program-run';
 import { getWeekRange } from './run-calendar';
 import { listTaskIds, TASK_DEFINITIONS, type TaskDefinition, type TaskId } from './weekly-tasks';
 

@@ -1,5 +1,5 @@
 import type { DailyEntry } from '../entries';
-import type { ProgramType, WeekNumber } from './program-run';
+import type { ProgramType, WeekNumber } from './program';
 
 /** The data that completes a task. */
 export type TaskDefinition =

@@ -1,6 +1,26 @@
 import type { ProgramRun } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function JointQuestions(_props: { programRun: ProgramRun | null }): ReactNode {
-  return null;
+import { AnswerField } from '@/components/entry/AnswerField';
+import { MeasureField } from '@/components/entry/MeasureField';
+import { MeasureSlider } from '@/components/entry/MeasureSlider';
+
+import { QuestionGroup } from './QuestionGroup';
+
+export function JointQuestions({ programRun }: { programRun: ProgramRun | null }): ReactNode {
+  const { t } = useTranslation('programs');
+  return (
+    <QuestionGroup name="joints" isAsked={programRun?.type === 'my_psa'}>
+      <MeasureField
+        name="morningStiffnessMinutes"
+        hint={t('questions.hints.morningStiffnessMinutes')}
+        buttonStep={5}
+      />
+      <MeasureSlider name="fatigue" hint={t('questions.hints.fatigue')} />
+      <AnswerField name="dactylitis" hint={t('questions.hints.dactylitis')} />
+      <AnswerField name="heelPain" />
+      <AnswerField name="lowBackPain" />
+    </QuestionGroup>
+  );
 }

@@ -2,9 +2,23 @@ import type { LocalDate } from '@psolace/core/dates';
 import type { ProgramRun } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
 
-export function SkinQuestions(_props: {
+import { useIsSkinAreaDue } from '@/hooks/programs/use-program-queries';
+
+import { HandprintsField } from './HandprintsField';
+import { HighImpactSitesField } from './HighImpactSitesField';
+import { QuestionGroup } from './QuestionGroup';
+
+interface SkinQuestionsProps {
   date: LocalDate;
   programRun: ProgramRun | null;
-}): ReactNode {
-  return null;
+}
+
+export function SkinQuestions({ date, programRun }: SkinQuestionsProps): ReactNode {
+  const isDue = useIsSkinAreaDue(programRun, date);
+  return (
+    <QuestionGroup name="skin" isAsked={isDue}>
+      <HandprintsField />
+      <HighImpactSitesField />
+    </QuestionGroup>
+  );
 }

@@ -1,9 +1,10 @@
 import type { LocalDate } from '@psolace/core/dates';
 import { getProgramEndDate, type ProgramRun } from '@psolace/core/programs';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { createRecordFields, getCurrentTimestamp } from '@/db/record-fields';
+import { dailyEntries } from '@/db/schema/entries';
 import { programRuns } from '@/db/schema/programs';
 
 const isActive = eq(programRuns.status, 'active');
@@ -25,12 +26,11 @@ export async function findProgramRun(database: Database, id: string): Promise<Pr
   return run ?? null;
 }
 
-/** Returns the active run, or else the newest past one. */
 export async function findLatestProgramRun(database: Database): Promise<ProgramRun | null> {
   const [run] = await database
     .select()
     .from(programRuns)
-    .orderBy(desc(isActive), ...NEWEST_FIRST)
+    .orderBy(...NEWEST_FIRST)
     .limit(1);
   return run ?? null;
 }
@@ -41,6 +41,15 @@ export async function listProgramRuns(database: Database): Promise<ProgramRun[]>
     .select()
     .from(programRuns)
     .orderBy(...NEWEST_FIRST);
+}
+
+/** Returns the logged dates from the start date to the end date of `run`. */
+export async function listRunEntryDates(database: Database, run: ProgramRun): Promise<LocalDate[]> {
+  const rows = await database
+    .select({ date: dailyEntries.date })
+    .from(dailyEntries)
+    .where(between(dailyEntries.date, run.startDate, run.endDate));
+  return rows.map((row) => row.date);
 }
 
 /** Inserts an active run. Rejects while another run is active. */

@@ -1,10 +1,14 @@
 export const help = {
   title: 'When to get help',
-  eyebrow: 'Works offline',
+  eyebrow: 'Warning signs',
   introduction:
     'Most flares are not dangerous. The few things on this page should not wait for your next appointment.',
-  immediate: {
-    title: 'Get help now',
+  sections: {
+    immediate: 'Get help now',
+    sameDay: 'Get medical advice today',
+    helplines: 'Someone to talk to, day or night',
+  },
+  signs: {
     skin: {
       title: 'Redness over nearly all your skin, or spreading blisters filled with pus',
       description:
@@ -24,9 +28,6 @@ export const help = {
       description:
         'You do not have to face this alone. Tell someone you trust or call a helpline now. If you are in danger, call your emergency number.',
     },
-  },
-  sameDay: {
-    title: 'Get medical advice today',
     eye: {
       title: 'A painful red eye, or a change in your sight',
       description:
@@ -44,11 +45,10 @@ export const help = {
     },
   },
   helplines: {
-    title: 'Someone to talk to, day or night',
-    samaritans: { name: 'Samaritans', region: 'UK and Ireland', phoneNumber: '116 123' },
-    lifeline: { name: 'Suicide and crisis line', region: 'US and Canada', phoneNumber: '988' },
+    samaritans: { description: 'Samaritans, UK and Ireland', phoneNumber: '116 123' },
+    lifeline: { description: 'Suicide and crisis line, US and Canada', phoneNumber: '988' },
     call: 'Call {{phoneNumber}}',
-    callFailed: 'This device cannot make calls. Dial {{phoneNumber}} on a phone.',
+    callFailed: 'The call did not start. You can dial {{phoneNumber}} from any phone.',
   },
   emergencyNumbers:
     'The emergency number is 999 in the UK, 112 in the EU, and 911 in the US and Canada.',

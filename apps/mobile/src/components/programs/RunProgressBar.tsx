@@ -1,0 +1,16 @@
+import { PROGRAM_DAY_COUNT, PROGRAM_WEEK_COUNT } from '@psolace/core/programs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+
+export function RunProgressBar({ dayNumber }: { dayNumber: number }): ReactNode {
+  const { t } = useTranslation('programs');
+  return (
+    <ProgressBar
+      label={t('progressLabel')}
+      progress={dayNumber / PROGRAM_DAY_COUNT}
+      segmentCount={PROGRAM_WEEK_COUNT}
+    />
+  );
+}
