@@ -7,10 +7,12 @@ export {
 } from './dlqi-suggestion';
 export {
   getProgramEndDate,
+  JOINT_QUESTIONS,
   PROGRAM_DAY_COUNT,
   PROGRAM_TYPES,
   PROGRAM_WEEK_COUNT,
   type ProgramType,
+  SKIN_QUESTIONS,
   WEEK_NUMBERS,
   type WeekNumber,
 } from './program';

@@ -9,6 +9,16 @@ export type WeekNumber = (typeof WEEK_NUMBERS)[number];
 export const PROGRAM_WEEK_COUNT = WEEK_NUMBERS.length;
 export const PROGRAM_DAY_COUNT = PROGRAM_WEEK_COUNT * DAYS_PER_WEEK;
 
+/** The entry fields that "My psoriasis" and "My psoriatic arthritis" ask for. */
+export const SKIN_QUESTIONS = ['handprints', 'highImpactSites'] as const;
+export const JOINT_QUESTIONS = [
+  'morningStiffnessMinutes',
+  'fatigue',
+  'dactylitis',
+  'heelPain',
+  'lowBackPain',
+] as const;
+
 export function getProgramEndDate(startDate: LocalDate): LocalDate {
   return addDays(startDate, PROGRAM_DAY_COUNT - 1);
 }

@@ -11,12 +11,12 @@ import {
 } from '../statistics';
 import { calculateDiaryAdherence, type DiaryAdherence } from './diary-adherence';
 import { getRunDlqiRange } from './dlqi-suggestion';
+import { JOINT_QUESTIONS } from './program';
 import type { ProgramRun } from './program-run';
 import { getElapsedRange } from './run-calendar';
 
-const JOINT_SIGNS = ['dactylitis', 'heelPain', 'lowBackPain'] as const;
-
 interface SeriesResult {
+  name: SeriesName;
   series: Series;
   /** The first against the last two weeks. */
   comparison: PeriodComparison | null;
@@ -34,9 +34,8 @@ export interface RunResults {
   dlqiChange: DlqiChange | null;
   bodySurfaceArea: Series;
   siteAnswers: { date: LocalDate; sites: HighImpactSite[] }[];
-  morningStiffnessMinutes: SeriesResult;
-  fatigue: SeriesResult;
-  jointSigns: { name: (typeof JOINT_SIGNS)[number]; yesCount: number; answerCount: number }[];
+  /** The joint questions that were answered at least once. */
+  jointAnswers: SeriesResult[];
   sideEffects: { date: LocalDate; text: string }[];
 }
 
@@ -61,7 +60,7 @@ export function calculateRunResults(
 
   function summarizeSeries(name: SeriesName): SeriesResult {
     const series = extractSeries(entries, name);
-    return { series, comparison: compareFirstAndLastPeriods(series, range) };
+    return { name, series, comparison: compareFirstAndLastPeriods(series, range) };
   }
 
   return {
@@ -77,13 +76,7 @@ export function calculateRunResults(
     siteAnswers: entries.flatMap(({ date, highImpactSites }) =>
       highImpactSites === null ? [] : [{ date, sites: highImpactSites }],
     ),
-    morningStiffnessMinutes: summarizeSeries('morningStiffnessMinutes'),
-    fatigue: summarizeSeries('fatigue'),
-    jointSigns: JOINT_SIGNS.map((name) => ({
-      name,
-      yesCount: entries.filter((entry) => entry[name] === true).length,
-      answerCount: entries.filter((entry) => entry[name] !== null).length,
-    })),
+    jointAnswers: JOINT_QUESTIONS.map(summarizeSeries).filter(({ series }) => series.length > 0),
     sideEffects: entries.flatMap(({ date, sideEffects }) =>
       sideEffects === null ? [] : [{ date, text: sideEffects }],
     ),

@@ -1,3 +1,4 @@
+import { JOINT_QUESTIONS, SKIN_QUESTIONS } from '@psolace/core/programs';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +15,8 @@ import { getProgramName } from '@/i18n/describe-program';
 import { PROGRAM_ICONS } from './program-icons';
 
 const QUESTION_GROUPS = {
-  skin: { programType: 'my_psoriasis', fields: ['handprints', 'highImpactSites'] },
-  joints: {
-    programType: 'my_psa',
-    fields: ['morningStiffnessMinutes', 'fatigue', 'dactylitis', 'heelPain', 'lowBackPain'],
-  },
+  skin: { programType: 'my_psoriasis', fields: SKIN_QUESTIONS },
+  joints: { programType: 'my_psa', fields: JOINT_QUESTIONS },
 } as const;
 
 export type QuestionGroupName = keyof typeof QUESTION_GROUPS;

@@ -10,6 +10,7 @@ export { help } from './help';
 export { onboarding } from './onboarding';
 export { overview } from './overview';
 export { photos } from './photos';
+export { programResults } from './program-results';
 export { programs } from './programs';
 export { reminders } from './reminders';
 export { schedules } from './schedules';

@@ -1,0 +1,46 @@
+import type { DiaryAdherence, ProgramRun } from '@psolace/core/programs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RunStatusBadge } from '@/components/programs/RunStatusBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { ScoreRing } from '@/components/ui/ScoreRing';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { describeLoggedDays } from '@/i18n/describe-program';
+
+interface AdherenceCardProps {
+  run: ProgramRun;
+  adherence: DiaryAdherence;
+}
+
+export function AdherenceCard({ run, adherence }: AdherenceCardProps): ReactNode {
+  const { t } = useTranslation(['programs', 'programResults']);
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
+  const percentText = t('percent', { percent: adherence.percent });
+
+  return (
+    <Card>
+      <Container gap="lg">
+        <ScoreRing
+          label={`${t('adherence.title')} ${percentText}`}
+          valueText={percentText}
+          caption={t('programResults:ofDays')}
+          progress={adherence.percent / 100}
+        />
+        <Column fill={!isLargeText} gap="sm">
+          <RunStatusBadge status={run.status} />
+          <Column>
+            <AppText weight="semiBold">{t('adherence.title')}</AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {describeLoggedDays(adherence)}
+            </AppText>
+          </Column>
+        </Column>
+      </Container>
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RunWeekList } from '@/components/programs/RunWeekList';
+import { Section } from '@/components/ui/Section';
+import type { RunReport } from '@/services/programs/run-report';
+
+import { AdherenceCard } from './AdherenceCard';
+import { DlqiResults } from './DlqiResults';
+import { JointResults } from './JointResults';
+import { SkinResults } from './SkinResults';
+import { SymptomResults } from './SymptomResults';
+import { TreatmentResults } from './TreatmentResults';
+
+export function RunResultsView({ report }: { report: RunReport }): ReactNode {
+  const { t } = useTranslation('programResults');
+  const { run, results } = report;
+
+  return (
+    <>
+      <AdherenceCard run={run} adherence={results.adherence} />
+      <Section title={t('sections.periods')}>
+        <SymptomResults results={results} />
+      </Section>
+      <Section title={t('sections.dlqi')}>
+        <DlqiResults results={results} suggestion={report.dlqiSuggestion} />
+      </Section>
+      <Section title={t('sections.questions')}>
+        {run.type === 'my_psoriasis' && <SkinResults results={results} />}
+        {run.type === 'my_psa' && <JointResults results={results} />}
+        {run.type === 'my_treatment' && <TreatmentResults report={report} />}
+      </Section>
+      <Section title={t('sections.guides')}>
+        <RunWeekList run={run} />
+      </Section>
+    </>
+  );
+}
