@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+
+import { signUp, waitForToday } from './support/accounts';
+import { enterText, getControl, getVisibleText, pressControl } from './support/controls';
+import { expect, test } from './support/test';
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** Leaves the Programs screen open. */
+async function startMyPsoriasis(page: Page): Promise<void> {
+  await signUp(page);
+  await pressControl(page, /^No program running/);
+  await pressControl(page, 'Start My psoriasis');
+  await pressControl(page, 'Start today');
+  await expect(getVisibleText(page, 'week 1 of 8 · day 1')).toBeVisible();
+}
+
+async function saveAllClearEntry(page: Page): Promise<void> {
+  await pressControl(page, 'All clear: skin');
+  await pressControl(page, 'All clear: joints and nails');
+  await pressControl(page, 'Save');
+}
+
+async function reopenAfterDays(page: Page, dayCount: number): Promise<void> {
+  await page.clock.setSystemTime(Date.now() + dayCount * MILLISECONDS_PER_DAY);
+  await page.goto('/');
+  await waitForToday(page);
+}
+
+test('acceptance 3: one program runs at a time', async ({ page }) => {
+  await startMyPsoriasis(page);
+
+  await expect(getControl(page, 'Start My psoriatic arthritis')).toBeDisabled();
+  await expect(getControl(page, 'Start My treatment')).toBeDisabled();
+  await expect(getControl(page, 'End current program')).toBeEnabled();
+});
+
+test('acceptance 4: a run is completed 57 days later and shows its adherence', async ({ page }) => {
+  await startMyPsoriasis(page);
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Log today');
+  await saveAllClearEntry(page);
+  await expect(getVisibleText(page, 'Today is logged')).toBeVisible();
+
+  await reopenAfterDays(page, 57);
+  await pressControl(page, 'Choose your next program');
+
+  await expect(getVisibleText(page, 'Completed')).toBeVisible();
+  await expect(getVisibleText(page, 'Diary adherence 2% · 1 of 56 days logged')).toBeVisible();
+});
+
+test('a task opens its screen and is completed by the saved entry', async ({ page }) => {
+  await startMyPsoriasis(page);
+
+  await pressControl(page, 'Count your handprints, not done');
+  await enterText(page, 'Arms', '2,5');
+  await saveAllClearEntry(page);
+
+  await expect(getControl(page, 'Count your handprints, done')).toBeVisible();
+});
+
+test('the photo task opens the photo journal', async ({ page }) => {
+  await startMyPsoriasis(page);
+  await reopenAfterDays(page, 8);
+  await pressControl(page, /^My psoriasis, week 2/);
+
+  await pressControl(page, 'Take this week’s photo, not done');
+
+  await expect(getControl(page, 'Photo journal', 'heading')).toBeVisible();
+});
