@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AppLockGate } from '@/components/app-lock/AppLockGate';
 import { DiaryProvider } from '@/components/shell/DiaryProvider';
 import { FailureScreen } from '@/components/shell/FailureScreen';
 import { useHiddenSplashScreen } from '@/hooks/shell/use-hidden-splash-screen';
@@ -11,9 +12,11 @@ export default function DiaryLayout(): ReactNode {
   const userId = useSessionStore(selectDiaryUserId);
   if (userId === null) return null;
   return (
-    <DiaryProvider key={userId} userId={userId}>
-      <DiaryStack />
-    </DiaryProvider>
+    <AppLockGate key={userId} userId={userId}>
+      <DiaryProvider userId={userId}>
+        <DiaryStack />
+      </DiaryProvider>
+    </AppLockGate>
   );
 }
 

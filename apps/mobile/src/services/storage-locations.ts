@@ -17,3 +17,12 @@ export async function deleteTemporaryFiles(fileSystem: FileSystem): Promise<void
     ),
   );
 }
+
+/** Runs at launch and never rejects: a step that fails is repeated at the next launch. */
+export async function prepareStorage(fileSystem: FileSystem): Promise<void> {
+  await Promise.allSettled([
+    deleteTemporaryFiles(fileSystem),
+    // The document directory holds every account's database and photos.
+    fileSystem.excludeFromBackup(fileSystem.getDocumentUri()),
+  ]);
+}

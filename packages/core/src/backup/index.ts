@@ -5,4 +5,4 @@ export { openBackupReader } from './backup-reader';
 export { createBackupWriter } from './backup-writer';
 export { type DiaryTables, omitPrivatePhotos, TABLE_NAMES, type TableName } from './diary-tables';
 export type { DecimalSeparator } from './format-csv';
-export { hasDiaryRecords, planRestore, type RestorePlan } from './restore-plan';
+export { countChangedRows, hasDiaryRecords, planRestore, type RestorePlan } from './restore-plan';

@@ -107,3 +107,13 @@ export function planRestore(
   ) as RestorePlan['changes'];
   return { changes, endsBackupRun };
 }
+
+/** Returns the row count of each table that has such rows, or null when no table has. */
+export function countChangedRows(
+  { changes }: RestorePlan,
+  kind: keyof TableChanges<unknown>,
+): Partial<Record<TableName, number>> | null {
+  const names = TABLE_NAMES.filter((name) => changes[name][kind].length > 0);
+  if (names.length === 0) return null;
+  return Object.fromEntries(names.map((name) => [name, changes[name][kind].length]));
+}

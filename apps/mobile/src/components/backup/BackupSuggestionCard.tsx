@@ -1,5 +1,41 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
+import { useBackupSuggestion } from '@/hooks/backup/use-backup-suggestion';
 
 export function BackupSuggestionCard(): ReactNode {
-  return null;
+  const { t } = useTranslation('backup');
+  const { isDue, dismissSuggestion } = useBackupSuggestion();
+  if (!isDue) return null;
+  return (
+    <Card>
+      <ListRow
+        icon="archive-outline"
+        title={t('suggestion.title')}
+        subtitle={t('suggestion.message')}
+      />
+      <Row wrap>
+        <Button
+          fill
+          compact
+          variant="secondary"
+          label={t('suggestion.dismiss')}
+          accessibilityLabel={t('suggestion.dismissLabel')}
+          onPress={dismissSuggestion}
+        />
+        <Button
+          fill
+          compact
+          variant="tonal"
+          label={t('suggestion.action')}
+          onPress={() => router.push('/settings/export')}
+        />
+      </Row>
+    </Card>
+  );
 }

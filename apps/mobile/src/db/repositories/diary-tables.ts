@@ -2,28 +2,7 @@ import { type DiaryTables, type RestorePlan, TABLE_NAMES } from '@psolace/core/b
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { dlqiResponses } from '@/db/schema/dlqi';
-import { dailyEntries } from '@/db/schema/entries';
-import { drafts, preferences } from '@/db/schema/key-value';
-import { notes } from '@/db/schema/notes';
-import { bodyPoints, photos } from '@/db/schema/photos';
-import { profiles } from '@/db/schema/profile';
-import { programRuns } from '@/db/schema/programs';
-import { doses, treatments } from '@/db/schema/treatments';
-
-const schema = {
-  profiles,
-  preferences,
-  drafts,
-  treatments,
-  doses,
-  programRuns,
-  dailyEntries,
-  notes,
-  dlqiResponses,
-  bodyPoints,
-  photos,
-};
+import * as schema from '@/db/schema';
 
 /** Keeps a statement under SQLite's limit of 32,766 bound parameters. */
 const INSERT_BATCH_SIZE = 200;

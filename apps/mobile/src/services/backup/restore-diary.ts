@@ -5,15 +5,17 @@ import {
   planRestore,
   type RestorePlan,
 } from '@psolace/core/backup';
-import type { LocalDate } from '@psolace/core/dates';
+import { type LocalDate, toLocalDate } from '@psolace/core/dates';
 
 import type { FileSystem } from '@/adapters/file-system';
 import { readDiaryTables, writeDiaryChanges } from '@/db/repositories/diary-tables';
+import { savePreference } from '@/db/repositories/key-value';
 import { deleteOrphanFiles } from '@/services/photos/delete-photos';
 import { photoFileMutex } from '@/services/photos/photo-file-mutex';
 import { getPhotoDirectoryUri } from '@/services/photos/photo-paths';
 import { getTemporaryFileUri } from '@/services/storage-locations';
 
+import { LAST_EXPORT_DATE_KEY } from './backup-suggestion';
 import {
   type DiaryStorage,
   listPhotoPaths,
@@ -24,7 +26,6 @@ import {
 export interface StagedRestore {
   document: BackupDocument;
   plan: RestorePlan;
-  isDiaryEmpty: boolean;
 }
 
 function getStagingUri(fileSystem: FileSystem): string {
@@ -35,8 +36,11 @@ export function pickBackupFile(fileSystem: FileSystem): Promise<string | null> {
   return fileSystem.pickFile(`${getStagingUri(fileSystem)}/backup.zip`);
 }
 
-export function discardStagedRestore(fileSystem: FileSystem): Promise<void> {
-  return fileSystem.deleteDirectory(getStagingUri(fileSystem));
+/** Waits for a commit in progress. Never rejects: the next launch deletes what remains. */
+export async function discardStagedRestore(fileSystem: FileSystem): Promise<void> {
+  await photoFileMutex
+    .runExclusive(() => fileSystem.deleteDirectory(getStagingUri(fileSystem)))
+    .catch(() => undefined);
 }
 
 /**
@@ -62,7 +66,7 @@ export async function stageRestore(
         }
       }
     });
-    return { document, plan, isDiaryEmpty: !hasDiaryRecords(localTables) };
+    return { document, plan };
   } catch (error) {
     await discardStagedRestore(fileSystem);
     throw error;
@@ -89,16 +93,21 @@ export async function commitRestore(
           `${getPhotoDirectoryUri(fileSystem, userId)}/${path}`,
         );
       }
-      await discardStagedRestore(fileSystem);
       await database.transaction(async (transaction) => {
         // Planned again: a run can have completed while the preview was open.
         const localTables = await readDiaryTables(transaction);
         const { changes } = planRestore(localTables, document.tables, { userId, today });
         await writeDiaryChanges(transaction, changes);
+        if (!hasDiaryRecords(localTables) && hasDiaryRecords(document.tables)) {
+          const exportDate = toLocalDate(new Date(document.exportedAt));
+          await savePreference(transaction, LAST_EXPORT_DATE_KEY, exportDate);
+        }
       });
     });
   } catch (error) {
-    await Promise.allSettled([deleteOrphanFiles(storage), discardStagedRestore(fileSystem)]);
+    await deleteOrphanFiles(storage);
     throw error;
+  } finally {
+    await discardStagedRestore(fileSystem);
   }
 }

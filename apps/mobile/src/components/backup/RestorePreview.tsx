@@ -1,0 +1,69 @@
+import { countChangedRows } from '@psolace/core/backup';
+import { toLocalDate } from '@psolace/core/dates';
+import type { DailyEntry } from '@psolace/core/entries';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IntroCard } from '@/components/settings/IntroCard';
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { formatDate } from '@/i18n/format';
+import type { StagedRestore } from '@/services/backup/restore-diary';
+
+import { RecordCountList } from './RecordCountList';
+
+const MAX_LISTED_DATES = 7;
+
+export function RestorePreview({ document, plan }: StagedRestore): ReactNode {
+  const { t } = useTranslation('backup');
+  const addedCounts = countChangedRows(plan, 'addedRows');
+  const replacedCounts = countChangedRows(plan, 'replacementRows');
+  const date = formatDate(toLocalDate(new Date(document.exportedAt)), 'dayMonthYear');
+  useAnnouncement(t('restore.previewHeading'));
+  return (
+    <>
+      <IntroCard
+        icon="shield-checkmark-outline"
+        title={t('restore.previewHeading')}
+        message={t('restore.exportedOn', { date })}
+      />
+      {replacedCounts && (
+        <Section title={t('restore.replaced')}>
+          <AppText variant="secondary" color="textSecondary">
+            {t('restore.replacedHint')}
+          </AppText>
+          <RecordCountList rowCounts={replacedCounts} />
+          <ReplacedDates entries={plan.changes.dailyEntries.replacementRows} />
+        </Section>
+      )}
+      {addedCounts && (
+        <Section title={t('restore.added')}>
+          <RecordCountList rowCounts={addedCounts} />
+        </Section>
+      )}
+      {plan.endsBackupRun && <Notice icon="leaf-outline" message={t('restore.endsRun')} />}
+      <Notice message={t(replacedCounts ? 'restore.nothingDeleted' : 'restore.nothingReplaced')} />
+    </>
+  );
+}
+
+function ReplacedDates({ entries }: { entries: DailyEntry[] }): ReactNode {
+  const { t } = useTranslation('backup');
+  if (entries.length === 0) return null;
+  const count = entries.length - MAX_LISTED_DATES;
+  const dates = entries
+    .map((entry) => entry.date)
+    .sort()
+    .slice(0, MAX_LISTED_DATES)
+    .map((date) => formatDate(date, 'dayMonthYear'))
+    .join(' · ');
+  return (
+    <AppText variant="secondary" color="textSecondary">
+      {count > 0
+        ? t('restore.replacedDatesAndMore', { dates, count })
+        : t('restore.replacedDates', { dates })}
+    </AppText>
+  );
+}

@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState, type AppStateStatus, Keyboard, Platform } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { isSystemDialogOpen } from '@/adapters/system-dialog';
+import { useAdapters } from '@/hooks/use-adapters';
+
+/** Android does not report leaving the app from a picker, so a long stay in one also locks. */
+export const SYSTEM_DIALOG_TIMEOUT_MS = 120_000;
+
+/** `covered` hides the content, as in the app switcher, and needs no authentication. */
+type LockState = 'lockedAtLaunch' | 'locked' | 'covered' | 'unlocked';
+
+export function useAppLock(isEnabled: boolean): { state: LockState; unlockApp: () => void } {
+  const { t } = useTranslation('appLock');
+  const { deviceLock } = useAdapters();
+  const [state, setState] = useState<LockState>(isEnabled ? 'lockedAtLaunch' : 'unlocked');
+  const isPromptOpen = useRef(false);
+  // The prompt itself changes AppState, so it opens by itself only once per lock.
+  const isPromptDue = useRef(isEnabled);
+  const dialogDeadline = useRef(Infinity);
+
+  function unlockApp(): void {
+    if (isPromptOpen.current) return;
+    isPromptOpen.current = true;
+    void deviceLock
+      .authenticateUser(t('prompts.unlock'))
+      .catch(() => 'rejected')
+      .then((result) => {
+        isPromptOpen.current = false;
+        // Removing the phone's passcode requires that passcode, and must not lock the diary for good.
+        if (result !== 'rejected') setState('unlocked');
+      });
+  }
+
+  function lockApp(): void {
+    Keyboard.dismiss();
+    isPromptDue.current = true;
+    setState((current) => (current === 'lockedAtLaunch' ? current : 'locked'));
+  }
+
+  function handleForeground(): void {
+    if (Date.now() > dialogDeadline.current) lockApp();
+    dialogDeadline.current = Infinity;
+    setState((current) => (current === 'covered' ? 'unlocked' : current));
+    promptIfDue();
+  }
+
+  function promptIfDue(): void {
+    if (isPromptDue.current) unlockApp();
+    isPromptDue.current = false;
+  }
+
+  function handleBackground(): void {
+    // Android's system dialogs are other activities. Those of iOS keep the app in the foreground.
+    if (Platform.OS === 'android' && isSystemDialogOpen()) {
+      dialogDeadline.current = Date.now() + SYSTEM_DIALOG_TIMEOUT_MS;
+    } else {
+      lockApp();
+    }
+  }
+
+  const handleAppState = useEffectEvent((appState: AppStateStatus) => {
+    if (appState === 'active') handleForeground();
+    else if (appState === 'background') handleBackground();
+    else if (!isSystemDialogOpen()) {
+      setState((current) => (current === 'unlocked' ? 'covered' : current));
+    }
+  });
+  const handleMount = useEffectEvent(promptIfDue);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    if (AppState.currentState === 'active') handleMount();
+    const subscription = AppState.addEventListener('change', (appState) =>
+      handleAppState(appState),
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
+
+  return { state, unlockApp };
+}

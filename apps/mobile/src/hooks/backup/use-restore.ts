@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+
+import { useAdapters } from '@/hooks/use-adapters';
+import { useDiary } from '@/hooks/use-diary';
+import { useDiaryMutation } from '@/hooks/use-diary-mutation';
+import { useToday } from '@/hooks/use-today';
+import {
+  commitRestore,
+  discardStagedRestore,
+  pickBackupFile,
+  type StagedRestore,
+  stageRestore,
+} from '@/services/backup/restore-diary';
+
+import { type Transfer, useTransfer } from './use-transfer';
+
+interface Restore {
+  /** Picks a file and validates it. */
+  staging: Transfer<StagedRestore>;
+  commitStatus: 'idle' | 'pending' | 'success' | 'error';
+  error: Error | null;
+  confirmRestore: (stagedRestore: StagedRestore) => void;
+}
+
+export function useRestore(): Restore {
+  const { fileSystem } = useAdapters();
+  const { userId } = useDiary();
+  const today = useToday();
+
+  const commitMutation = useDiaryMutation(
+    (database, stagedRestore: StagedRestore) =>
+      commitRestore({ database, fileSystem, userId }, stagedRestore, today),
+    { hasInlineError: true },
+  );
+  const staging = useTransfer(async (storage, controls) => {
+    commitMutation.reset();
+    const uri = await pickBackupFile(fileSystem);
+    return uri === null ? null : stageRestore(storage, { uri, today }, controls);
+  });
+
+  useEffect(() => () => void discardStagedRestore(fileSystem), [fileSystem]);
+
+  return {
+    staging,
+    commitStatus: commitMutation.status,
+    error: staging.error ?? commitMutation.error,
+    confirmRestore: commitMutation.mutate,
+  };
+}

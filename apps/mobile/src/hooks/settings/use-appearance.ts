@@ -1,0 +1,17 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '@/hooks/use-adapters';
+import { saveAppearance } from '@/services/appearance';
+import { type Appearance, useAppearanceStore } from '@/store/appearance';
+import { showSnackbar } from '@/store/snackbar';
+
+export function useAppearance(): [Appearance, (appearance: Appearance) => void] {
+  const { t } = useTranslation();
+  const adapters = useAdapters();
+  const mutation = useMutation({
+    mutationFn: (appearance: Appearance) => saveAppearance(adapters, appearance),
+    onError: () => showSnackbar({ message: t('changeError') }),
+  });
+  return [useAppearanceStore((state) => state.appearance), mutation.mutate];
+}
