@@ -4,7 +4,7 @@ import { getDiaryFileName } from '@/db/open-diary-database';
 import { type PendingAccountDeletion, useAccountDeletionStore } from '@/store/account-deletion';
 import { useSessionStore } from '@/store/session';
 
-import { saveAppLockSetting } from './app-lock';
+import { deleteDeviceSettings } from './device-settings';
 import { getPhotoDirectoryUri } from './photos/photo-paths';
 import { clearSession } from './session';
 import { deleteTemporaryFiles } from './storage-locations';
@@ -44,7 +44,7 @@ export async function eraseLocalData(
     await sqlite.deleteDatabase(getDiaryFileName(userId));
     await fileSystem.deleteDirectory(getPhotoDirectoryUri(fileSystem, userId));
     await deleteTemporaryFiles(fileSystem);
-    await saveAppLockSetting(deviceStorage, userId, false);
+    await deleteDeviceSettings(deviceStorage, userId);
     await clearPendingDeletion(adapters);
   } catch (error) {
     useAccountDeletionStore.setState({ hasEraseFailed: true });

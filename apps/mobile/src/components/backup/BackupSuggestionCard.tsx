@@ -6,12 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
-import { useBackupSuggestion } from '@/hooks/backup/use-backup-suggestion';
+import { useBackupStatus, useDismissBackupSuggestion } from '@/hooks/backup/use-backup-status';
 
 export function BackupSuggestionCard(): ReactNode {
   const { t } = useTranslation('backup');
-  const { isDue, dismissSuggestion } = useBackupSuggestion();
-  if (!isDue) return null;
+  const status = useBackupStatus();
+  const dismissSuggestion = useDismissBackupSuggestion();
+  if (!status?.isDue) return null;
   return (
     <Card>
       <ListRow

@@ -25,7 +25,7 @@ export function ExistingDiaryOptions(): ReactNode {
         <ListRow
           icon="swap-horizontal-outline"
           title={t('switchAccount')}
-          subtitle={t('signedInAs', { email })}
+          subtitle={email && t('signedInAs', { email })}
           onPress={signOutMutation.mutate}
         />
       </ListCard>

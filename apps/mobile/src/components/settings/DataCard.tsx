@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { AppLockRow } from '@/components/app-lock/AppLockRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { useLastExportDate } from '@/hooks/backup/use-export';
+import { useBackupStatus } from '@/hooks/backup/use-backup-status';
 import { formatDate } from '@/i18n/format';
 
 export function DataCard(): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
-  const lastExportDate = useLastExportDate();
+  const lastExportDate = useBackupStatus()?.lastExportDate;
   const exportStatus = lastExportDate
     ? t('export.lastExported', { date: formatDate(lastExportDate, 'dayMonthYear') })
     : t(lastExportDate === null ? 'export.neverExported' : 'common:loading');

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiary } from '@/hooks/use-diary';
 import { useRequiredContext } from '@/hooks/use-required-context';
-import { readAppLockSetting, saveAppLockSetting } from '@/services/app-lock';
+import { getDeviceSettingKey } from '@/services/device-settings';
 import { showSnackbar } from '@/store/snackbar';
 
 /** Whether the lock is enabled, and its setter. */
@@ -23,7 +23,8 @@ export function useStoredAppLockSetting(userId: string): UseQueryResult<boolean>
   const { deviceStorage } = useAdapters();
   return useQuery({
     queryKey: ['appLock', userId],
-    queryFn: () => readAppLockSetting(deviceStorage, userId),
+    queryFn: async () =>
+      (await deviceStorage.getItem(getDeviceSettingKey(userId, 'appLock'))) === 'true',
     staleTime: 'static',
     gcTime: 0,
   });
@@ -42,7 +43,7 @@ export function useAppLockSetting(): AppLockSetting {
         t(shouldEnable ? 'prompts.enable' : 'prompts.disable'),
       );
       if (shouldEnable ? result === 'authenticated' : result !== 'rejected') {
-        await saveAppLockSetting(deviceStorage, userId, shouldEnable);
+        await deviceStorage.setItem(getDeviceSettingKey(userId, 'appLock'), String(shouldEnable));
         setIsEnabled(shouldEnable);
       }
       return result;

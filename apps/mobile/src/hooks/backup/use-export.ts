@@ -1,28 +1,20 @@
-import type { LocalDate } from '@psolace/core/dates';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { countDiaryRows, type DiaryTotals } from '@/db/repositories/diary-totals';
-import { savePreference } from '@/db/repositories/key-value';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useDiary } from '@/hooks/use-diary';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
-import { usePreference } from '@/hooks/use-preference';
 import { useToday } from '@/hooks/use-today';
-import { LAST_EXPORT_DATE_KEY } from '@/services/backup/backup-suggestion';
 import { exportDiary, type ExportFile } from '@/services/backup/export-diary';
+import { getDeviceSettingKey } from '@/services/device-settings';
 
 import { type Transfer, useTransfer } from './use-transfer';
 
 export function useDiaryTotals(): UseQueryResult<DiaryTotals> {
   return useDiaryQuery(['diaryTotals'], countDiaryRows);
-}
-
-/** Null without an export, and undefined while it loads. */
-export function useLastExportDate(): LocalDate | null | undefined {
-  const [date] = usePreference<LocalDate | null>(LAST_EXPORT_DATE_KEY, null);
-  return date;
 }
 
 export function useExport(includePrivatePhotos: boolean): Transfer<ExportFile> {
@@ -35,12 +27,13 @@ export function useExport(includePrivatePhotos: boolean): Transfer<ExportFile> {
 /** The share sheet does not report a cancel, so opening it counts as an export. */
 export function useShareExport(): UseMutationResult<void, Error, ExportFile> {
   const { t } = useTranslation('backup');
-  const { sharing } = useAdapters();
+  const { deviceStorage, sharing } = useAdapters();
+  const { userId } = useDiary();
   const today = useToday();
   return useDiaryMutation(
-    async (database, { uri }: ExportFile) => {
+    async (_database, { uri }: ExportFile) => {
       await sharing.shareFile(uri, { mimeType: 'application/zip', dialogTitle: t('export.share') });
-      await savePreference(database, LAST_EXPORT_DATE_KEY, today);
+      await deviceStorage.setItem(getDeviceSettingKey(userId, 'lastExportDate'), today);
     },
     { hasInlineError: true },
   );

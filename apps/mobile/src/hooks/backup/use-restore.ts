@@ -1,3 +1,4 @@
+import { toLocalDate } from '@psolace/core/dates';
 import { useEffect } from 'react';
 
 import { useAdapters } from '@/hooks/use-adapters';
@@ -11,6 +12,7 @@ import {
   type StagedRestore,
   stageRestore,
 } from '@/services/backup/restore-diary';
+import { getDeviceSettingKey } from '@/services/device-settings';
 
 import { type Transfer, useTransfer } from './use-transfer';
 
@@ -23,13 +25,20 @@ interface Restore {
 }
 
 export function useRestore(): Restore {
-  const { fileSystem } = useAdapters();
+  const { deviceStorage, fileSystem } = useAdapters();
   const { userId } = useDiary();
   const today = useToday();
 
   const commitMutation = useDiaryMutation(
-    (database, stagedRestore: StagedRestore) =>
-      commitRestore({ database, fileSystem, userId }, stagedRestore, today),
+    async (database, stagedRestore: StagedRestore) => {
+      await commitRestore({ database, fileSystem, userId }, stagedRestore, today);
+      if (!stagedRestore.isDiaryEmpty) return;
+      // The restored file holds the whole diary. The restore has succeeded even if this write fails.
+      const exportDate = toLocalDate(new Date(stagedRestore.document.exportedAt));
+      await deviceStorage
+        .setItem(getDeviceSettingKey(userId, 'lastExportDate'), exportDate)
+        .catch(() => undefined);
+    },
     { hasInlineError: true },
   );
   const staging = useTransfer(async (storage, controls) => {

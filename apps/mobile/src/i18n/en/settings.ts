@@ -1,10 +1,8 @@
 export const settings = {
   title: 'Settings',
   sections: {
-    reminder: 'Reminder',
     care: 'Your care',
     data: 'Your data',
-    community: 'Community',
     appearance: 'Appearance',
     information: 'Information',
     account: 'Account',

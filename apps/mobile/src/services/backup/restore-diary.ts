@@ -9,13 +9,11 @@ import { type LocalDate, toLocalDate } from '@psolace/core/dates';
 
 import type { FileSystem } from '@/adapters/file-system';
 import { readDiaryTables, writeDiaryChanges } from '@/db/repositories/diary-tables';
-import { savePreference } from '@/db/repositories/key-value';
 import { deleteOrphanFiles } from '@/services/photos/delete-photos';
 import { photoFileMutex } from '@/services/photos/photo-file-mutex';
 import { getPhotoDirectoryUri } from '@/services/photos/photo-paths';
 import { getTemporaryFileUri } from '@/services/storage-locations';
 
-import { LAST_EXPORT_DATE_KEY } from './backup-suggestion';
 import {
   type DiaryStorage,
   listPhotoPaths,
@@ -26,6 +24,7 @@ import {
 export interface StagedRestore {
   document: BackupDocument;
   plan: RestorePlan;
+  isDiaryEmpty: boolean;
 }
 
 function getStagingUri(fileSystem: FileSystem): string {
@@ -66,7 +65,7 @@ export async function stageRestore(
         }
       }
     });
-    return { document, plan };
+    return { document, plan, isDiaryEmpty: !hasDiaryRecords(localTables) };
   } catch (error) {
     await discardStagedRestore(fileSystem);
     throw error;
@@ -98,10 +97,6 @@ export async function commitRestore(
         const localTables = await readDiaryTables(transaction);
         const { changes } = planRestore(localTables, document.tables, { userId, today });
         await writeDiaryChanges(transaction, changes);
-        if (!hasDiaryRecords(localTables) && hasDiaryRecords(document.tables)) {
-          const exportDate = toLocalDate(new Date(document.exportedAt));
-          await savePreference(transaction, LAST_EXPORT_DATE_KEY, exportDate);
-        }
       });
     });
   } catch (error) {

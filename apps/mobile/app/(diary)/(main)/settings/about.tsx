@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/layout';
 
+import appConfig from '../../../../app.json';
+
 export default function AboutScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'dlqiQuestions']);
   return (
@@ -25,7 +26,7 @@ export default function AboutScreen(): ReactNode {
           {t('about.tagline')}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {t('about.version', { version: Constants.expoConfig?.version })}
+          {t('about.version', { version: appConfig.expo.version })}
         </AppText>
       </Column>
       <ListCard>

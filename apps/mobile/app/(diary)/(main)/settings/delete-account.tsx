@@ -31,6 +31,7 @@ export default function DeleteAccountScreen(): ReactNode {
     setIsConfirming(false);
   };
 
+  if (!user) return null;
   return (
     <Screen
       title={t('title')}
@@ -51,7 +52,7 @@ export default function DeleteAccountScreen(): ReactNode {
           }}
         />
       )}
-      <AppText color="textSecondary">{t('intro', { email: user?.email })}</AppText>
+      <AppText color="textSecondary">{t('intro', { email: user.email })}</AppText>
       <ListCard>
         <ListRow icon="server-outline" title={t('server.title')} subtitle={t('server.text')} />
         <ListRow

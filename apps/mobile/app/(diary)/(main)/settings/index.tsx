@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { AppearanceControl } from '@/components/settings/AppearanceControl';
 import { DataCard } from '@/components/settings/DataCard';
@@ -16,6 +17,7 @@ export default function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('title')}>
       <ProfileCard />
+      <ReminderSettings />
       <Section title={t('sections.care')}>
         <ListCard>
           <ListRow
