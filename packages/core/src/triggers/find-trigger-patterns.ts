@@ -5,12 +5,12 @@ import type { DailyEntry } from '../entries';
 import { type DiaryDays, listFactorSeries } from './factor-series';
 import { getDirectionShare, type Hypothesis, listHypotheses } from './hypotheses';
 import { TRIGGER_MIN_ENTRY_COUNT, TRIGGER_WINDOW_DAYS } from './limits';
-import { createSlopeTest, type SlopeTest, type SlopeTestResult } from './slope-test';
+import { createSlopeTest, estimateSlope, type SlopeTest, type SlopeTestResult } from './slope-test';
 import { buildSymptomModel, type SymptomModel } from './symptom-model';
 import type { TriggerPattern } from './trigger-pattern';
 
-/** Half of the 5% limit on diaries with a false pattern: real diaries depart from the model. */
-const SIGNIFICANCE_LEVEL = 0.025;
+/** Below the 5% limit on diaries with a false pattern: real diaries depart from the model. */
+const SIGNIFICANCE_LEVEL = 0.03;
 
 type Finding = Hypothesis & SlopeTestResult;
 
@@ -44,8 +44,9 @@ function findBestLag(
 }
 
 /** The weighted Bonferroni correction: the thresholds of all hypotheses sum to the level. */
-function isSignificant({ pValue, series, slope, weight }: Finding, totalWeight: number): boolean {
-  return pValue < (SIGNIFICANCE_LEVEL * weight * getDirectionShare(series.id, slope)) / totalWeight;
+function isSignificant(finding: Finding, totalWeight: number): boolean {
+  const weight = finding.weight * getDirectionShare(finding.series.id, finding.direction);
+  return finding.pValue < (SIGNIFICANCE_LEVEL * weight) / totalWeight;
 }
 
 /** Tests `finding` again with `confirmedFindings` among the controls. */
@@ -82,8 +83,8 @@ function estimatePattern(finding: Finding, model: SymptomModel): TriggerPattern 
   const { series, lagDays, sampleSize } = finding;
   // Without this control, an effect that fades faster than the model assumes is underestimated.
   const controls = [...model.calendarControls, model.buildExposure(series, lagDays + 1)];
-  const { slope } = createSlopeTest(model.scores, controls)(model.buildExposure(series, lagDays));
-  if (Math.sign(slope) !== Math.sign(finding.slope)) return null;
+  const slope = estimateSlope(model.scores, controls, model.buildExposure(series, lagDays));
+  if (Math.sign(slope) !== finding.direction) return null;
   return { ...series.id, lagDays, effectSize: slope * series.contrast, sampleSize };
 }
 

@@ -40,9 +40,9 @@ const POSITIVE_EFFECT_SHARES: Record<TriggerField, number> = {
 };
 
 /** Returns 0 for a direction that is never reported, such as alcohol lowering the score. */
-export function getDirectionShare(id: TriggerFactor, slope: number): number {
+export function getDirectionShare(id: TriggerFactor, direction: number): number {
   const positiveShare = id.source === 'field' ? POSITIVE_EFFECT_SHARES[id.factor] : 1;
-  return slope > 0 ? positiveShare : 1 - positiveShare;
+  return direction > 0 ? positiveShare : 1 - positiveShare;
 }
 
 function getLagWeight(lagDays: number): number {

@@ -1,31 +1,31 @@
 import { normal, rank, studentt, sumsqrd } from 'jstat';
-import { Matrix, SingularValueDecomposition, wrap } from 'ml-matrix';
+
+import { calculateDotProduct, createLeastSquares } from './least-squares';
 
 export interface SlopeTestResult {
-  slope: number;
-  /** One-sided, in the direction of `slope`. */
+  /** The sign of the slope. */
+  direction: number;
+  /** One-sided, in `direction`. */
   pValue: number;
 }
 
 export type SlopeTest = (predictor: number[]) => SlopeTestResult;
 
-/** A sum of squares below this is floating-point error. */
-const MIN_SUM_OF_SQUARES = 1e-6;
-
-/** Returns orthonormal rows that span `vectors`, which may be linearly dependent. */
-function findOrthonormalBasis(vectors: number[][]): Matrix {
-  const decomposition = new SingularValueDecomposition(new Matrix(vectors).transpose());
-  const singularVectors = decomposition.leftSingularVectors.transpose().to2DArray();
-  return new Matrix(singularVectors.slice(0, decomposition.rank));
-}
-
-function calculateResiduals(basis: Matrix, values: number[]): number[] {
-  const row = Matrix.rowVector(values);
-  return row.sub(row.mmul(basis.transpose()).mmul(basis)).to1DArray();
-}
+/** A sum of squares below this is rounding error. */
+const MIN_SUM_OF_SQUARES = 1e-4;
 
 function toNormalScores(values: number[]): number[] {
   return rank(values).map((valueRank) => normal.inv(valueRank / (values.length + 1), 0, 1));
+}
+
+/** Returns the coefficient of `predictor` in the regression of `response` on it and `controls`. */
+export function estimateSlope(
+  response: number[],
+  controls: number[][],
+  predictor: number[],
+): number {
+  const residuals = createLeastSquares(controls).calculateResiduals(predictor);
+  return calculateDotProduct(residuals, response) / sumsqrd(residuals);
 }
 
 /**
@@ -33,31 +33,27 @@ function toNormalScores(values: number[]): number[] {
  * controls are factorized once, however many predictors are tested (Frisch-Waugh-Lovell theorem).
  */
 export function createSlopeTest(response: number[], controls: number[][]): SlopeTest {
-  const basis = findOrthonormalBasis(controls);
-  const residuals = calculateResiduals(basis, response);
+  const { calculateResiduals, calculateResidualSquares } = createLeastSquares(controls);
+  const residuals = calculateResiduals(response);
   const isResponseExplained = sumsqrd(residuals) < MIN_SUM_OF_SQUARES;
-  // The p-value uses ranks, so that one sudden flare after one rare tag is not significant.
+  // With ranks, one sudden flare after one rare tag is not significant.
   const normalScores = toNormalScores(residuals);
   const normalScoreSquares = sumsqrd(normalScores);
-  const degreesOfFreedom = response.length - basis.rows - 1;
-  const projection = new Matrix([
-    residuals,
-    calculateResiduals(basis, normalScores),
-    ...basis.to2DArray(),
-  ]);
+  const normalScoreResiduals = calculateResiduals(normalScores);
+  const degreesOfFreedom = response.length - controls.length - 1;
 
   return (predictor) => {
-    const [residualProduct = 0, normalScoreProduct = 0, ...basisProducts] = projection
-      .mmul(wrap(predictor, { rows: predictor.length }))
-      .to1DArray();
-    const predictorSquares = sumsqrd(predictor) - sumsqrd(basisProducts);
+    const predictorSquares = calculateResidualSquares(predictor);
     if (isResponseExplained || predictorSquares < MIN_SUM_OF_SQUARES) {
-      return { slope: 0, pValue: 1 };
+      return { direction: 0, pValue: 1 };
     }
 
-    const slope = residualProduct / predictorSquares;
-    const correlation = normalScoreProduct / Math.sqrt(predictorSquares * normalScoreSquares);
+    const product = calculateDotProduct(predictor, normalScoreResiduals);
+    const correlation = product / Math.sqrt(predictorSquares * normalScoreSquares);
     const tStatistic = correlation * Math.sqrt(degreesOfFreedom / (1 - correlation ** 2));
-    return { slope, pValue: studentt.sf(Math.sign(slope) * tStatistic, degreesOfFreedom) };
+    return {
+      direction: Math.sign(tStatistic),
+      pValue: studentt.sf(Math.abs(tStatistic), degreesOfFreedom),
+    };
   };
 }
