@@ -59,10 +59,10 @@ describe('PUT /profile', () => {
 });
 
 describe('GET /profile', () => {
-  it('answers 404 before the first save', async ({ api }) => {
+  it('returns null before the first save', async ({ api }) => {
     const { client } = await api.signUp();
 
-    expectError(await client.get('/profile'), 404, 'not_found');
+    expect((await client.get('/profile')).body).toBeNull();
   });
 });
 

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import {
   diagnosisSchema,
   idParamsSchema,
@@ -7,12 +9,7 @@ import {
 } from '../schemas/community.js';
 import { createPageSchema, pageQuerySchema } from '../schemas/pages.js';
 import { readPage } from '../services/pages.js';
-import {
-  getOwnProfile,
-  getVisibleProfile,
-  reportProfile,
-  saveProfile,
-} from '../services/profiles.js';
+import { getVisibleProfile, reportProfile, saveProfile } from '../services/profiles.js';
 import { defineRoute } from './define-route.js';
 import { addWriteLimit, memberGuard, sessionGuard } from './guards.js';
 
@@ -22,13 +19,13 @@ export const PROFILE_ROUTES = [
       method: 'get',
       path: '/profile',
       operationId: 'getOwnProfile',
-      summary: 'Read the profile of the signed-in user',
+      summary: 'Read the profile of the signed-in user, which is null before the first save',
       guard: sessionGuard,
       status: 200,
-      response: ownProfileSchema,
-      errors: ['not_found'],
+      response: z.union([ownProfileSchema, z.null()]),
     },
-    ({ repositories }, { caller }) => getOwnProfile(repositories, caller.user.id),
+    async ({ repositories }, { caller }) =>
+      (await repositories.profiles.findByUserId(caller.user.id)) ?? null,
   ),
   defineRoute(
     {

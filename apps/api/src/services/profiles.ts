@@ -3,15 +3,6 @@ import type { UserSession } from '../repositories/accounts.js';
 import type { Repositories } from '../repositories/index.js';
 import type { OwnProfile, ProfileInput, PublicProfile } from '../schemas/community.js';
 
-export async function getOwnProfile(
-  { profiles }: Repositories,
-  userId: string,
-): Promise<OwnProfile> {
-  const profile = await profiles.findByUserId(userId);
-  if (!profile) throw new ApiError('not_found');
-  return profile;
-}
-
 export async function getVisibleProfile(
   { profiles }: Repositories,
   viewerId: string,
@@ -32,7 +23,9 @@ export async function saveProfile(
   if (input.published && !user.emailVerified) throw new ApiError('email_unverified');
 
   await repositories.profiles.upsert({ ...input, userId: user.id, updatedAt: new Date() });
-  return getOwnProfile(repositories, user.id);
+  const profile = await repositories.profiles.findByUserId(user.id);
+  if (!profile) throw new ApiError('not_found');
+  return profile;
 }
 
 export async function reportProfile(

@@ -21,4 +21,37 @@ export const apiErrors = {
     internal_error: '$t(unavailable)',
     service_unavailable: '$t(unavailable)',
   },
+  states: {
+    offline: {
+      title: 'No connection',
+      message: 'Check your network and try again. Your diary works without one.',
+    },
+    timeout: {
+      title: 'This is taking too long',
+      message: 'The server did not answer. Your connection may be slow.',
+    },
+    unavailable: { title: 'This could not be loaded', message: '$t(unavailable)' },
+    rate_limited: { title: 'Time for a short break', message: '$t(codes.rate_limited)' },
+    forbidden: { title: 'No access', message: 'You do not have permission to see this.' },
+    not_found: {
+      title: 'No longer available',
+      message: 'It may have been unpublished or deleted.',
+    },
+    unauthenticated: {
+      title: 'Sign in to continue',
+      message: 'Your session has ended. Your diary is still on this phone.',
+      action: 'Sign in',
+    },
+    profile_unpublished: {
+      title: 'Your profile is not published',
+      message: '$t(codes.profile_unpublished)',
+      action: 'Publish profile',
+    },
+    account_suspended: {
+      title: 'Your access is suspended',
+      message:
+        'The moderators have closed the community to this account. Your diary is not affected.',
+      action: 'Guidelines and contact',
+    },
+  },
 } as const;

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmEmailScreen } from '@/components/account/ConfirmEmailScreen';
+import { navigateBack } from '@/services/navigation';
+import { showSnackbar } from '@/store/snackbar';
+
+export default function ConfirmEmailRoute(): ReactNode {
+  const { t } = useTranslation('account');
+  const handleConfirmed = (): void => {
+    navigateBack();
+    showSnackbar({ message: t('confirmEmail.done') });
+  };
+  return <ConfirmEmailScreen onConfirmed={handleConfirmed} />;
+}

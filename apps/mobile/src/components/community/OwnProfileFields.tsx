@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BIO_MAX_LENGTH,
+  DISPLAY_NAME_MAX_LENGTH,
+  type ProfileFormValues,
+  type PublicProfileFields,
+} from '@/api/input-schemas';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { FieldLabel } from '@/components/ui/FieldLabel';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+
+import { DiagnosisChips } from './DiagnosisChips';
+
+interface OwnProfileFieldsProps {
+  control: Control<ProfileFormValues, unknown, PublicProfileFields>;
+}
+
+export function OwnProfileFields({ control }: OwnProfileFieldsProps): ReactNode {
+  const { t } = useTranslation('community');
+  const { field: diagnosis } = useController({ control, name: 'diagnosis' });
+  const { field: isEmailShown } = useController({ control, name: 'isEmailShown' });
+  return (
+    <>
+      <Card gap="lg">
+        <FormTextField
+          control={control}
+          name="displayName"
+          label={t('ownProfile.displayName')}
+          hint={t('ownProfile.displayNameHint')}
+          lengthLimit={DISPLAY_NAME_MAX_LENGTH}
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
+        <Column gap="sm">
+          <FieldLabel label={t('ownProfile.diagnosis')} />
+          <DiagnosisChips
+            label={t('ownProfile.diagnosis')}
+            value={diagnosis.value}
+            onChange={diagnosis.onChange}
+          />
+        </Column>
+        <FormTextField
+          control={control}
+          name="bio"
+          label={t('ownProfile.bio')}
+          hint={t('ownProfile.bioHint')}
+          lengthLimit={BIO_MAX_LENGTH}
+          multiline
+        />
+      </Card>
+      <Card>
+        <SwitchRow
+          title={t('ownProfile.showEmail')}
+          subtitle={t('ownProfile.showEmailHint')}
+          value={isEmailShown.value}
+          onChange={isEmailShown.onChange}
+        />
+        {isEmailShown.value && (
+          <FormTextField
+            control={control}
+            name="email"
+            label={t('ownProfile.email')}
+            hint={t('ownProfile.emailHint')}
+            inputMode="email"
+            autoComplete="off"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
+      </Card>
+    </>
+  );
+}

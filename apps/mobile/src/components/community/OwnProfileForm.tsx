@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ProfileFormValues } from '@/api/input-schemas';
+import type { OwnProfile } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useSaveOwnProfile } from '@/hooks/community/use-own-profile';
+import { useOwnProfileForm } from '@/hooks/community/use-own-profile-form';
+import { navigateBack } from '@/services/navigation';
+import { showSnackbar } from '@/store/snackbar';
+
+import { Guidelines } from './Guidelines';
+import { OwnProfileFields } from './OwnProfileFields';
+import { UnpublishButton } from './UnpublishButton';
+
+interface OwnProfileFormProps {
+  profile: OwnProfile | null;
+  draft: ProfileFormValues | null;
+}
+
+export function OwnProfileForm({ profile, draft }: OwnProfileFormProps): ReactNode {
+  const { t } = useTranslation('community');
+  const { form, isDraftRestored, discardDraft } = useOwnProfileForm(profile, draft);
+  const mutation = useSaveOwnProfile();
+  // Fixed at mount, so that the screen does not change its layout while it closes after a save.
+  const [wasPublished] = useState(profile?.published === true);
+
+  // An effect, because the Community tab exists only after the render that follows publishing.
+  useEffect(() => {
+    if (!mutation.isSuccess) return;
+    if (wasPublished) navigateBack();
+    else router.dismissTo('/community');
+    showSnackbar({ message: t(wasPublished ? 'ownProfile.saved' : 'ownProfile.published') });
+  }, [mutation.isSuccess, wasPublished, t]);
+
+  const submitProfile = form.handleSubmit((values) =>
+    mutation.mutate({ ...values, published: true }),
+  );
+
+  return (
+    <Screen
+      title={t('ownProfile.title')}
+      footer={
+        <>
+          <RequestErrorNotice error={mutation.error} onRetry={submitProfile} />
+          {!wasPublished && (
+            <AppText variant="caption" color="textSecondary" align="center">
+              {t('ownProfile.agreement')}
+            </AppText>
+          )}
+          <Button
+            label={t(wasPublished ? 'ownProfile.save' : 'ownProfile.publish')}
+            loading={mutation.isPending}
+            onPress={submitProfile}
+          />
+        </>
+      }
+    >
+      {profile?.hidden && (
+        <Notice
+          tone="error"
+          title={t('ownProfile.hiddenTitle')}
+          message={t('ownProfile.hiddenMessage')}
+        />
+      )}
+      {isDraftRestored && (
+        <Notice
+          message={t('ownProfile.draftRestored')}
+          action={{ label: t('ownProfile.discardDraft'), onPress: discardDraft }}
+        />
+      )}
+      <OwnProfileFields control={form.control} />
+      {wasPublished && profile && <UnpublishButton profile={profile} />}
+      <Section title={t('guidelines.title')}>
+        <Guidelines />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TIP_MAX_LENGTH } from '@/api/input-schemas';
+import type { TipInput } from '@/api/types';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
+import { Screen } from '@/components/ui/Screen';
+import { CONTROL_HEIGHT } from '@/constants/layout';
+import { useInitialTip, useTipForm } from '@/hooks/community/use-tip-form';
+import { navigateBack } from '@/services/navigation';
+import { showSnackbar } from '@/store/snackbar';
+
+/** Edits the tip `editedTipId`, or without one writes a new tip. */
+export function TipEditor({ editedTipId }: { editedTipId?: string }): ReactNode {
+  const { t } = useTranslation('community');
+  const query = useInitialTip(editedTipId);
+  const mode = editedTipId === undefined ? 'new' : 'edit';
+
+  if (query.data === null) return <NotFoundScreen />;
+  if (query.data) return <TipForm mode={mode} initialTip={query.data} editedTipId={editedTipId} />;
+  return (
+    <Screen title={t(`tipForm.${mode}.title`)}>
+      <QueryView query={query} skeletonHeights={[240, 120]} />
+    </Screen>
+  );
+}
+
+interface TipFormProps {
+  mode: 'new' | 'edit';
+  initialTip: TipInput;
+  editedTipId: string | undefined;
+}
+
+function TipForm({ mode, initialTip, editedTipId }: TipFormProps): ReactNode {
+  const { t } = useTranslation('community');
+  const { form, mutation } = useTipForm(initialTip, editedTipId);
+
+  const submitTip = form.handleSubmit((tip) =>
+    mutation.mutate(tip, {
+      onSuccess: () => {
+        navigateBack();
+        showSnackbar({ message: t(`tipForm.${mode}.done`) });
+      },
+    }),
+  );
+
+  return (
+    <Screen
+      title={t(`tipForm.${mode}.title`)}
+      footer={
+        <Button
+          label={t(`tipForm.${mode}.submit`)}
+          loading={mutation.isPending}
+          onPress={submitTip}
+        />
+      }
+    >
+      <RequestErrorNotice error={mutation.error} onRetry={submitTip} />
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="text"
+          label={t('tipForm.label')}
+          hint={t('tipForm.hint')}
+          placeholder={t('tipForm.placeholder')}
+          lengthLimit={TIP_MAX_LENGTH}
+          readOnly={mutation.isPending}
+          multiline
+          autoFocus
+          style={styles.input}
+        />
+      </Card>
+      <Notice
+        icon="heart-outline"
+        message={t('tipForm.reminder')}
+        action={{
+          label: t('guidelines.title'),
+          onPress: () => router.push('/community/guidelines'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 3 * CONTROL_HEIGHT },
+});

@@ -1,0 +1,61 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import {
+  profileFormSchema,
+  type ProfileFormValues,
+  type PublicProfileFields,
+} from '@/api/input-schemas';
+import type { OwnProfile } from '@/api/types';
+import { deleteDraft, findDraft } from '@/db/repositories/key-value';
+import { useDiaryMutation } from '@/hooks/use-diary-mutation';
+import { useDiarySnapshot } from '@/hooks/use-diary-query';
+import { useFormDraft } from '@/hooks/use-form-draft';
+import { useProfile } from '@/hooks/use-profile';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { PROFILE_DRAFT_KEY } from '@/services/community-profile';
+
+interface OwnProfileForm {
+  form: UseFormReturn<ProfileFormValues, unknown, PublicProfileFields>;
+  isDraftRestored: boolean;
+  discardDraft: () => void;
+}
+
+export function useOwnProfileDraft(): UseQueryResult<ProfileFormValues | null> {
+  return useDiarySnapshot([PROFILE_DRAFT_KEY], (database) =>
+    findDraft<ProfileFormValues>(database, PROFILE_DRAFT_KEY),
+  );
+}
+
+/** A first profile starts from the diary's name and diagnosis, never from the sign-in address. */
+export function useOwnProfileForm(
+  profile: OwnProfile | null,
+  draft: ProfileFormValues | null,
+): OwnProfileForm {
+  const diaryProfile = useProfile();
+  const { displayName, diagnosis } = profile ?? diaryProfile;
+  const email = profile?.email ?? '';
+  const savedValues = {
+    displayName,
+    diagnosis,
+    bio: profile?.bio ?? '',
+    email,
+    isEmailShown: email !== '',
+  };
+
+  const form = useSchemaForm(profileFormSchema, draft ?? savedValues);
+  useFormDraft(form, PROFILE_DRAFT_KEY);
+  const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
+  const discardMutation = useDiaryMutation((database) => deleteDraft(database, PROFILE_DRAFT_KEY));
+
+  return {
+    form,
+    isDraftRestored,
+    discardDraft() {
+      form.reset(savedValues);
+      discardMutation.mutate();
+      setIsDraftRestored(false);
+    },
+  };
+}
