@@ -1,4 +1,5 @@
 export { accountDeletion } from './account-deletion';
+export { account } from './account';
 export { apiErrors } from './api-errors';
 export { appLock } from './app-lock';
 export { auth } from './auth';
@@ -6,6 +7,7 @@ export { backup } from './backup';
 export { calendar } from './calendar';
 export { charts } from './charts';
 export { common } from './common';
+export { community } from './community';
 export { dlqiQuestions } from './dlqi-questions';
 export { dlqi } from './dlqi';
 export { entry } from './entry';

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { useIsProfilePublished, useOwnProfile } from '@/hooks/community/use-own-profile';
+
+export function CommunitySettingsCard(): ReactNode {
+  const { t } = useTranslation('community');
+  const isPublished = useIsProfilePublished();
+  const { data: profile } = useOwnProfile();
+  const emailStatus = profile?.email ? 'emailShown' : 'emailHidden';
+
+  return (
+    <ListCard>
+      {isPublished ? (
+        <ListRow
+          icon="people-outline"
+          title={t('ownProfile.title')}
+          subtitle={t(`settings.${profile ? emailStatus : 'published'}`)}
+          onPress={() => router.push('/community/profile')}
+        />
+      ) : (
+        <ListRow
+          icon="people-outline"
+          title={t('invitation.title')}
+          subtitle={t('settings.notPublished')}
+          onPress={() => router.push('/community/join')}
+        />
+      )}
+      {isPublished && (
+        <ListRow
+          icon="ban-outline"
+          title={t('blocked.title')}
+          onPress={() => router.push('/community/blocked')}
+        />
+      )}
+      <ListRow
+        icon="heart-outline"
+        title={t('guidelines.title')}
+        onPress={() => router.push('/community/guidelines')}
+      />
+    </ListCard>
+  );
+}
