@@ -2,8 +2,8 @@ import type { DlqiAnswer, DlqiItem } from './dlqi-items';
 
 const SCALE_OPTIONS = ['veryMuch', 'aLot', 'aLittle', 'notAtAll'] as const;
 
-/** Item 7 answered "No", combined with the answer to its follow-up question. */
-export const DLQI_FOLLOW_UP_OPTIONS = ['noALot', 'noALittle', 'noNotAtAll'] as const;
+/** Item 7. Each "No" is combined with an answer to the follow-up question. */
+const WORK_OPTIONS = ['yes', 'noALot', 'noALittle', 'noNotAtAll'] as const;
 
 export const ANSWER_BY_OPTION = {
   veryMuch: 3,
@@ -20,9 +20,8 @@ export const ANSWER_BY_OPTION = {
 export type DlqiOption = keyof typeof ANSWER_BY_OPTION;
 
 /** Returns the complete answers to `item`, highest score first. */
-export function listDlqiOptions(item: DlqiItem): DlqiOption[] {
-  const options: DlqiOption[] =
-    item.id === 'work' ? ['yes', ...DLQI_FOLLOW_UP_OPTIONS] : [...SCALE_OPTIONS];
+export function listDlqiOptions(item: DlqiItem): readonly DlqiOption[] {
+  const options = item.id === 'work' ? WORK_OPTIONS : SCALE_OPTIONS;
   return item.allowsNotRelevant ? [...options, 'notRelevant'] : options;
 }
 

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { DLQI_ITEMS } from './dlqi-items';
-import { countAnsweredItems, type DlqiSelections, toDlqiAnswers } from './dlqi-selections';
+import {
+  countAnsweredItems,
+  type DlqiSelections,
+  getResumeIndex,
+  toDlqiAnswers,
+} from './dlqi-selections';
 
 const WORK_ITEM_INDEX = 6;
 
@@ -46,5 +51,15 @@ describe('countAnsweredItems', () => {
 
   it('does not count "No" on item 7 without its follow-up', () => {
     expect(countAnsweredItems({ work: 'no' })).toBe(0);
+  });
+});
+
+describe('getResumeIndex', () => {
+  it('returns the first unanswered item even when later ones are answered', () => {
+    expect(getResumeIndex(buildSelections({ work: 'no' }))).toBe(WORK_ITEM_INDEX);
+  });
+
+  it('returns the last item when all are answered', () => {
+    expect(getResumeIndex(buildSelections())).toBe(9);
   });
 });

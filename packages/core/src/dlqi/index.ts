@@ -1,4 +1,5 @@
 export { compareDlqiTotals, DLQI_MEANINGFUL_CHANGE, type DlqiChange } from './dlqi-change';
+export { buildDlqiHistory, type DlqiResult, toDlqiSeries } from './dlqi-history';
 export {
   DLQI_ITEMS,
   DLQI_MAX_TOTAL,
@@ -6,12 +7,7 @@ export {
   type DlqiItem,
   type DlqiItemId,
 } from './dlqi-items';
-export {
-  DLQI_FOLLOW_UP_OPTIONS,
-  type DlqiOption,
-  getDlqiOption,
-  listDlqiOptions,
-} from './dlqi-options';
+export { type DlqiOption, getDlqiOption, listDlqiOptions } from './dlqi-options';
 export { type DlqiResponse, dlqiResponseSchema } from './dlqi-response';
 export {
   calculateDlqiSubscales,
@@ -25,8 +21,9 @@ export {
 } from './dlqi-score';
 export {
   countAnsweredItems,
+  type DlqiDraft,
   type DlqiSelection,
-  type DlqiSelections,
+  getResumeIndex,
   isCompleteSelection,
   toDlqiAnswers,
 } from './dlqi-selections';

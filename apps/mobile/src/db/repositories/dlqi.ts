@@ -21,10 +21,8 @@ export async function listDlqiResponses(
 export async function insertDlqiResponse(
   database: Database,
   values: Omit<DlqiResponse, 'id' | 'updatedAt'>,
-): Promise<DlqiResponse> {
-  const response = { ...values, ...createRecordFields() };
-  await database.insert(dlqiResponses).values(response);
-  return response;
+): Promise<void> {
+  await database.insert(dlqiResponses).values({ ...values, ...createRecordFields() });
 }
 
 export async function deleteDlqiResponse(database: Database, id: string): Promise<void> {

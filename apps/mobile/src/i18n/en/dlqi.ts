@@ -1,4 +1,61 @@
 export const dlqi = {
+  title: 'Quality of life',
+  abbreviation: 'DLQI',
+  intro: {
+    title: 'How much does your skin affect your life?',
+    message:
+      'The DLQI is ten questions about your past week. It takes about two minutes, and gives a score that dermatologists know.',
+  },
+  about:
+    'The DLQI (Dermatology Life Quality Index) runs from 0 to 30. A lower score means that your skin got in the way less. It is meant for ages 16 and over.',
+  start: 'Start questionnaire',
+  startAnother: 'New questionnaire',
+  resume: 'Continue ({{answered}} of {{total}} answered)',
+  questionnaire: {
+    progress: 'Question {{number}} of {{total}}',
+    submit: 'Submit',
+    resumed: 'You started on {{date}}, and your answers are still here.',
+    restart: 'Start over',
+  },
+  result: {
+    title: 'DLQI result',
+    score: 'DLQI score {{total}} of {{max}}',
+    scoreMax: 'of {{max}}',
+    bandRange: 'on your life (scores {{min}}–{{max}})',
+    notRelevant_one: '{{count}} answer was “Not relevant”, which counts as 0.',
+    notRelevant_other: '{{count}} answers were “Not relevant”, which counts as 0.',
+    subscales: 'Areas of life',
+    answers: 'Your answers',
+  },
+  change: {
+    lower_one: '{{count}} point lower than on {{date}}',
+    lower_other: '{{count}} points lower than on {{date}}',
+    higher_one: '{{count}} point higher than on {{date}}',
+    higher_other: '{{count}} points higher than on {{date}}',
+    equal: 'The same score as on {{date}}',
+    better: 'That is a meaningful improvement.',
+    worse: 'That is a meaningful change. You may want to mention it at your next check-up.',
+    steady: 'No meaningful change. That takes at least {{points}} points.',
+  },
+  trend: {
+    singleDate: 'Answer again in a few weeks to see your trend',
+    better: 'Your skin affects your life less than on {{date}}',
+    worse: 'Your skin affects your life more than on {{date}}',
+    steady: 'Your skin affects your life about as much as on {{date}}',
+    series: 'DLQI score (lower is better)',
+  },
+  history: {
+    title: 'History',
+    row: '{{date}}, score {{total}}, {{band}}',
+    showEarlier: 'Show earlier results',
+  },
+  deletion: {
+    action: 'Delete result',
+    title: 'Delete this result?',
+    message:
+      'The score of {{total}} from {{date}} and its answers will be removed from your diary. This cannot be undone.',
+    done: 'Result deleted',
+  },
   options: {
     veryMuch: 'Very much',
     aLot: 'A lot',
