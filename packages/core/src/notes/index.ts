@@ -6,4 +6,4 @@ export {
   type NoteValues,
   noteValuesSchema,
 } from './note';
-export { createNoteSearch } from './note-search';
+export { createNoteSearch, splitAtMatches } from './note-search';

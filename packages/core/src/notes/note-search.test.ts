@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildNote } from '../../test/notes';
-import { createNoteSearch } from './note-search';
+import { createNoteSearch, splitAtMatches } from './note-search';
 
 function searchTexts(texts: string[], searchText: string): string[] {
   const searchNotes = createNoteSearch(
@@ -39,5 +39,19 @@ describe('createNoteSearch', () => {
     const matchingText = `Urea 10${searchText}`;
 
     expect(searchTexts([matchingText, 'Home'], searchText)).toEqual([matchingText]);
+  });
+});
+
+describe('splitAtMatches', () => {
+  it('separates each matching word and keeps its original spelling', () => {
+    expect(splitAtMatches('The new Crèmes sting less', 'creme')).toEqual([
+      { text: 'The new ', isMatch: false },
+      { text: 'Crèmes', isMatch: true },
+      { text: ' sting less', isMatch: false },
+    ]);
+  });
+
+  it('returns one segment for blank search text', () => {
+    expect(splitAtMatches('Slept well', '')).toEqual([{ text: 'Slept well', isMatch: false }]);
   });
 });

@@ -12,6 +12,7 @@ export { dlqiQuestions } from './dlqi-questions';
 export { dlqi } from './dlqi';
 export { entry } from './entry';
 export { help } from './help';
+export { notes } from './notes';
 export { onboarding } from './onboarding';
 export { overview } from './overview';
 export { photos } from './photos';

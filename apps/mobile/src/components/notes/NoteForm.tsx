@@ -1,0 +1,91 @@
+import { NOTE_MAX_LENGTH } from '@psolace/core/notes';
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { FieldError } from '@/components/ui/FieldError';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
+import { CONTROL_HEIGHT } from '@/constants/layout';
+import { useDeleteNote, useNoteForm, useSaveNote } from '@/hooks/notes/use-note-form';
+import type { NoteFormData } from '@/services/notes';
+
+interface NoteFormProps {
+  header: ScreenHeaderProps;
+  formData: NoteFormData;
+}
+
+export function NoteForm({ header, formData }: NoteFormProps): ReactNode {
+  const { t } = useTranslation(['notes', 'entry', 'common']);
+  const { note, draft } = formData;
+  const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
+  const { form, maxDate, discardDraft } = useNoteForm(formData);
+  const date = useController({ control: form.control, name: 'date' });
+  const saveMutation = useSaveNote(note);
+  const deleteMutation = useDeleteNote();
+
+  return (
+    <Screen
+      {...header}
+      footer={
+        <>
+          {saveMutation.isError && <FieldError message={t('common:saveError')} />}
+          <Button
+            label={t('common:save')}
+            loading={saveMutation.isPending || saveMutation.isSuccess}
+            onPress={form.handleSubmit((values) => saveMutation.mutate(values))}
+          />
+        </>
+      }
+    >
+      {isDraftRestored && (
+        <Notice
+          icon="create-outline"
+          message={t('entry:draft.message')}
+          action={{
+            label: t('entry:draft.discard'),
+            onPress: () => {
+              discardDraft();
+              setIsDraftRestored(false);
+            },
+          }}
+        />
+      )}
+      <DateField
+        label={t('editor.date')}
+        value={date.field.value}
+        maxDate={maxDate}
+        error={date.fieldState.error?.message}
+        onChange={date.field.onChange}
+      />
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={t('editor.text')}
+        placeholder={t('editor.placeholder')}
+        lengthLimit={NOTE_MAX_LENGTH}
+        autoFocus={note === null}
+        multiline
+        style={styles.text}
+      />
+      {note && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t('editor.delete')}
+          loading={deleteMutation.isPending || deleteMutation.isSuccess}
+          onPress={() => deleteMutation.mutate(note)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { minHeight: 3 * CONTROL_HEIGHT },
+});

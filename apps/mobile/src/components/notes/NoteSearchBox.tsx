@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextBox } from '@/components/ui/TextBox';
+import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
+
+interface NoteSearchBoxProps {
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function NoteSearchBox({ value, onChange }: NoteSearchBoxProps): ReactNode {
+  const { t } = useTranslation('notes');
+  return (
+    <View style={styles.container}>
+      <TextBox
+        role="searchbox"
+        label={t('search.label')}
+        placeholder={t('search.label')}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={value}
+        onChangeText={onChange}
+        style={styles.input}
+      />
+      <View style={styles.icon}>
+        <Icon name="search" size={20} color="textSecondary" />
+      </View>
+      {value !== '' && (
+        <View style={styles.clearButton}>
+          <IconButton
+            variant="plain"
+            icon="close-circle"
+            label={t('search.clear')}
+            onPress={() => onChange('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'center', marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  input: { paddingHorizontal: MIN_TOUCH_SIZE },
+  icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: spacing.xs },
+});

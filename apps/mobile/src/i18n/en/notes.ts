@@ -1,0 +1,33 @@
+export const notes = {
+  title: 'Notes',
+  count_one: '{{formattedCount}} note',
+  count_other: '{{formattedCount}} notes',
+  add: 'Add note',
+  fromEntry: 'Daily entry',
+  opensEntry: 'Opens the daily entry that this note belongs to',
+  opensNote: 'Opens the note for editing',
+  empty: {
+    title: 'No notes yet',
+    message: 'Write down what the numbers cannot say, or a question for your next check-up.',
+  },
+  search: {
+    label: 'Search notes',
+    clear: 'Clear search',
+    matchCount_one: '{{count}} note found',
+    matchCount_other: '{{count}} notes found',
+    emptyTitle: 'No notes found',
+    emptyMessage: 'Try fewer or shorter words.',
+    showAll: 'Show all notes',
+  },
+  editor: {
+    newTitle: 'New note',
+    editTitle: 'Edit note',
+    date: 'Date',
+    text: 'Note',
+    placeholder: 'What would you like to remember?',
+    futureDate: 'Choose today or an earlier day.',
+    delete: 'Delete note',
+  },
+  saved: 'Note saved',
+  deleted: 'Note deleted',
+} as const;
