@@ -7,9 +7,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import type { Adapters } from '@/adapters';
 import { createApiClient } from '@/api/client';
+import { TodayProvider } from '@/components/shell/TodayProvider';
 import { AdaptersContext } from '@/hooks/use-adapters';
 import { ApiContext } from '@/hooks/use-api';
-import { TodayContext, useDeviceDate } from '@/hooks/use-today';
 import { i18n } from '@/i18n';
 import { routeContext } from '@/route-context';
 import { expireSession } from '@/services/session';
@@ -23,7 +23,6 @@ interface AppProps {
 }
 
 export function App({ adapters, apiUrl }: AppProps): ReactNode {
-  const today = useDeviceDate();
   const api = useMemo(
     () =>
       createApiClient({
@@ -37,7 +36,7 @@ export function App({ adapters, apiUrl }: AppProps): ReactNode {
   return (
     <AdaptersContext value={adapters}>
       <ApiContext value={api}>
-        <TodayContext value={today}>
+        <TodayProvider>
           <I18nextProvider i18n={i18n}>
             <GestureHandlerRootView>
               <KeyboardProvider preload={false}>
@@ -45,7 +44,7 @@ export function App({ adapters, apiUrl }: AppProps): ReactNode {
               </KeyboardProvider>
             </GestureHandlerRootView>
           </I18nextProvider>
-        </TodayContext>
+        </TodayProvider>
       </ApiContext>
     </AdaptersContext>
   );

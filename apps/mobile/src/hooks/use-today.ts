@@ -1,7 +1,6 @@
-import { addDays, type LocalDate, toInstant, toLocalDate } from '@psolace/core/dates';
-import { createContext, useEffect, useState } from 'react';
+import type { LocalDate } from '@psolace/core/dates';
+import { createContext } from 'react';
 
-import { useOnForeground } from './use-on-foreground';
 import { useRequiredContext } from './use-required-context';
 
 export const TodayContext = createContext<LocalDate | null>(null);
@@ -9,18 +8,4 @@ export const TodayContext = createContext<LocalDate | null>(null);
 /** The device's date. It changes at midnight and when the app returns to the foreground. */
 export function useToday(): LocalDate {
   return useRequiredContext(TodayContext, 'TodayContext');
-}
-
-/** Tracks the value that `TodayContext` provides. */
-export function useDeviceDate(): LocalDate {
-  const [now, setNow] = useState(() => new Date());
-  useOnForeground(() => setNow(new Date()));
-
-  useEffect(() => {
-    const nextMidnight = toInstant(addDays(toLocalDate(now), 1), '00:00');
-    const timer = setTimeout(() => setNow(new Date()), nextMidnight.getTime() - Date.now());
-    return () => clearTimeout(timer);
-  }, [now]);
-
-  return toLocalDate(now);
 }

@@ -34,7 +34,10 @@ export async function upsertEntry(
   await database
     .insert(dailyEntries)
     .values({ ...entry, id, updatedAt })
-    .onConflictDoUpdate({ target: dailyEntries.date, set: { ...entry, updatedAt } });
+    .onConflictDoUpdate({
+      target: dailyEntries.date,
+      set: { ...entry, id: dailyEntries.id, updatedAt },
+    });
 }
 
 export async function deleteEntry(database: Database, date: LocalDate): Promise<void> {
