@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/constants/layout';
+import { openAddPhoto } from '@/hooks/photos/photo-navigation';
+import type { Timeline } from '@/hooks/photos/use-body-points';
+import { usePhotoCover } from '@/hooks/photos/use-photo-cover';
+import { usePhotoPair } from '@/hooks/photos/use-photo-pair';
+import { describeBodyPoint, describeDateInterval } from '@/i18n/describe-photo';
+
+import { CoverNotice } from '../CoverNotice';
+import { ComparisonPane } from './ComparisonPane';
+import { PhotoStrip } from './PhotoStrip';
+
+/** A narrower photo gets side margins instead of a taller pane. */
+const PANE_MIN_ASPECT_RATIO = 9 / 16;
+
+export function ComparisonScreen({ bodyPoint, photos }: Timeline): ReactNode {
+  const { t } = useTranslation('photos');
+  const cover = usePhotoCover(bodyPoint);
+  const pair = usePhotoPair(photos);
+  const header = { eyebrow: t('compare.title'), title: describeBodyPoint(bodyPoint) };
+
+  if (!pair) {
+    return (
+      <Screen {...header}>
+        <EmptyState
+          icon="images-outline"
+          title={t('compare.emptyTitle')}
+          message={t('compare.emptyMessage')}
+          action={{
+            label: t('addPhoto'),
+            onPress: () => openAddPhoto({ bodyPoint, isNewPoint: false }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  const { left, right } = pair;
+  const aspectRatio = Math.max(
+    PANE_MIN_ASPECT_RATIO,
+    Math.min(left.width / left.height, right.width / right.height),
+  );
+  return (
+    <Screen {...header}>
+      {bodyPoint.isPrivate && <CoverNotice />}
+      <Card style={styles.card}>
+        <AppText role="heading" variant="heading" align="center">
+          {describeDateInterval(left.date, right.date)}
+        </AppText>
+        <Row align="flex-start">
+          <ComparisonPane photo={left} aspectRatio={aspectRatio} cover={cover} />
+          <ComparisonPane photo={right} aspectRatio={aspectRatio} cover={cover} />
+        </Row>
+      </Card>
+      <PhotoStrip
+        title={t('compare.leftPhoto')}
+        photos={photos.toReversed()}
+        selectedPhoto={left}
+        isCovered={cover.isCovered}
+        onSelect={pair.selectLeft}
+      />
+      <PhotoStrip
+        title={t('compare.rightPhoto')}
+        photos={photos}
+        selectedPhoto={right}
+        isCovered={cover.isCovered}
+        onSelect={pair.selectRight}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t('compare.skinScoreHint')}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.sm },
+});

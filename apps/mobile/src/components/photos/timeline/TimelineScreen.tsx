@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen, SCREEN_PADDING } from '@/components/ui/Screen';
+import { spacing } from '@/constants/layout';
+import type { Timeline } from '@/hooks/photos/use-body-points';
+import { usePhotoCover } from '@/hooks/photos/use-photo-cover';
+import { describeBodyPoint } from '@/i18n/describe-photo';
+
+import { BodyPointActions } from '../BodyPointActions';
+import { CoverNotice } from '../CoverNotice';
+import { EditPointSheet } from './EditPointSheet';
+import { TimelineRow } from './TimelineRow';
+
+export function TimelineScreen({ bodyPoint, photos }: Timeline): ReactNode {
+  const { t } = useTranslation('photos');
+  const [isEditing, setIsEditing] = useState(false);
+  const cover = usePhotoCover(bodyPoint);
+
+  return (
+    <Screen
+      scrollable={false}
+      eyebrow={`${t(`sides.${bodyPoint.side}`)} · ${t('photoCount', { count: photos.length })}`}
+      title={describeBodyPoint(bodyPoint)}
+      headerAction={
+        <IconButton
+          icon="create-outline"
+          label={t('spot.edit')}
+          onPress={() => setIsEditing(true)}
+        />
+      }
+      footer={<BodyPointActions bodyPoint={bodyPoint} photoCount={photos.length} />}
+    >
+      <FlashList
+        data={photos}
+        keyExtractor={(photo) => photo.id}
+        renderItem={({ item }) => <TimelineRow photo={item} cover={cover} />}
+        // A new photo is inserted at the top, where it must be visible.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={bodyPoint.isPrivate ? CoverNotice : null}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="images-outline"
+            title={t('spot.emptyTitle')}
+            message={t('spot.emptyMessage')}
+          />
+        }
+        contentContainerStyle={SCREEN_PADDING}
+      />
+      {isEditing && (
+        <EditPointSheet bodyPoint={bodyPoint} photos={photos} onClose={() => setIsEditing(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,42 @@
+import type { BodyPoint, BodyPointDetails, ImageEdit, PhotoFormValues } from '@psolace/core/photos';
+import type { Control } from 'react-hook-form';
+
+import type { LoadedImage } from '@/services/photos/load-image';
+
+import { useBodyPointForm } from './use-body-point-form';
+import { usePhotoForm } from './use-photo-form';
+import { useSavePhoto } from './use-photos';
+
+export interface NewPhotoForm {
+  photoControl: Control<PhotoFormValues>;
+  pointControl: Control<BodyPointDetails>;
+  isDirty: boolean;
+  isSaving: boolean;
+  hasSaveError: boolean;
+  submitForm: () => Promise<unknown>;
+}
+
+export function useNewPhotoForm(
+  bodyPoint: BodyPoint,
+  image: LoadedImage,
+  edit: ImageEdit,
+): NewPhotoForm {
+  const photoForm = usePhotoForm({ ...image.captureTime, caption: null });
+  const pointForm = useBodyPointForm(bodyPoint);
+  const isPointDirty = pointForm.formState.isDirty;
+  const { mutate, isPending, isSuccess, isError } = useSavePhoto();
+
+  return {
+    photoControl: photoForm.control,
+    pointControl: pointForm.control,
+    isDirty: photoForm.isDirty || isPointDirty,
+    // The screen stays visible while it closes, and a second press would store a duplicate.
+    isSaving: isPending || isSuccess,
+    hasSaveError: isError,
+    submitForm: pointForm.handleSubmit((pointDetails) =>
+      photoForm.submitForm((details) =>
+        mutate({ image, edit, details, bodyPoint: { ...bodyPoint, ...pointDetails } }),
+      ),
+    ),
+  };
+}
