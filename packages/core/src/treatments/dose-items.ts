@@ -1,5 +1,6 @@
 import { type DateRange, isDateInRange, type LocalDate } from '../dates';
-import type { Dose, SlotIndex } from './dose';
+import type { Dose } from './dose';
+import type { SlotIndex } from './treatment-fields';
 import { listDoseSlots } from './dose-slots';
 import type { Treatment } from './treatment';
 
@@ -36,4 +37,9 @@ export function listDoseItems(
 /** Returns a key that is unique within a treatment and survives recording the dose. */
 export function getDoseItemKey({ dueDate, slotIndex, dose }: DoseItem): string {
   return `${dueDate ?? dose?.id}:${slotIndex}`;
+}
+
+/** Returns the item of a new dose that answers no scheduled one. */
+export function createUnscheduledItem(date: LocalDate): DoseItem {
+  return { date, dueDate: null, slotIndex: 0, dose: null };
 }

@@ -24,7 +24,7 @@ function allowsOtherDate(treatment: Treatment, date: LocalDate): boolean {
 }
 
 /** Returns the range from the last due date up to `date` to the first one from `date` on. */
-function getEnclosingDueRange(treatment: Treatment, date: LocalDate): DateRange {
+export function getEnclosingDueRange(treatment: Treatment, date: LocalDate): DateRange {
   if (!allowsOtherDate(treatment, date)) return { startDate: date, endDate: date };
   return {
     startDate: findPreviousDueDate(treatment, addDays(date, 1)) ?? date,

@@ -5,10 +5,13 @@ import {
   type LocalTime,
   toDayNumber,
 } from '../dates';
-import type { Dose, SlotIndex } from './dose';
+import type { Dose } from './dose';
 import { iterateDueDays, listNextDueDates } from './due-dates';
-import { MAX_DOSES_PER_DAY } from './schedule';
+import { MAX_DOSES_PER_DAY, type SlotIndex } from './treatment-fields';
 import type { Treatment } from './treatment';
+
+/** Today's dose and one taken early can both be recorded, which leaves the third due date. */
+const LOOKAHEAD_DUE_DATE_COUNT = 3;
 
 /** One scheduled dose, with its record if it has one. */
 export interface DoseSlot {
@@ -71,3 +74,12 @@ export function listUpcomingDoses(
     (slot) => slot.dose === null,
   );
 }
+
+export function findNextUnrecordedDate(
+  treatment: Treatment,
+  doses: readonly Dose[],
+  today: LocalDate,
+): LocalDate | null {
+  return listUpcomingDoses(treatment, doses, today, LOOKAHEAD_DUE_DATE_COUNT)[0]?.dueDate ?? null;
+}
+

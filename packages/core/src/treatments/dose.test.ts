@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildDose, buildTreatment } from '../../test/treatments';
-import { type DoseStatus, getTreatmentTaken } from './dose';
+import { getTreatmentTaken } from './dose';
+import type { DoseStatus } from './treatment-fields';
 
 describe('getTreatmentTaken', () => {
   it.each<[DoseStatus[], boolean | null]>([

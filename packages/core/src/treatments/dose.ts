@@ -1,24 +1,7 @@
 import { z } from 'zod';
 
 import { localDateSchema, localTimeSchema, storedRecordSchema } from '../dates';
-
-export const DOSE_STATUSES = ['taken', 'skipped'] as const;
-export type DoseStatus = (typeof DOSE_STATUSES)[number];
-
-/** Left and right are the patient's. */
-export const INJECTION_SITES = [
-  'leftAbdomen',
-  'rightAbdomen',
-  'leftThigh',
-  'rightThigh',
-  'leftUpperArm',
-  'rightUpperArm',
-] as const;
-export type InjectionSite = (typeof INJECTION_SITES)[number];
-
-/** The first and the second dose of a day. */
-export const SLOT_INDEXES = [0, 1] as const;
-export type SlotIndex = (typeof SLOT_INDEXES)[number];
+import { DOSE_STATUSES, INJECTION_SITES, SLOT_INDEXES } from './treatment-fields';
 
 export const doseSchema = storedRecordSchema.extend({
   treatmentId: z.uuid(),

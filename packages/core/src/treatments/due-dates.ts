@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, fromDayNumber, getWeekday, type LocalDate, toDayNumber } from '../dates';
-import { SLOT_INDEXES, type SlotIndex } from './dose';
+import { SLOT_INDEXES, type SlotIndex } from './treatment-fields';
 import type { Schedule } from './schedule';
 import type { TreatmentTimeline } from './treatment';
 

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '../dates';
-import type { Dose, DoseValues } from './dose';
+import type { Dose } from './dose';
 import { findNextDueDate } from './due-dates';
 import type { ScheduleRevision } from './schedule';
 import { getRemainingSchedule } from './schedule-change';
@@ -19,7 +19,7 @@ export interface ScheduleShift {
  */
 export function findScheduleShift(
   treatment: Treatment,
-  dose: DoseValues,
+  dose: Pick<Dose, 'date' | 'dueDate'>,
   doses: readonly Dose[],
   today: LocalDate,
 ): ScheduleShift | null {

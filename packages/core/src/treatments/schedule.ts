@@ -1,14 +1,7 @@
 import { z } from 'zod';
 
 import { DAYS_PER_WEEK, localDateSchema } from '../dates';
-
-export const MAX_DOSES_PER_DAY = 2;
-
-export const SCHEDULE_RANGES = {
-  courseDayCount: { min: 1, max: 365, step: 1 },
-  weekCount: { min: 1, max: 52, step: 1 },
-  intervalDayCount: { min: 2, max: 364, step: 1 },
-} as const;
+import { MAX_DOSES_PER_DAY, SCHEDULE_RANGES } from './treatment-fields';
 
 function createIntegerSchema({ min, max }: { min: number; max: number }): z.ZodInt {
   return z.int().min(min).max(max);

@@ -1,24 +1,73 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { localDateSchema } from '../dates';
+import { type LocalDate, localDateSchema } from '../dates';
 import { listSlotIndexes } from './due-dates';
-import { type Schedule, scheduleSchema } from './schedule';
+import type { ScheduleRevision } from './schedule';
+import {
+  EMPTY_SCHEDULE_DRAFT,
+  type ScheduleDraft,
+  scheduleDraftSchema,
+  toScheduleDraft,
+} from './schedule-draft';
 import { type Treatment, treatmentDetailsSchema, type TreatmentValues } from './treatment';
 
-function hasOrderedDoseTimes(values: {
-  schedule: Schedule;
-  doseTimes: Treatment['doseTimes'];
-}): boolean {
-  const [firstTime, secondTime] = values.doseTimes;
-  return listSlotIndexes(values.schedule).length < 2 || firstTime < secondTime;
+type TreatmentDetails = z.infer<typeof treatmentDetailsSchema>;
+type AnchoredSchedule = Pick<ScheduleRevision, 'anchorDate' | 'schedule'>;
+
+export type TreatmentFormValues = TreatmentDetails & AnchoredSchedule;
+
+/** A treatment being edited: its kind and schedule may still be unset. */
+export type TreatmentDraft = Omit<TreatmentFormValues, 'kind' | 'schedule'> & {
+  kind: Treatment['kind'] | null;
+  schedule: ScheduleDraft;
+};
+
+export interface TreatmentFormLimits {
+  maxStartDate?: LocalDate;
+  /** Defaults to the form's `startDate`. */
+  minAnchorDate?: LocalDate;
 }
 
-/** The editor's fields. Adding shows them all; editing and a schedule change each show a part. */
-export const treatmentFormSchema = treatmentDetailsSchema
-  .extend({ schedule: scheduleSchema, anchorDate: localDateSchema })
-  .refine(hasOrderedDoseTimes, { path: ['doseTimes'] })
-  .refine(({ startDate, anchorDate }) => anchorDate >= startDate, { path: ['anchorDate'] });
-export type TreatmentFormValues = z.infer<typeof treatmentFormSchema>;
+function hasOrderedDoseTimes({ schedule, doseTimes }: TreatmentFormValues): boolean {
+  return listSlotIndexes(schedule).length < 2 || doseTimes[0] < doseTimes[1];
+}
+
+export function createTreatmentFormSchema({
+  maxStartDate,
+  minAnchorDate,
+}: TreatmentFormLimits): z.ZodType<TreatmentFormValues, TreatmentDraft> {
+  return treatmentDetailsSchema
+    .extend({ anchorDate: localDateSchema, schedule: scheduleDraftSchema })
+    .refine(hasOrderedDoseTimes, { path: ['doseTimes'] })
+    .refine(({ startDate }) => startDate <= (maxStartDate ?? startDate), { path: ['startDate'] })
+    .refine(({ startDate, anchorDate }) => anchorDate >= (minAnchorDate ?? startDate), {
+      path: ['anchorDate'],
+    });
+}
+
+export function createEmptyTreatmentDraft(today: LocalDate): TreatmentDraft {
+  return {
+    name: '',
+    kind: null,
+    dosage: null,
+    startDate: today,
+    anchorDate: today,
+    schedule: EMPTY_SCHEDULE_DRAFT,
+    doseTimes: ['08:00', '20:00'],
+    reminderEnabled: false,
+  };
+}
+
+export function toTreatmentDraft(
+  treatment: Treatment,
+  { anchorDate, schedule }: AnchoredSchedule,
+): TreatmentDraft {
+  return {
+    ...treatmentDetailsSchema.parse(treatment),
+    anchorDate,
+    schedule: toScheduleDraft(schedule),
+  };
+}
 
 export function createTreatmentValues({
   schedule,
@@ -27,7 +76,7 @@ export function createTreatmentValues({
 }: TreatmentFormValues): TreatmentValues {
   return {
     ...details,
-    scheduleRevisions: [{ effectiveDate: anchorDate, anchorDate, schedule }],
+    scheduleRevisions: [{ effectiveDate: details.startDate, anchorDate, schedule }],
     stopDate: null,
     stopReason: null,
     stopNote: null,

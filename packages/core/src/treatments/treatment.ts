@@ -3,30 +3,7 @@ import { z } from 'zod';
 import { localDateSchema, localTimeSchema, storedRecordSchema } from '../dates';
 import { createOptionalTextSchema, createTextSchema } from '../text';
 import { type ScheduleRevision, scheduleRevisionSchema } from './schedule';
-
-export const TREATMENT_KINDS = [
-  'topical',
-  'tablet',
-  'injection',
-  'infusion',
-  'phototherapy',
-  'other',
-] as const;
-export type TreatmentKind = (typeof TREATMENT_KINDS)[number];
-
-export const STOP_REASONS = [
-  'notWorking',
-  'sideEffects',
-  'improved',
-  'courseFinished',
-  'doctorAdvice',
-  'costOrSupply',
-  'other',
-] as const;
-export type StopReason = (typeof STOP_REASONS)[number];
-
-export const TREATMENT_NAME_MAX_LENGTH = 60;
-export const DOSAGE_MAX_LENGTH = 100;
+import { DOSAGE_MAX_LENGTH, STOP_REASONS, TREATMENT_KINDS, TREATMENT_NAME_MAX_LENGTH } from './treatment-fields';
 
 function isInEffectiveDateOrder(revisions: ScheduleRevision[]): boolean {
   return revisions.every(
@@ -44,7 +21,14 @@ export const treatmentDetailsSchema = z.object({
   doseTimes: z.tuple([localTimeSchema, localTimeSchema]),
   reminderEnabled: z.boolean(),
 });
-export type TreatmentDetails = z.infer<typeof treatmentDetailsSchema>;
+
+export const treatmentStopSchema = z.object({
+  /** The first date on which no dose is due. */
+  stopDate: localDateSchema,
+  stopReason: z.enum(STOP_REASONS),
+  stopNote: createOptionalTextSchema(),
+});
+export type TreatmentStop = z.infer<typeof treatmentStopSchema>;
 
 export const treatmentSchema = storedRecordSchema
   .extend({
@@ -52,10 +36,9 @@ export const treatmentSchema = storedRecordSchema
     scheduleRevisions: z
       .tuple([scheduleRevisionSchema], scheduleRevisionSchema)
       .refine(isInEffectiveDateOrder, 'scheduleRevisions must be in ascending effectiveDate order'),
-    /** The first date on which no dose is due. */
-    stopDate: localDateSchema.nullable(),
-    stopReason: z.enum(STOP_REASONS).nullable(),
-    stopNote: createOptionalTextSchema(),
+    stopDate: treatmentStopSchema.shape.stopDate.nullable(),
+    stopReason: treatmentStopSchema.shape.stopReason.nullable(),
+    stopNote: treatmentStopSchema.shape.stopNote,
   })
   .refine(
     ({ startDate, stopDate }) => stopDate === null || stopDate >= startDate,

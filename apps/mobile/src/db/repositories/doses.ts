@@ -1,6 +1,6 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
 import type { Dose, DoseValues } from '@psolace/core/treatments';
-import { between, eq, gte, or } from 'drizzle-orm';
+import { and, between, desc, eq, gte, lte, ne, or } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { createRecordFields } from '@/db/record-fields';
@@ -23,16 +23,54 @@ export async function listDosesDueFrom(database: Database, date: LocalDate): Pro
   return database.select().from(doses).where(gte(doses.dueDate, date));
 }
 
-/** Inserts `dose`, or updates the record of its scheduled dose and keeps that record's id. */
-export async function upsertDose(database: Database, dose: DoseValues): Promise<void> {
+/** Returns every dose of one treatment, oldest first. */
+export async function listTreatmentDoses(database: Database, treatmentId: string): Promise<Dose[]> {
+  return database
+    .select()
+    .from(doses)
+    .where(eq(doses.treatmentId, treatmentId))
+    .orderBy(doses.date, doses.time);
+}
+
+/** Returns the last dose taken on or before `date`, other than `excludedId`. */
+export async function findLastTakenDose(
+  database: Database,
+  treatmentId: string,
+  date: LocalDate,
+  excludedId?: string,
+): Promise<Dose | null> {
+  const [dose] = await database
+    .select()
+    .from(doses)
+    .where(
+      and(
+        eq(doses.treatmentId, treatmentId),
+        lte(doses.date, date),
+        eq(doses.status, 'taken'),
+        excludedId === undefined ? undefined : ne(doses.id, excludedId),
+      ),
+    )
+    .orderBy(desc(doses.date), desc(doses.time))
+    .limit(1);
+  return dose ?? null;
+}
+
+/** Writes `dose` over the record `existingId` or that of its scheduled dose. Returns its id. */
+export async function upsertDose(
+  database: Database,
+  dose: DoseValues,
+  existingId?: string,
+): Promise<string> {
   const { id, updatedAt } = createRecordFields();
-  await database
+  const set = { ...dose, updatedAt };
+  const row = await database
     .insert(doses)
-    .values({ ...dose, id, updatedAt })
-    .onConflictDoUpdate({
-      target: [doses.dueDate, doses.treatmentId, doses.slotIndex],
-      set: { ...dose, updatedAt },
-    });
+    .values({ ...set, id: existingId ?? id })
+    .onConflictDoUpdate({ target: doses.id, set })
+    .onConflictDoUpdate({ target: [doses.dueDate, doses.treatmentId, doses.slotIndex], set })
+    .returning({ id: doses.id })
+    .get();
+  return row.id;
 }
 
 export async function deleteDose(database: Database, id: string): Promise<void> {
