@@ -4,22 +4,22 @@ import type { Schedule } from '@psolace/core/treatments';
 import { i18n } from '@/i18n';
 
 /** Returns the weekdays in display order, Monday first. */
-export function listWeekdayOptions(): { value: number; label: string }[] {
-  const options = i18n.t('schedules:weekdays', { returnObjects: true }).map((label, value) => ({
-    value,
-    label,
-  }));
-  return [...options.slice(1), ...options.slice(0, 1)];
+export function listWeekdayNames(): { weekday: number; name: string; shortName: string }[] {
+  const weekdays = i18n
+    .t('schedules:weekdays', { returnObjects: true })
+    .map((names, weekday) => ({ ...names, weekday }));
+  return [...weekdays.slice(1), ...weekdays.slice(0, 1)];
 }
 
 function describeWeekdays(weekdays: number[]): string {
-  const names = listWeekdayOptions(t)
-    .filter(({ value }) => weekdays.includes(value))
-    .map(({ label }) => label);
-  if (names.length < 2) return names.join('');
+  const names = listWeekdayNames()
+    .filter(({ weekday }) => weekdays.includes(weekday))
+    .map(({ name }) => name);
+  const lastWeekday = names.pop() ?? '';
+  if (names.length === 0) return lastWeekday;
   return i18n.t('schedules:description.weekdayList', {
-    leadingWeekdays: names.slice(0, -1).join(', '),
-    lastWeekday: names.at(-1),
+    leadingWeekdays: names.join(', '),
+    lastWeekday,
   });
 }
 
@@ -39,7 +39,10 @@ export function describeSchedule(schedule: Schedule): string {
     case 'weekly': {
       const weekdays = describeWeekdays(schedule.weekdays);
       if (schedule.laterPhase === null) {
-        return i18n.t('schedules:description.weekly', { weekdays, count: schedule.weekdays.length });
+        return i18n.t('schedules:description.weekly', {
+          weekdays,
+          count: schedule.weekdays.length,
+        });
       }
       return i18n.t('schedules:description.phases', {
         weekdays,

@@ -8,7 +8,6 @@ import { i18n } from '@/i18n';
 export function describeTreatmentEvents(
   treatments: readonly Treatment[],
   range: DateRange,
-  
 ): ChartEvent[] {
   return listTreatmentEvents(treatments, range).map(({ type, date, treatmentName }) => ({
     date,

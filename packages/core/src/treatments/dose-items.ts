@@ -1,8 +1,8 @@
 import { type DateRange, isDateInRange, type LocalDate } from '../dates';
 import type { Dose } from './dose';
-import type { SlotIndex } from './treatment-fields';
 import { listDoseSlots } from './dose-slots';
 import type { Treatment } from './treatment';
+import type { SlotIndex } from './treatment-fields';
 
 /** A row of a dose list: a scheduled dose, a record, or both. */
 export interface DoseItem {
@@ -35,7 +35,7 @@ export function listDoseItems(
 }
 
 /** Returns a key that is unique within a treatment and survives recording the dose. */
-export function getDoseItemKey({ dueDate, slotIndex, dose }: DoseItem): string {
+export function getDoseItemKey({ dueDate, slotIndex, dose }: Omit<DoseItem, 'date'>): string {
   return `${dueDate ?? dose?.id}:${slotIndex}`;
 }
 

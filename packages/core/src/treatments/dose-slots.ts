@@ -7,8 +7,8 @@ import {
 } from '../dates';
 import type { Dose } from './dose';
 import { iterateDueDays, listNextDueDates } from './due-dates';
-import { MAX_DOSES_PER_DAY, type SlotIndex } from './treatment-fields';
 import type { Treatment } from './treatment';
+import { MAX_DOSES_PER_DAY, type SlotIndex } from './treatment-fields';
 
 /** Today's dose and one taken early can both be recorded, which leaves the third due date. */
 const LOOKAHEAD_DUE_DATE_COUNT = 3;
@@ -82,4 +82,3 @@ export function findNextUnrecordedDate(
 ): LocalDate | null {
   return listUpcomingDoses(treatment, doses, today, LOOKAHEAD_DUE_DATE_COUNT)[0]?.dueDate ?? null;
 }
-

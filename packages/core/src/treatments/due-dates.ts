@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK, fromDayNumber, getWeekday, type LocalDate, toDayNumber } from '../dates';
-import { SLOT_INDEXES, type SlotIndex } from './treatment-fields';
 import type { Schedule } from './schedule';
 import type { TreatmentTimeline } from './treatment';
+import { SLOT_INDEXES, type SlotIndex } from './treatment-fields';
 
 interface DueDay {
   dayNumber: number;

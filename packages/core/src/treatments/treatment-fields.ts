@@ -47,4 +47,3 @@ export const SCHEDULE_RANGES = {
   weekCount: { min: 1, max: 52, step: 1 },
   intervalDayCount: { min: 2, max: 364, step: 1 },
 } as const;
-

@@ -68,7 +68,10 @@ describe('createTreatmentFormSchema', () => {
   it.each<[Partial<ScheduleDraft>, string]>([
     [{ type: 'daily', hasFixedCourse: true }, 'courseDayCount'],
     [{ type: 'weekly' }, 'weekdays'],
-    [{ type: 'weekly', weekdays: [1], hasLaterPhase: true, afterWeekCount: 2 }, 'laterPhase.weekdays'],
+    [
+      { type: 'weekly', weekdays: [1], hasLaterPhase: true, afterWeekCount: 2 },
+      'laterPhase.weekdays',
+    ],
     [{ type: 'interval' }, 'intervalDayCount'],
     [{ type: 'interval', intervalCount: 0 }, 'intervalDayCount'],
     [{ type: 'interval', intervalCount: 1.5 }, 'intervalDayCount'],

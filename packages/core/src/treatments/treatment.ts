@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { localDateSchema, localTimeSchema, storedRecordSchema } from '../dates';
 import { createOptionalTextSchema, createTextSchema } from '../text';
 import { type ScheduleRevision, scheduleRevisionSchema } from './schedule';
-import { DOSAGE_MAX_LENGTH, STOP_REASONS, TREATMENT_KINDS, TREATMENT_NAME_MAX_LENGTH } from './treatment-fields';
+import {
+  DOSAGE_MAX_LENGTH,
+  STOP_REASONS,
+  TREATMENT_KINDS,
+  TREATMENT_NAME_MAX_LENGTH,
+} from './treatment-fields';
 
 function isInEffectiveDateOrder(revisions: ScheduleRevision[]): boolean {
   return revisions.every(

@@ -1,5 +1,63 @@
+import { countDaysBetween } from '@psolace/core/dates';
+import { getDoseItemKey } from '@psolace/core/treatments';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { useTreatmentDays } from '@/hooks/treatments/use-treatments';
+import { useToday } from '@/hooks/use-today';
+import { i18n } from '@/i18n';
+import { formatDate } from '@/i18n/format';
+import type { TreatmentDay } from '@/services/treatments/treatment-days';
+
+import { AsNeededRow } from './doses/AsNeededRow';
+import { TodayDoseRow } from './doses/TodayDoseRow';
+
+/** Names the soonest dose among the treatments that have no row of their own. */
+function describeOtherTreatments(days: TreatmentDay[]): string {
+  if (days.length === 0) return i18n.t('treatments:today.empty');
+  const [next] = days
+    .flatMap(({ treatment, items, nextDueDate }) =>
+      nextDueDate && items.length === 0 ? { name: treatment.name, date: nextDueDate } : [],
+    )
+    .sort((first, second) => countDaysBetween(second.date, first.date));
+  if (next) {
+    return i18n.t('treatments:today.next', {
+      ...next,
+      date: formatDate(next.date, 'weekdayDayMonth'),
+    });
+  }
+  const isAnyInUse = days.some((day) => day.isInUse);
+  return i18n.t(isAnyInUse ? 'treatments:today.viewAll' : 'treatments:today.noneInUse');
+}
+
+function renderDayRows(day: TreatmentDay): ReactNode {
+  const { id } = day.treatment;
+  if (day.isInUse && day.isAsNeeded) return <AsNeededRow key={id} day={day} />;
+  return day.items.map((item) => (
+    <TodayDoseRow key={`${id}:${getDoseItemKey(item)}`} day={day} item={item} />
+  ));
+}
 
 export function TodayTreatments(): ReactNode {
-  return null;
+  const { t } = useTranslation('treatments');
+  const query = useTreatmentDays(useToday());
+  return (
+    <QueryView query={query} skeletonHeights={[70]}>
+      {(days) => (
+        <ListCard>
+          {days.flatMap(renderDayRows)}
+          <ListRow
+            icon="medkit-outline"
+            title={t('title')}
+            subtitle={describeOtherTreatments(days)}
+            onPress={() => router.push('/treatments')}
+          />
+        </ListCard>
+      )}
+    </QueryView>
+  );
 }

@@ -3,9 +3,9 @@ import {
   createUnscheduledItem,
   type DoseAnswer,
   type DoseItem,
-  type DoseSlot,
   findScheduleShift,
   getDoseDateRange,
+  getDoseItemKey,
   type ScheduleRevision,
   type ScheduleShift,
   type Treatment,
@@ -24,9 +24,9 @@ export interface DoseForm {
   answer: Required<DoseAnswer>;
   updateAnswer: (changes: Partial<DoseAnswer>) => void;
   changeDate: (date: LocalDate) => void;
-  /** The scheduled dose that a new dose counts as. Null for an unscheduled one. */
-  slot: DoseSlot | null;
-  selectSlot: (slot: DoseSlot | null) => void;
+  /** The item key of the scheduled dose that a new dose counts as. Null for an unscheduled one. */
+  slotKey: string | null;
+  selectSlot: (slotKey: string | null) => void;
   /** Set while the user is asked whether later dates move. */
   pendingShift: ScheduleShift | null;
   cancelShift: () => void;
@@ -53,13 +53,18 @@ export function useDoseForm(
     date: item?.date ?? dateRange.endDate,
     injectionSite: storedDose?.injectionSite ?? null,
   });
-  const [selectedSlot, setSelectedSlot] = useState<DoseSlot | null>();
+  const [selectedSlotKey, setSelectedSlotKey] = useState<string | null>();
   const [pendingShift, setPendingShift] = useState<ScheduleShift | null>(null);
   const query = useDoseFormData(treatment, answer.date, storedDose?.id);
   const saveMutation = useSaveDose({ hasInlineError: true, onSuccess });
   const deleteMutation = useDeleteDose({ hasInlineError: true, onSuccess });
 
-  const slot = selectedSlot === undefined ? (query.data?.defaultSlot ?? null) : selectedSlot;
+  const slot =
+    selectedSlotKey === undefined
+      ? query.data?.defaultSlot
+      : query.data?.candidateSlots.find(
+          (candidate) => getDoseItemKey(candidate) === selectedSlotKey,
+        );
   const targetItem = item ?? { ...createUnscheduledItem(answer.date), ...slot };
 
   const saveDose = (scheduleRevision?: ScheduleRevision): void => {
@@ -84,10 +89,10 @@ export function useDoseForm(
     updateAnswer: (changes) => setAnswer({ ...answer, ...changes }),
     changeDate: (date) => {
       setAnswer({ ...answer, date });
-      setSelectedSlot(undefined);
+      setSelectedSlotKey(undefined);
     },
-    slot,
-    selectSlot: setSelectedSlot,
+    slotKey: slot ? getDoseItemKey(slot) : null,
+    selectSlot: setSelectedSlotKey,
     pendingShift,
     cancelShift: () => setPendingShift(null),
     submitDose,

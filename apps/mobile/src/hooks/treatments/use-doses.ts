@@ -58,14 +58,17 @@ export function useSaveDose({
   });
 }
 
+/** Stores a whole record without a confirmation message. */
+export function useUpsertDose(): UseMutationResult<string, Error, Dose> {
+  return useDiaryMutation((database, dose: Dose) => upsertDose(database, dose, dose.id));
+}
+
 export function useDeleteDose({
   hasInlineError,
   onSuccess,
 }: DoseMutationOptions = {}): UseMutationResult<void, Error, Dose> {
   const { t } = useTranslation(['doses', 'common']);
-  const undoMutation = useDiaryMutation((database, dose: Dose) =>
-    upsertDose(database, dose, dose.id),
-  );
+  const undoMutation = useUpsertDose();
   return useDiaryMutation((database, dose: Dose) => deleteDose(database, dose.id), {
     hasInlineError,
     onSuccess: (_result, dose) => {

@@ -33,7 +33,12 @@ export function useEditorData(target: EditorTarget): UseQueryResult<EditorData |
   );
 }
 
-export function useTreatmentForm({ target, limits, initialValues, draft }: EditorData): TreatmentForm {
+export function useTreatmentForm({
+  target,
+  limits,
+  initialValues,
+  draft,
+}: EditorData): TreatmentForm {
   const form = useSchemaForm(createTreatmentFormSchema(limits), draft ?? initialValues);
   useFormDraft(form, getTreatmentDraftKey(target));
   return form;

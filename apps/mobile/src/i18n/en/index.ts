@@ -10,6 +10,7 @@ export { common } from './common';
 export { community } from './community';
 export { dlqiQuestions } from './dlqi-questions';
 export { dlqi } from './dlqi';
+export { doses } from './doses';
 export { entry } from './entry';
 export { help } from './help';
 export { notes } from './notes';

@@ -2,10 +2,10 @@ import { addDays, type LocalDate } from '@psolace/core/dates';
 import {
   type Dose,
   type DoseItem,
+  findNextUnrecordedDate,
   getScheduleRevision,
   getTreatmentPeriod,
   listDoseItems,
-  findNextUnrecordedDate,
   type Treatment,
 } from '@psolace/core/treatments';
 

@@ -37,11 +37,8 @@ export type EditorTarget = { mode: 'add' } | { mode: StoredTreatmentMode; treatm
 interface EditorSetup {
   initialValues: TreatmentDraft;
   limits: TreatmentFormLimits;
-  /** Set when saving updates a stored treatment. Otherwise saving inserts one. */
-  update?: {
-    treatmentId: string;
-    getChanges: (values: TreatmentFormValues) => Partial<TreatmentValues>;
-  };
+  /** What saving updates. Without it, saving inserts a treatment. */
+  stored?: { treatment: Treatment; hasDoses: boolean };
 }
 
 export interface EditorData extends EditorSetup {
@@ -53,60 +50,29 @@ export function getTreatmentDraftKey(target: EditorTarget): string {
   return target.mode === 'add' ? 'treatment:add' : `treatment:${target.mode}:${target.treatmentId}`;
 }
 
-function createRestartSetup(treatment: Treatment, today: LocalDate): EditorSetup {
-  const { schedule } = getLatestScheduleRevision(treatment);
-  const values = toTreatmentDraft(treatment, { schedule, anchorDate: today });
-  return { initialValues: { ...values, startDate: today }, limits: {} };
-}
-
-function createDetailsSetup(treatment: Treatment, hasDoses: boolean): EditorSetup {
-  return {
-    initialValues: toTreatmentDraft(treatment, getLatestScheduleRevision(treatment)),
-    limits: { maxStartDate: getMaxStartDate(treatment, hasDoses) },
-    update: {
-      treatmentId: treatment.id,
-      getChanges: ({ schedule, anchorDate, ...details }) => ({
-        ...details,
-        ...changeStartDate(treatment, details.startDate, hasDoses),
-      }),
-    },
-  };
-}
-
-function createScheduleSetup(treatment: Treatment, doses: Dose[], today: LocalDate): EditorSetup {
-  const earliestDate = getEarliestChangeDate(treatment, doses, today);
-  return {
-    initialValues: toTreatmentDraft(treatment, getDefaultScheduleChange(treatment, earliestDate)),
-    limits: { minAnchorDate: earliestDate },
-    update: {
-      treatmentId: treatment.id,
-      getChanges: (values) => ({
-        doseTimes: values.doseTimes,
-        reminderEnabled: values.reminderEnabled,
-        scheduleRevisions: appendScheduleRevision(
-          treatment.scheduleRevisions,
-          createScheduleRevision(values, earliestDate),
-        ),
-      }),
-    },
-  };
-}
-
-async function loadEditorSetup(
-  database: Database,
-  target: EditorTarget,
+function createEditorSetup(
+  mode: StoredTreatmentMode,
+  treatment: Treatment,
+  doses: Dose[],
   today: LocalDate,
-): Promise<EditorSetup | null> {
-  if (target.mode === 'add') return { initialValues: createEmptyTreatmentDraft(today), limits: {} };
+): EditorSetup {
+  const stored = { treatment, hasDoses: doses.length > 0 };
+  if (mode === 'schedule') {
+    const minAnchorDate = getEarliestChangeDate(treatment, doses, today);
+    const change = getDefaultScheduleChange(treatment, minAnchorDate);
+    return {
+      stored,
+      initialValues: toTreatmentDraft(treatment, change),
+      limits: { minAnchorDate },
+    };
+  }
 
-  const treatment = await findTreatment(database, target.treatmentId);
-  if (treatment === null) return null;
-  if (target.mode === 'restart') return createRestartSetup(treatment, today);
-
-  const doses = await listTreatmentDoses(database, treatment.id);
-  return target.mode === 'details'
-    ? createDetailsSetup(treatment, doses.length > 0)
-    : createScheduleSetup(treatment, doses, today);
+  const values = toTreatmentDraft(treatment, getLatestScheduleRevision(treatment));
+  if (mode === 'restart') {
+    return { initialValues: { ...values, startDate: today, anchorDate: today }, limits: {} };
+  }
+  const maxStartDate = getMaxStartDate(treatment, stored.hasDoses);
+  return { stored, initialValues: values, limits: { maxStartDate } };
 }
 
 /** Returns null when `target` names an unknown treatment. */
@@ -115,9 +81,37 @@ export async function loadEditorData(
   target: EditorTarget,
   today: LocalDate,
 ): Promise<EditorData | null> {
-  const setup = await loadEditorSetup(database, target, today);
   const draft = await findDraft<TreatmentDraft>(database, getTreatmentDraftKey(target));
-  return setup && { ...setup, target, draft };
+  if (target.mode === 'add') {
+    return { target, draft, initialValues: createEmptyTreatmentDraft(today), limits: {} };
+  }
+  const treatment = await findTreatment(database, target.treatmentId);
+  const doses = await listTreatmentDoses(database, target.treatmentId);
+  return treatment && { target, draft, ...createEditorSetup(target.mode, treatment, doses, today) };
+}
+
+/** Returns the revisions that determine the due dates once the edited schedule is saved. */
+export function listRevisionsAfterSave(
+  { stored, limits }: EditorData,
+  change: Pick<TreatmentFormValues, 'anchorDate' | 'schedule'>,
+): Treatment['scheduleRevisions'] {
+  const revision = createScheduleRevision(change, limits.minAnchorDate ?? change.anchorDate);
+  return stored ? appendScheduleRevision(stored.treatment.scheduleRevisions, revision) : [revision];
+}
+
+function getTreatmentChanges(
+  editorData: EditorData,
+  { treatment, hasDoses }: NonNullable<EditorData['stored']>,
+  { anchorDate, schedule, ...details }: TreatmentFormValues,
+): Partial<TreatmentValues> {
+  if (editorData.target.mode === 'details') {
+    return { ...details, ...changeStartDate(treatment, details.startDate, hasDoses) };
+  }
+  return {
+    doseTimes: details.doseTimes,
+    reminderEnabled: details.reminderEnabled,
+    scheduleRevisions: listRevisionsAfterSave(editorData, { anchorDate, schedule }),
+  };
 }
 
 async function deleteTreatmentDrafts(database: Database, treatmentId: string): Promise<void> {
@@ -128,14 +122,16 @@ async function deleteTreatmentDrafts(database: Database, treatmentId: string): P
 
 export async function saveEditorValues(
   database: Database,
-  { target, update }: EditorData,
+  editorData: EditorData,
   values: TreatmentFormValues,
 ): Promise<void> {
+  const { target, stored } = editorData;
   await database.transaction(async (transaction) => {
-    if (update) {
-      await updateTreatment(transaction, update.treatmentId, update.getChanges(values));
+    if (stored) {
+      const { id } = stored.treatment;
+      await updateTreatment(transaction, id, getTreatmentChanges(editorData, stored, values));
       // The other modes' drafts hold copies of the fields that this save has changed.
-      await deleteTreatmentDrafts(transaction, update.treatmentId);
+      await deleteTreatmentDrafts(transaction, id);
     } else {
       await insertTreatment(transaction, createTreatmentValues(values));
       await deleteDraft(transaction, getTreatmentDraftKey(target));

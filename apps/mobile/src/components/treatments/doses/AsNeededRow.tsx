@@ -1,0 +1,42 @@
+import { createUnscheduledItem } from '@psolace/core/treatments';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useSaveDose } from '@/hooks/treatments/use-doses';
+import type { TreatmentDay } from '@/services/treatments/treatment-days';
+
+import { DoseActionRow } from './DoseActionRow';
+
+export function AsNeededRow({ day }: { day: TreatmentDay }): ReactNode {
+  const { t } = useTranslation('doses');
+  const { treatment, date, items } = day;
+  const saveMutation = useSaveDose();
+
+  const logDose = (): void =>
+    saveMutation.mutate({
+      treatment,
+      item: createUnscheduledItem(date),
+      answer: { status: 'taken' },
+    });
+
+  return (
+    <DoseActionRow
+      kind={treatment.kind}
+      title={treatment.name}
+      subtitle={t('asNeeded', { count: items.length })}
+      onPress={() => router.push(`/treatments/${treatment.id}`)}
+      button={
+        <Button
+          compact
+          variant="secondary"
+          label={t('log')}
+          accessibilityLabel={t('logFor', { name: treatment.name })}
+          disabled={saveMutation.isPending}
+          onPress={logDose}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { DoseItem, Treatment } from '@psolace/core/treatments';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDoseForm } from '@/hooks/treatments/use-dose-form';
+
+import { DoseFields } from './DoseFields';
+import { ScheduleShiftSheet } from './ScheduleShiftSheet';
+
+interface DoseSheetProps {
+  treatment: Treatment;
+  /** The dose to record or edit. Omitted to log a new dose on any day. */
+  item?: DoseItem;
+  onClose: () => void;
+}
+
+export function DoseSheet({ treatment, item, onClose }: DoseSheetProps): ReactNode {
+  const { t } = useTranslation(['doses', 'common']);
+  const form = useDoseForm(treatment, item, onClose);
+
+  return (
+    <Sheet
+      visible
+      title={item ? treatment.name : t('log')}
+      onClose={onClose}
+      footer={
+        <>
+          {form.hasSaveError && <Notice tone="error" message={t('common:changeError')} />}
+          <Button
+            label={t('common:save')}
+            loading={form.isSaving}
+            disabled={!form.query.isSuccess || form.query.isFetching}
+            onPress={form.submitDose}
+          />
+          {form.removeDose && (
+            <Button variant="danger" label={t('form.remove')} onPress={form.removeDose} />
+          )}
+        </>
+      }
+    >
+      <QueryView query={form.query} skeletonHeights={[80]}>
+        {(data) => <DoseFields treatment={treatment} item={item} form={form} data={data} />}
+      </QueryView>
+      {form.pendingShift && (
+        <ScheduleShiftSheet
+          shift={form.pendingShift}
+          onChoose={form.saveDose}
+          onClose={form.cancelShift}
+        />
+      )}
+    </Sheet>
+  );
+}

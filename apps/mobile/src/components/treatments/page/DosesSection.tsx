@@ -1,0 +1,60 @@
+import { countDaysInRange } from '@psolace/core/dates';
+import { type DoseItem, getDoseItemKey, type Treatment } from '@psolace/core/treatments';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import type { TreatmentHistory } from '@/services/treatments/treatment-report';
+
+import { DoseCountTiles } from '../DoseCountTiles';
+import { DoseHistoryRow } from '../doses/DoseHistoryRow';
+import { DoseSheet } from '../doses/DoseSheet';
+
+const RECENT_DOSE_COUNT = 4;
+
+interface DosesSectionProps {
+  treatment: Treatment;
+  history: TreatmentHistory;
+}
+
+export function DosesSection({ treatment, history }: DosesSectionProps): ReactNode {
+  const { t } = useTranslation('doses');
+  const { period, doseCounts, doseItems } = history;
+  const [editedItem, setEditedItem] = useState<DoseItem | null>(null);
+
+  return (
+    <Section title={t('history.title', { count: countDaysInRange(period) })}>
+      {doseCounts.scheduledCount + doseCounts.unscheduledCount > 0 && (
+        <DoseCountTiles counts={doseCounts} />
+      )}
+      <ListCard>
+        {doseItems.length === 0 && (
+          <ListRow title={t('history.emptyTitle')} subtitle={t('history.emptyMessage')} />
+        )}
+        {doseItems.slice(0, RECENT_DOSE_COUNT).map((item) => (
+          <DoseHistoryRow
+            key={getDoseItemKey(item)}
+            treatment={treatment}
+            item={item}
+            onPress={setEditedItem}
+          />
+        ))}
+        {doseItems.length > RECENT_DOSE_COUNT && (
+          <Button
+            compact
+            variant="text"
+            label={t('history.showAll')}
+            onPress={() => router.push(`/treatments/${treatment.id}/doses`)}
+          />
+        )}
+      </ListCard>
+      {editedItem && (
+        <DoseSheet treatment={treatment} item={editedItem} onClose={() => setEditedItem(null)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import { getTreatmentStatus } from '@psolace/core/treatments';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { useToday } from '@/hooks/use-today';
+import type { TreatmentReport } from '@/services/treatments/treatment-report';
+
+import { DeleteTreatmentSheet } from './DeleteTreatmentSheet';
+import { StopTreatmentSheet } from './StopTreatmentSheet';
+
+export function ManageSection({ report }: { report: TreatmentReport }): ReactNode {
+  const { t } = useTranslation('treatments');
+  const { treatment, history, isInActiveRun } = report;
+  const status = getTreatmentStatus(treatment, useToday());
+  const [openSheet, setOpenSheet] = useState<'stop' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const lastTakenItem = history?.doseItems.find(({ dose }) => dose?.status === 'taken');
+
+  return (
+    <Section title={t('page.manage')}>
+      <ListCard>
+        {status === 'current' || status === 'planned' ? (
+          <ListRow
+            icon="calendar-outline"
+            title={t('editor.titles.schedule')}
+            onPress={() => router.push(`/treatments/${treatment.id}/schedule`)}
+          />
+        ) : (
+          <ListRow
+            icon="refresh-outline"
+            title={t('editor.titles.restart')}
+            // Replaced, so that saving returns to the list, where the new treatment is.
+            onPress={() => router.replace(`/treatments/${treatment.id}/restart`)}
+          />
+        )}
+        {status === 'current' && (
+          <ListRow
+            icon="stop-circle-outline"
+            title={t('stop.title')}
+            onPress={() => setOpenSheet('stop')}
+          />
+        )}
+        <ListRow
+          tone="error"
+          icon="trash-outline"
+          title={t('delete.action')}
+          onPress={() => setOpenSheet('delete')}
+        />
+      </ListCard>
+      <StopTreatmentSheet
+        visible={openSheet === 'stop'}
+        treatment={treatment}
+        minDate={lastTakenItem?.date ?? treatment.startDate}
+        onClose={closeSheet}
+      />
+      {openSheet === 'delete' && (
+        <DeleteTreatmentSheet
+          treatment={treatment}
+          isInActiveRun={isInActiveRun}
+          onClose={closeSheet}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,88 @@
+import type { LocalDate } from '@psolace/core/dates';
+import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
+import { STOP_REASONS, type Treatment, treatmentStopSchema } from '@psolace/core/treatments';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ChipField } from '@/components/ui/ChipField';
+import { DateField } from '@/components/ui/DateField';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useStopTreatment } from '@/hooks/treatments/use-treatment-report';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useToday } from '@/hooks/use-today';
+
+interface StopTreatmentSheetProps {
+  /** The sheet stays mounted while hidden, so that closing it keeps a typed note. */
+  visible: boolean;
+  treatment: Treatment;
+  minDate: LocalDate;
+  onClose: () => void;
+}
+
+export function StopTreatmentSheet({
+  visible,
+  treatment,
+  minDate,
+  onClose,
+}: StopTreatmentSheetProps): ReactNode {
+  const { t } = useTranslation(['treatments', 'common']);
+  const today = useToday();
+  const { control, handleSubmit } = useSchemaForm(treatmentStopSchema, {
+    stopDate: today,
+    stopNote: null,
+  });
+  const stopDate = useController({ control, name: 'stopDate' });
+  const stopReason = useController({ control, name: 'stopReason' });
+  const stopMutation = useStopTreatment(treatment, onClose);
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t('stop.title')}
+      onClose={onClose}
+      footer={
+        <>
+          {stopMutation.isError && <Notice tone="error" message={t('common:saveError')} />}
+          <Button
+            label={t('stop.confirm')}
+            loading={stopMutation.isPending}
+            onPress={handleSubmit((stop) => stopMutation.mutate(stop))}
+          />
+        </>
+      }
+    >
+      <ChipField
+        role="radio"
+        label={t('page.stopReason')}
+        error={stopReason.fieldState.error?.message}
+        options={STOP_REASONS.map((value) => ({ value, label: t(`stopReasons.${value}`) }))}
+        checkedValues={[stopReason.field.value]}
+        onPress={stopReason.field.onChange}
+      />
+      <DateField
+        label={t('stop.date')}
+        hint={t('stop.message')}
+        value={stopDate.field.value}
+        minDate={minDate}
+        maxDate={today}
+        onChange={stopDate.field.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="stopNote"
+        label={t('page.stopNote')}
+        hint={t('stop.noteHint')}
+        lengthLimit={FREE_TEXT_MAX_LENGTH}
+        multiline
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t('common:disclaimer')}
+      </AppText>
+    </Sheet>
+  );
+}

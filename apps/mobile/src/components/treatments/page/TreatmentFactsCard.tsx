@@ -1,0 +1,44 @@
+import { getScheduleRevision, getTreatmentStatus } from '@psolace/core/treatments';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
+import { useToday } from '@/hooks/use-today';
+import { describeSchedule } from '@/i18n/describe-schedule';
+import type { TreatmentReport } from '@/services/treatments/treatment-report';
+
+import { TREATMENT_ICONS } from '../treatment-icons';
+import { listTreatmentFacts } from './treatment-facts';
+
+export function TreatmentFactsCard({ report }: { report: TreatmentReport }): ReactNode {
+  const { t } = useTranslation('treatments');
+  const today = useToday();
+  const { treatment } = report;
+  const { schedule } = getScheduleRevision(treatment, treatment.stopDate ?? today);
+
+  return (
+    <Card>
+      <ListRow
+        icon={TREATMENT_ICONS[treatment.kind]}
+        title={describeSchedule(schedule)}
+        subtitle={t(`status.${getTreatmentStatus(treatment, today)}`)}
+      />
+      <Divider />
+      {listTreatmentFacts(report, today).map(({ label, value }) => (
+        <Row key={label} accessible wrap justify="space-between" style={styles.fact}>
+          <AppText color="textSecondary">{label}</AppText>
+          <AppText weight="medium">{value}</AppText>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { rowGap: 0 },
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import type { TreatmentReport } from '@/services/treatments/treatment-report';
+
+import { DoseSheet } from '../doses/DoseSheet';
+import { ComparisonSection } from './ComparisonSection';
+import { DosesSection } from './DosesSection';
+import { ManageSection } from './ManageSection';
+import { ScheduleHistorySection } from './ScheduleHistorySection';
+import { SideEffectsSection } from './SideEffectsSection';
+import { TreatmentFactsCard } from './TreatmentFactsCard';
+
+export function TreatmentPage({ report }: { report: TreatmentReport }): ReactNode {
+  const { t } = useTranslation(['treatments', 'doses']);
+  const { treatment, history } = report;
+  const [isLogging, setIsLogging] = useState(false);
+
+  return (
+    <Screen
+      eyebrow={t(`kinds.${treatment.kind}`)}
+      title={treatment.name}
+      headerAction={
+        <IconButton
+          icon="create-outline"
+          label={t('page.edit')}
+          onPress={() => router.push(`/treatments/${treatment.id}/edit`)}
+        />
+      }
+      footer={
+        history && (
+          <Button
+            variant="tonal"
+            icon="add"
+            label={t('doses:log')}
+            onPress={() => setIsLogging(true)}
+          />
+        )
+      }
+    >
+      <TreatmentFactsCard report={report} />
+      {history && (
+        <>
+          <DosesSection treatment={treatment} history={history} />
+          <ComparisonSection history={history} />
+          <SideEffectsSection treatmentId={treatment.id} notes={history.sideEffectNotes} />
+        </>
+      )}
+      {treatment.scheduleRevisions.length > 1 && <ScheduleHistorySection treatment={treatment} />}
+      <ManageSection report={report} />
+      {isLogging && <DoseSheet treatment={treatment} onClose={() => setIsLogging(false)} />}
+    </Screen>
+  );
+}
