@@ -37,7 +37,7 @@ test('Overview after eight weeks', async ({ page }) => {
   await waitForTriggerSearch(page);
   await captureScreen(page, 'overview');
 
-  await pressControl(page, /^Answer to chart/);
+  await pressControl(page, /^Show a chart of/);
   await captureScreen(page, 'overview-answer-picker');
   await pressControl(page, 'Affected area', 'radio');
 

@@ -1,6 +1,7 @@
 import { isPresetTriggerTag, type PresetTriggerTag } from '@psolace/core/entries';
 import type { TriggerPattern } from '@psolace/core/triggers';
 
+import { formatNumber } from './format';
 import { i18n } from './index';
 
 const MEDICINE_TAG: PresetTriggerTag = 'new medicine';
@@ -21,7 +22,7 @@ function describeAmount(effectSize: number): string {
   const points = Math.round(Math.abs(effectSize) * 2) / 2;
   if (points === 0) return i18n.t('triggers:amounts.slight');
   if (points === 0.5) return i18n.t('triggers:amounts.half');
-  return i18n.t('triggers:amounts.points', { count: points });
+  return i18n.t('triggers:amounts.points', { count: points, points: formatNumber(points) });
 }
 
 function describeDelay(lagDays: number): string {

@@ -5,7 +5,7 @@ import {
   fromDayNumber,
   toDayNumber,
 } from '../dates';
-import type { Series } from '../statistics';
+import { type Series, sliceSeries } from '../statistics';
 
 const MAX_DAILY_BUCKET_COUNT = 100;
 const MAX_AGGREGATED_BUCKET_COUNT = 54;
@@ -35,28 +35,26 @@ export function splitRange(range: DateRange): DateRange[] {
   return buckets.reverse();
 }
 
+function summarizePoints(points: Series): BucketValues | null {
+  if (points.length === 0) return null;
+  let sum = 0;
+  let min = Infinity;
+  let max = -Infinity;
+  for (const { value } of points) {
+    sum += value;
+    if (value < min) min = value;
+    if (value > max) max = value;
+  }
+  return { mean: sum / points.length, min, max };
+}
+
 /** Pairs each of `buckets` with the values of `series` in it, or with null when it has none. */
 export function aggregateSeries<Bucket extends DateRange>(
   series: Series,
   buckets: readonly Bucket[],
 ): { bucket: Bucket; values: BucketValues | null }[] {
-  let index = 0;
-  return buckets.map((bucket) => {
-    let count = 0;
-    let sum = 0;
-    let min = Infinity;
-    let max = -Infinity;
-    for (
-      let point = series[index];
-      point && point.date <= bucket.endDate;
-      point = series[++index]
-    ) {
-      if (point.date < bucket.startDate) continue;
-      count += 1;
-      sum += point.value;
-      if (point.value < min) min = point.value;
-      if (point.value > max) max = point.value;
-    }
-    return { bucket, values: count === 0 ? null : { mean: sum / count, min, max } };
-  });
+  return buckets.map((bucket) => ({
+    bucket,
+    values: summarizePoints(sliceSeries(series, bucket)),
+  }));
 }

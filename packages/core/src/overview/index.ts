@@ -5,5 +5,15 @@ export {
   type FactorSelection,
   getDefaultComparison,
 } from './comparison-selection';
-export { getPresetRange, RANGE_PRESETS, type RangePreset } from './overview-range';
-export { buildSymptomCourse, MIN_CHART_ENTRY_COUNT, type SymptomCourse } from './symptom-course';
+export {
+  getDefaultPreset,
+  getPresetRange,
+  RANGE_PRESETS,
+  type RangePreset,
+} from './overview-range';
+export {
+  buildSymptomCourse,
+  compareCourseEnds,
+  MIN_CHART_ENTRY_COUNT,
+  type SymptomCourse,
+} from './symptom-course';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getPresetRange, type RangePreset } from './overview-range';
+import { getDefaultPreset, getPresetRange, type RangePreset } from './overview-range';
 
 const TODAY = '2027-01-09';
 
@@ -19,5 +19,14 @@ describe('getPresetRange', () => {
 
   it.each([null, '2027-01-10'])('starts "all" today when firstDate is %s', (firstDate) => {
     expect(getPresetRange('all', TODAY, firstDate).startDate).toBe(TODAY);
+  });
+});
+
+describe('getDefaultPreset', () => {
+  it.each([
+    ['2026-12-27', 'twoWeeks'],
+    ['2026-12-26', 'eightWeeks'],
+  ])('gives a diary that starts on %s the preset %s', (firstDate, expectedPreset) => {
+    expect(getDefaultPreset(TODAY, firstDate)).toBe(expectedPreset);
   });
 });

@@ -29,3 +29,9 @@ export function getPresetRange(
       return { startDate: getEarlierDate(firstDate ?? today, today), endDate: today };
   }
 }
+
+/** A diary that fits in two weeks would fill only the edge of an eight-week chart. */
+export function getDefaultPreset(today: LocalDate, firstDate: LocalDate | null): RangePreset {
+  const { startDate } = getPresetRange('twoWeeks', today, firstDate);
+  return firstDate !== null && firstDate >= startDate ? 'twoWeeks' : 'eightWeeks';
+}

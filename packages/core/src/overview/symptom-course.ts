@@ -16,16 +16,17 @@ export interface SymptomCourse {
   comparison: PeriodComparison | null;
 }
 
-/**
- * The earlier period of the comparison starts at the first of `entries`, so a diary that is younger
- * than `range` is compared too.
- */
+/** The earlier period starts at the first point, so a diary younger than `range` is compared too. */
+export function compareCourseEnds(series: Series, range: DateRange): PeriodComparison | null {
+  const startDate = series[0]?.date ?? range.startDate;
+  return compareFirstAndLastPeriods(series, { ...range, startDate });
+}
+
 export function buildSymptomCourse(
   entries: readonly SymptomEntry[],
   name: SymptomSeriesName,
   range: DateRange,
 ): SymptomCourse {
   const series = extractSeries(entries, name);
-  const loggedRange = { startDate: entries[0]?.date ?? range.startDate, endDate: range.endDate };
-  return { name, series, comparison: compareFirstAndLastPeriods(series, loggedRange) };
+  return { name, series, comparison: compareCourseEnds(series, range) };
 }

@@ -1,4 +1,4 @@
-import { addDays, type DateRange, isDateInRange, type LocalDate } from '../dates';
+import { addDays, type DateRange, type LocalDate } from '../dates';
 
 export interface SeriesPoint {
   date: LocalDate;
@@ -8,8 +8,24 @@ export interface SeriesPoint {
 /** Oldest first. A day without a value has no point. */
 export type Series = readonly SeriesPoint[];
 
-export function sliceSeries(series: Series, range: DateRange): Series {
-  return series.filter((point) => isDateInRange(point.date, range));
+/** A binary search for the first point that satisfies `predicate`, which all later points must. */
+function findFirstIndex(series: Series, predicate: (date: LocalDate) => boolean): number {
+  let low = 0;
+  let high = series.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const point = series[middle];
+    if (point && predicate(point.date)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+export function sliceSeries(series: Series, { startDate, endDate }: DateRange): Series {
+  return series.slice(
+    findFirstIndex(series, (date) => date >= startDate),
+    findFirstIndex(series, (date) => date > endDate),
+  );
 }
 
 /** Moves each point `dayCount` days later. */

@@ -1,5 +1,6 @@
 import type { CalendarUnit } from '@psolace/core/calendar';
 import type { LocalDate } from '@psolace/core/dates';
+import { listFlareDates } from '@psolace/core/statistics';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -42,7 +43,7 @@ export default function CalendarScreen(): ReactNode {
       <QueryView query={query} skeletonHeights={[76, 380, 110]}>
         {({ unit, range, entries }) => (
           <>
-            <EntryStatTiles entries={entries} />
+            <EntryStatTiles entries={entries} flareDayCount={listFlareDates(entries).length} />
             <Card gap="sm" style={styles.card}>
               <CalendarPager unit={unit} range={range} onChangeDate={setDate} />
               {unit === 'month' ? (

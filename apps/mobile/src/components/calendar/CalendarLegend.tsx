@@ -19,7 +19,7 @@ export function CalendarLegend(): ReactNode {
   const levelCount = colors.severity.length;
   return (
     <Card>
-      <Row wrap style={styles.dayKinds}>
+      <Row wrap gap="lg" style={{ rowGap: spacing.xs }}>
         {DAY_KINDS.map((kind) => (
           <Row key={kind}>
             <View style={styles[kind]} />
@@ -53,7 +53,6 @@ export function CalendarLegend(): ReactNode {
 function createStyles({ colors }: Theme) {
   const circle = { width: 14, height: 14, borderRadius: radii.pill };
   return StyleSheet.create({
-    dayKinds: { columnGap: spacing.lg },
     calm: { ...circle, backgroundColor: colors.severity[0] },
     flare: {
       width: 10,

@@ -1,5 +1,5 @@
 import { buildDailyEntry, buildSymptomRatings } from '@psolace/core/testing/entries';
-import { pressControl } from '@test/interactions';
+import { pressControl, saveAllClearEntry } from '@test/interactions';
 import { launchDiary } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
@@ -38,10 +38,8 @@ it('offers no day after today', () => {
 
 it('shows an entry that was saved from one of its days', async () => {
   await pressControl(getDayLabel('2027-01-02', 'not logged'));
-  await pressControl('All clear: skin');
-  await pressControl('All clear: joints and nails');
 
-  await pressControl('Save');
+  await saveAllClearEntry();
 
   expect(getDay('2027-01-02', 'score 0.0')).toBeOnTheScreen();
 });

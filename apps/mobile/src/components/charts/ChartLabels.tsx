@@ -1,5 +1,4 @@
 import type { ChartGeometry } from '@psolace/core/charts';
-import { countDaysInRange } from '@psolace/core/dates';
 import { memo, type ReactNode } from 'react';
 import { G, Text } from 'react-native-svg';
 
@@ -7,10 +6,7 @@ import { fontFamilies } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
 import { formatDate } from '@/i18n/format';
 
-import { type ChartContent, formatChartValue } from './chart-content';
-
-/** In a longer range, a date label without its year would be ambiguous. */
-const MAX_DAY_COUNT_WITHOUT_YEAR = 300;
+import { type ChartContent, formatChartValue, getDateStyle } from './chart-content';
 
 interface ChartLabelsProps {
   content: ChartContent;
@@ -22,7 +18,7 @@ export const ChartLabels = memo(function ChartLabels({
   geometry,
 }: ChartLabelsProps): ReactNode {
   const { colors } = useTheme();
-  const dateStyle = countDaysInRange(range) > MAX_DAY_COUNT_WITHOUT_YEAR ? 'monthYear' : 'dayMonth';
+  const dateStyle = getDateStyle(range);
   return (
     <G
       fontFamily={fontFamilies.regular}

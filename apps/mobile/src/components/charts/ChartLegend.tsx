@@ -1,8 +1,7 @@
 import { getDaysPerBucket } from '@psolace/core/charts';
-import { DAYS_PER_WEEK } from '@psolace/core/dates';
+import { DAYS_PER_WEEK, isDateInRange } from '@psolace/core/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
@@ -24,11 +23,11 @@ export function ChartLegend({ content, textVariant }: ChartLegendProps): ReactNo
   const isAggregated = daysPerBucket > 1 && content.lines.some((line) => !line.isSparse);
   return (
     <Column gap="xs">
-      <Row wrap style={styles.items}>
+      <Row wrap gap="md" style={{ rowGap: spacing.xs }}>
         {listPlottedSeries(content).map(({ mark, label }) => (
           <LegendItem key={label} mark={mark} label={label} textVariant={textVariant} />
         ))}
-        {!!content.flareDates?.length && (
+        {content.flareDates?.some((date) => isDateInRange(date, content.range)) && (
           <LegendItem
             mark="flare"
             label={t(isAggregated ? 'flareDays' : 'flareDay')}
@@ -44,7 +43,3 @@ export function ChartLegend({ content, textVariant }: ChartLegendProps): ReactNo
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  items: { columnGap: spacing.md, rowGap: spacing.xs },
-});

@@ -1,4 +1,5 @@
 import { getSeriesAxis } from '@psolace/core/charts';
+import { compareCourseEnds } from '@psolace/core/overview';
 import { type AnswerSeriesName, calculateMean, countYesDays } from '@psolace/core/statistics';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,13 +23,23 @@ import { AnswerOptions } from './FactorOptions';
 import { InlineSelect } from './InlineSelect';
 import { ReadErrorNotice } from './ReadErrorNotice';
 
-function describeAnswers({ lines: [{ series }], axis }: ChartContent): string {
+function describeAnswers(
+  name: AnswerSeriesName,
+  { lines: [{ series }], axis, range }: ChartContent,
+): string {
   const mean = calculateMean(series);
   if (mean === null) return i18n.t('overview:answers.empty');
-  const count = series.length;
-  return axis.isYesNo
-    ? i18n.t('overview:answers.yesDays', { yesCount: countYesDays(series), count })
-    : i18n.t('overview:answers.mean', { mean: formatNumber(mean), count });
+
+  const days = { count: series.length, dayCount: formatNumber(series.length) };
+  if (axis.isYesNo) {
+    return i18n.t('overview:answers.yesDays', {
+      ...days,
+      yesCount: formatNumber(countYesDays(series)),
+    });
+  }
+  const meanText = i18n.t('overview:answers.mean', { ...days, mean: formatNumber(mean) });
+  const periodMeans = describePeriodMeans([{ name, comparison: compareCourseEnds(series, range) }]);
+  return periodMeans === null ? meanText : `${meanText}\n${periodMeans}`;
 }
 
 /** The course of one wellbeing, lifestyle or program answer, which the user chooses. */
@@ -65,7 +76,7 @@ export function AnswerCard({ timeline: { range, flareDates } }: { timeline: Time
         </InlineSelect>
         {!query.isError && (
           <AppText variant="secondary" color="textSecondary">
-            {query.isPending ? t('common:loading') : describeAnswers(content)}
+            {query.isPending ? t('common:loading') : describeAnswers(name, content)}
           </AppText>
         )}
       </Column>

@@ -1,10 +1,8 @@
-import { addDays, type DateRange } from '@psolace/core/dates';
+import { addDays } from '@psolace/core/dates';
 import type { ComparisonSelection } from '@psolace/core/overview';
 import {
   correlateSeries,
-  type Correlation,
   extractSeries,
-  listFlareDates,
   MIN_CORRELATION_PAIR_COUNT,
   shiftSeries,
   type SymptomEntry,
@@ -15,44 +13,29 @@ import { StyleSheet } from 'react-native';
 
 import { Chart } from '@/components/charts/Chart';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/layout';
 import { useFactorSeries } from '@/hooks/overview/use-chart-queries';
+import { formatNumber } from '@/i18n/format';
 
-import { createComparisonContent } from './comparison-content';
+import { createComparisonMarks } from './comparison-marks';
 import { FactorPicker, LagPicker, SymptomPicker } from './ComparisonPickers';
+import { CorrelationBadge } from './CorrelationBadge';
+import type { Timeline } from './CourseCard';
 import { ReadErrorNotice } from './ReadErrorNotice';
-
-const coefficientFormatter = new Intl.NumberFormat(undefined, {
-  minimumFractionDigits: 2,
-  maximumFractionDigits: 2,
-});
-
-function CorrelationBadge({ correlation }: { correlation: Correlation }): ReactNode {
-  const { t } = useTranslation('overview');
-  if (correlation.status !== 'calculated') {
-    return <Badge tone="neutral" label={t(`comparison.results.${correlation.status}`)} />;
-  }
-  // A coefficient that rounds to zero would otherwise keep its minus sign.
-  const coefficient = coefficientFormatter.format(
-    Math.abs(correlation.coefficient) < 0.005 ? 0 : correlation.coefficient,
-  );
-  return <Badge label={t('comparison.results.calculated', { coefficient })} />;
-}
 
 interface ComparisonCardProps {
   entries: SymptomEntry[];
-  range: DateRange;
+  timeline: Pick<Timeline, 'range' | 'flareDates'>;
   /** Applies until the user changes a picker. */
   defaultSelection: ComparisonSelection;
 }
 
 export function ComparisonCard({
   entries,
-  range,
+  timeline: { range, flareDates },
   defaultSelection,
 }: ComparisonCardProps): ReactNode {
   const { t } = useTranslation(['overview', 'common']);
@@ -69,22 +52,23 @@ export function ComparisonCard({
     const symptomSeries = extractSeries(entries, selection.symptom);
     return {
       content: {
-        ...createComparisonContent(selection, factorSeries, symptomSeries, range),
-        flareDates: listFlareDates(entries),
+        range,
+        flareDates,
+        ...createComparisonMarks(selection, factorSeries, symptomSeries),
       },
       correlation: query.data && correlateSeries(factorSeries, symptomSeries),
     };
-  }, [query.data, selection, entries, range]);
+  }, [query.data, selection, entries, range, flareDates]);
 
   return (
     <Card role="group" aria-label={t('comparison.title')} gap="sm" style={styles.card}>
       <Column>
-        <Row wrap style={styles.pickers}>
+        <Row wrap style={{ rowGap: 0 }}>
           <FactorPicker selection={selection} onChange={setUserSelection} range={factorRange} />
           <AppText color="textSecondary">{t('comparison.and')}</AppText>
           <SymptomPicker selection={selection} onChange={setUserSelection} />
         </Row>
-        <Row wrap justify="space-between" style={styles.pickers}>
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           <LagPicker selection={selection} onChange={setUserSelection} />
           {correlation && <CorrelationBadge correlation={correlation} />}
         </Row>
@@ -97,7 +81,7 @@ export function ComparisonCard({
           <AppText variant="secondary">
             {correlation
               ? t(`comparison.notes.${correlation.status}`, {
-                  pairCount: correlation.pairCount,
+                  pairCount: formatNumber(correlation.pairCount),
                   minPairCount: MIN_CORRELATION_PAIR_COUNT,
                 })
               : t('common:loading')}
@@ -115,5 +99,4 @@ export function ComparisonCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
-  pickers: { rowGap: 0 },
 });

@@ -1,19 +1,18 @@
-import {
-  calculateMean,
-  extractSeries,
-  listFlareDates,
-  type SymptomEntry,
-} from '@psolace/core/statistics';
+import { calculateMean, extractSeries, type SymptomEntry } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatTiles } from '@/components/ui/StatTiles';
 import { formatNumber, formatScore } from '@/i18n/format';
 
-export function EntryStatTiles({ entries }: { entries: SymptomEntry[] }): ReactNode {
+interface EntryStatTilesProps {
+  entries: SymptomEntry[];
+  flareDayCount: number;
+}
+
+export function EntryStatTiles({ entries, flareDayCount }: EntryStatTilesProps): ReactNode {
   const { t } = useTranslation('overview');
   const meanScore = calculateMean(extractSeries(entries, 'symptomScore'));
-  const flareDayCount = listFlareDates(entries).length;
   return (
     <StatTiles
       stats={[

@@ -77,7 +77,7 @@ describe('charts', () => {
       buildRecentEntries(3, (dayIndex) => ({ sleepHours: [8, null, 7][dayIndex] })),
     );
 
-    await chooseOption(/^Answer to chart/, 'Hours of sleep');
+    await chooseOption(/^Show a chart of/, 'Hours of sleep');
 
     expect(screen.getByText('Average 7.5, from 2 days')).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('charts', () => {
   it('recovers from a failed read with Retry', async () => {
     await openOverview(buildRecentEntries(3, () => ({ fatigue: 4 })));
     sqliteEngine.failurePattern = /"fatigue" is not null/;
-    await chooseOption(/^Answer to chart/, 'Fatigue');
+    await chooseOption(/^Show a chart of/, 'Fatigue');
     sqliteEngine.failurePattern = null;
 
     await pressControl('Retry');

@@ -39,7 +39,7 @@ export const OverviewCharts = memo(function OverviewCharts({
 
   return (
     <>
-      <EntryStatTiles entries={entries} />
+      <EntryStatTiles entries={entries} flareDayCount={flareDates.length} />
       <CourseCard title={describeCourse(score)} timeline={timeline} course={score}>
         <AppText variant="caption" color="textSecondary">
           {t('scoreExplanation', { threshold: FLARE_SCORE_THRESHOLD })}
@@ -52,7 +52,11 @@ export const OverviewCharts = memo(function OverviewCharts({
         secondCourse={joints}
       />
       <Section title={t('sections.links')}>
-        <ComparisonCard entries={entries} range={range} defaultSelection={defaultComparison} />
+        <ComparisonCard
+          entries={entries}
+          timeline={timeline}
+          defaultSelection={defaultComparison}
+        />
         <TriggerCard />
       </Section>
       <Section title={t('sections.details')}>

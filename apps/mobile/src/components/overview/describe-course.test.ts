@@ -16,9 +16,9 @@ function buildCourse(name: SymptomSeriesName, laterRating: number, dayCount = 56
 
 describe('describeCourse', () => {
   it.each([
-    [4, 'Itching is better than 8 weeks ago'],
+    [4, 'Itching is better than 8\u00A0weeks\u00A0ago'],
     [5, 'Itching is steady'],
-    [6, 'Itching is worse than 8 weeks ago'],
+    [6, 'Itching is worse than 8\u00A0weeks\u00A0ago'],
   ])('describes a change from 5 to %d as "%s"', (laterRating, expectedTitle) => {
     expect(describeCourse(buildCourse('itching', laterRating))).toBe(expectedTitle);
   });
@@ -28,8 +28,8 @@ describe('describeCourse', () => {
   });
 
   it.each([
-    [184, '6 months ago'],
-    [1096, '3 years ago'],
+    [184, '6\u00A0months\u00A0ago'],
+    [1096, '3\u00A0years\u00A0ago'],
   ])('dates the start of %d days as "%s"', (dayCount, expectedText) => {
     expect(describeCourse(buildCourse('itching', 1, dayCount))).toContain(expectedText);
   });
@@ -38,9 +38,9 @@ describe('describeCourse', () => {
 describe('describeSkinAndJoints', () => {
   it.each([
     [5, 5, 'Your skin and joints are steady'],
-    [2, 5, 'Your skin is calmer than 8 weeks ago'],
-    [5, 8, 'Joint pain is worse than 8 weeks ago'],
-    [2, 8, 'Your skin is calmer than 8 weeks ago, but joint pain is worse'],
+    [2, 5, 'Your skin is calmer than 8\u00A0weeks\u00A0ago'],
+    [5, 8, 'Joint pain is worse than 8\u00A0weeks\u00A0ago'],
+    [2, 8, 'Your skin is calmer than 8\u00A0weeks\u00A0ago, but joint pain is worse'],
   ])('describes skin at %d and joints at %d as "%s"', (skinRating, jointRating, expectedTitle) => {
     const title = describeSkinAndJoints(
       buildCourse('skinScore', skinRating),

@@ -1,7 +1,13 @@
 import { countDaysInRange, type DateRange, DAYS_PER_WEEK } from '@psolace/core/dates';
 import type { SymptomCourse } from '@psolace/core/overview';
-import { COMPARISON_PERIOD_DAYS, getTrend, type PeriodComparison } from '@psolace/core/statistics';
+import {
+  COMPARISON_PERIOD_DAYS,
+  getTrend,
+  type PeriodComparison,
+  type SeriesName,
+} from '@psolace/core/statistics';
 
+import { getDateStyle, getSeriesLabel } from '@/components/charts/chart-content';
 import { i18n } from '@/i18n';
 import { formatDateRange, formatScore } from '@/i18n/format';
 
@@ -9,7 +15,7 @@ const DAYS_PER_YEAR = 365.25;
 const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
 
 export function describeRange(range: DateRange): string {
-  return formatDateRange(range, countDaysInRange(range) < DAYS_PER_YEAR ? 'dayMonth' : 'monthYear');
+  return formatDateRange(range, getDateStyle(range));
 }
 
 function describeTimeAgo({ earlier, later }: PeriodComparison): string {
@@ -28,7 +34,7 @@ function describeTimeAgo({ earlier, later }: PeriodComparison): string {
 
 /** Returns the finding of `course`, or only its name when it has no comparison. */
 export function describeCourse({ name, comparison }: SymptomCourse): string {
-  const label = i18n.t(`charts:series.${name}`);
+  const label = getSeriesLabel(name);
   if (comparison === null) return label;
   const subject = name === 'symptomScore' || name === 'skinScore' ? name : 'symptom';
   const timeAgo = describeTimeAgo(comparison);
@@ -53,18 +59,23 @@ export function describeSkinAndJoints(skin: SymptomCourse, joints: SymptomCourse
   });
 }
 
-/** Returns the figures behind a title, or undefined when `courses` have no comparison. */
-export function describePeriodMeans(courses: readonly SymptomCourse[]): string | undefined {
+/** Returns the figures behind a title, or null when `courses` have no comparison. */
+export function describePeriodMeans(
+  courses: readonly { name: SeriesName; comparison: PeriodComparison | null }[],
+): string | null {
+  const count = courses.length;
   const changes = courses.flatMap(({ name, comparison }) => {
     if (comparison === null) return [];
-    return i18n.t(courses.length > 1 ? 'overview:namedPeriodChange' : 'overview:periodChange', {
-      label: i18n.t(`charts:series.${name}`).toLowerCase(),
+    return i18n.t('overview:periodChange', {
+      count,
+      label: getSeriesLabel(name).toLowerCase(),
       earlier: formatScore(comparison.earlier.mean),
       later: formatScore(comparison.later.mean),
     });
   });
-  if (changes.length === 0) return undefined;
+  if (changes.length === 0) return null;
   return i18n.t('overview:periodMeans', {
+    count,
     dayCount: COMPARISON_PERIOD_DAYS,
     changes: changes.join(', '),
   });

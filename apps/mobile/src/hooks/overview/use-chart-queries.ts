@@ -3,6 +3,7 @@ import {
   type ComparisonSelection,
   type FactorSelection,
   getDefaultComparison,
+  getDefaultPreset,
   getPresetRange,
   type RangePreset,
 } from '@psolace/core/overview';
@@ -19,6 +20,7 @@ import { useToday } from '@/hooks/use-today';
 const CHART_QUERY_KEY = 'charts';
 
 export interface OverviewData {
+  preset: RangePreset;
   range: DateRange;
   entries: SymptomEntry[];
   hasEarlierEntries: boolean;
@@ -26,14 +28,17 @@ export interface OverviewData {
   defaultComparison: ComparisonSelection;
 }
 
-export function useOverview(preset: RangePreset): UseQueryResult<OverviewData> {
+/** A null `selectedPreset` stands for the default one, which depends on the age of the diary. */
+export function useOverview(selectedPreset: RangePreset | null): UseQueryResult<OverviewData> {
   const today = useToday();
   return useDiaryQuery(
-    [CHART_QUERY_KEY, 'overview', preset, today],
+    [CHART_QUERY_KEY, 'overview', selectedPreset, today],
     async (database) => {
       const firstDate = await findFirstEntryDate(database);
+      const preset = selectedPreset ?? getDefaultPreset(today, firstDate);
       const range = getPresetRange(preset, today, firstDate);
       return {
+        preset,
         range,
         entries: await listSymptomEntries(database, range),
         hasEarlierEntries: firstDate !== null && firstDate < range.startDate,

@@ -1,4 +1,4 @@
-import { type DateRange, getTrailingRange } from '@psolace/core/dates';
+import { getTrailingRange } from '@psolace/core/dates';
 import type { DailyEntry } from '@psolace/core/entries';
 import {
   findTriggerPatterns,
@@ -17,8 +17,6 @@ import { useToday } from '@/hooks/use-today';
 import { useIsChartLoading } from './use-chart-queries';
 
 interface TriggerSearchResult {
-  /** From the first searched entry to today. */
-  range: DateRange;
   entries: DailyEntry[];
   patterns: TriggerPattern[];
   /** The number of searched entries that hold at least one factor. */
@@ -55,7 +53,6 @@ export function useTriggerSearch(): UseQueryResult<TriggerSearchResult> {
     async (database) => {
       const entries = await listEntries(database, range);
       return {
-        range: { ...range, startDate: entries[0]?.date ?? range.startDate },
         entries,
         patterns: findTriggerPatterns(entries),
         answeredDayCount: entries.filter(hasFactorAnswer).length,

@@ -7,8 +7,8 @@ export const triggers = {
   amounts: {
     slight: 'slightly',
     half: 'about half a point',
-    points_one: 'about {{count, number}} point',
-    points_other: 'about {{count, number}} points',
+    points_one: 'about {{points}} point',
+    points_other: 'about {{points}} points',
   },
   delays: {
     sameDay: 'on',
@@ -59,5 +59,12 @@ export const triggers = {
   },
   method:
     'The search allows for your recent symptom level, slow trends and weekends. The plain r does not, so it can look small even where there is a pattern.',
+  rangePicker: 'Period',
+  ranges: { all: 'All searched days', eightWeeks: 'Last 8 weeks' },
+  missing: {
+    title: 'This pattern no longer stands out',
+    message: 'Patterns are checked again whenever your diary changes.',
+    action: 'Go back',
+  },
   chartTitle: 'Possible trigger',
 } as const;

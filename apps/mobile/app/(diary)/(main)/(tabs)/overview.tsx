@@ -1,4 +1,5 @@
 import {
+  getDefaultPreset,
   getPresetRange,
   MIN_CHART_ENTRY_COUNT,
   RANGE_PRESETS,
@@ -21,8 +22,9 @@ import { useToday } from '@/hooks/use-today';
 export default function OverviewScreen(): ReactNode {
   const { t } = useTranslation('overview');
   const today = useToday();
-  const [preset, setPreset] = useState<RangePreset>('eightWeeks');
-  const query = useOverview(preset);
+  const [selectedPreset, setSelectedPreset] = useState<RangePreset | null>(null);
+  const query = useOverview(selectedPreset);
+  const preset = selectedPreset ?? query.data?.preset ?? getDefaultPreset(today, null);
 
   return (
     <Screen
@@ -41,12 +43,12 @@ export default function OverviewScreen(): ReactNode {
         label={t('rangePicker')}
         options={RANGE_PRESETS.map((value) => ({ value, label: t(`ranges.${value}`) }))}
         value={preset}
-        onChange={setPreset}
+        onChange={setSelectedPreset}
       />
       <QueryView query={query} skeletonHeights={[76, 340, 300]}>
         {(data) =>
           data.entries.length < MIN_CHART_ENTRY_COUNT ? (
-            <OverviewEmptyState data={data} onShowAll={() => setPreset('all')} />
+            <OverviewEmptyState data={data} onShowAll={() => setSelectedPreset('all')} />
           ) : (
             <OverviewCharts data={data} />
           )

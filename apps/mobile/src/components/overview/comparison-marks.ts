@@ -1,5 +1,4 @@
 import { getSeriesAxis, SYMPTOM_AXIS, YES_NO_AXIS } from '@psolace/core/charts';
-import type { DateRange } from '@psolace/core/dates';
 import type { ComparisonSelection } from '@psolace/core/overview';
 import type { Series } from '@psolace/core/statistics';
 
@@ -8,16 +7,14 @@ import { i18n } from '@/i18n';
 import { describeTriggerTag } from '@/i18n/describe-entry';
 
 /** `factorSeries` is already shifted, so each bar stands under the day that it is paired with. */
-export function createComparisonContent(
+export function createComparisonMarks(
   { source, factor, symptom, lagDays }: ComparisonSelection,
   factorSeries: Series,
   symptomSeries: Series,
-  range: DateRange,
-): ChartContent {
+): Pick<ChartContent, 'axis' | 'lines' | 'bars'> {
   const isTag = source === 'tag';
   const label = isTag ? describeTriggerTag(factor) : createSeriesLine(factor, factorSeries).label;
   return {
-    range,
     axis: SYMPTOM_AXIS,
     lines: [createSeriesLine(symptom, symptomSeries)],
     bars: {
