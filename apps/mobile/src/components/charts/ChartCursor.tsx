@@ -4,10 +4,10 @@ import { findValue } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
 import { Circle, G, Line } from 'react-native-svg';
 
+import { LINE_COLORS } from '@/constants/chart-styles';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { ChartContent } from './chart-content';
-import { LINE_COLORS } from './chart-styles';
 
 interface ChartCursorProps {
   content: ChartContent;

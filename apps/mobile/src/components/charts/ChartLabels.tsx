@@ -4,9 +4,9 @@ import { G, Text } from 'react-native-svg';
 
 import { fontFamilies } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
-import { formatDate } from '@/i18n/format';
+import { formatAxisDate } from '@/i18n/describe-chart-labels';
 
-import { type ChartContent, formatChartValue, getDateStyle } from './chart-content';
+import { type ChartContent, formatChartValue } from './chart-content';
 
 interface ChartLabelsProps {
   content: ChartContent;
@@ -18,7 +18,6 @@ export const ChartLabels = memo(function ChartLabels({
   geometry,
 }: ChartLabelsProps): ReactNode {
   const { colors } = useTheme();
-  const dateStyle = getDateStyle(range);
   return (
     <G
       fontFamily={fontFamilies.regular}
@@ -38,7 +37,7 @@ export const ChartLabels = memo(function ChartLabels({
         ))}
       {geometry.dateLabels.map(({ date, ...position }) => (
         <Text key={date} {...position}>
-          {formatDate(date, dateStyle)}
+          {formatAxisDate(date, range)}
         </Text>
       ))}
       {geometry.bands.map(({ min, label, labelPosition }) => (

@@ -1,5 +1,4 @@
-import { getDaysPerBucket } from '@psolace/core/charts';
-import { DAYS_PER_WEEK, isDateInRange } from '@psolace/core/dates';
+import { isDateInRange } from '@psolace/core/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
+import { describeAggregation } from '@/i18n/describe-chart-labels';
 
 import { type ChartContent, listPlottedSeries } from './chart-content';
 import { LegendItem } from './LegendItem';
@@ -19,8 +19,8 @@ interface ChartLegendProps {
 
 export function ChartLegend({ content, textVariant }: ChartLegendProps): ReactNode {
   const { t } = useTranslation('charts');
-  const daysPerBucket = getDaysPerBucket(content.range);
-  const isAggregated = daysPerBucket > 1 && content.lines.some((line) => !line.isSparse);
+  const aggregationNote = describeAggregation(content);
+  const isAggregated = aggregationNote !== null;
   return (
     <Column gap="xs">
       <Row wrap gap="md" style={{ rowGap: spacing.xs }}>
@@ -37,7 +37,7 @@ export function ChartLegend({ content, textVariant }: ChartLegendProps): ReactNo
       </Row>
       {isAggregated && (
         <AppText variant={textVariant} color="textSecondary">
-          {t('aggregation', { count: daysPerBucket / DAYS_PER_WEEK })}
+          {aggregationNote}
         </AppText>
       )}
     </Column>

@@ -2,10 +2,10 @@ import type { LineGeometry } from '@psolace/core/charts';
 import { type ReactNode, useId } from 'react';
 import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { getStrokeProps, LINE_COLORS } from '@/constants/chart-styles';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { StyledLine } from './chart-content';
-import { getStrokeProps, LINE_COLORS } from './chart-styles';
 
 interface ChartLinePathsProps {
   line: StyledLine & LineGeometry;

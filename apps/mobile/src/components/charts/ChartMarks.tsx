@@ -2,10 +2,10 @@ import type { ChartGeometry } from '@psolace/core/charts';
 import { memo, type ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
+import { BAR_OPACITY } from '@/constants/chart-styles';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { StyledBand, StyledLine } from './chart-content';
-import { BAR_OPACITY } from './chart-styles';
 import { ChartLinePaths } from './ChartLinePaths';
 
 interface ChartMarksProps {

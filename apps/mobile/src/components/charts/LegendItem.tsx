@@ -4,11 +4,11 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
+import { BAR_OPACITY, getStrokeProps } from '@/constants/chart-styles';
 import type { TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { PlottedSeries } from './chart-content';
-import { BAR_OPACITY, getStrokeProps } from './chart-styles';
 
 interface LegendItemProps {
   mark: PlottedSeries['mark'] | 'flare' | 'event';

@@ -1,14 +1,9 @@
 import type { ChartBand, ChartBars, ChartData, ChartLine, ValueAxis } from '@psolace/core/charts';
-import { countDaysInRange, type DateRange } from '@psolace/core/dates';
 import type { Series, SeriesName } from '@psolace/core/statistics';
 
+import type { LineVariant } from '@/constants/chart-styles';
 import { i18n } from '@/i18n';
 import { formatNumber, formatScore } from '@/i18n/format';
-
-import type { LineVariant } from './chart-styles';
-
-/** In a longer range, a date without its year would be ambiguous. */
-const MAX_DAY_COUNT_WITHOUT_YEAR = 300;
 
 export interface StyledLine extends ChartLine {
   label: string;
@@ -56,10 +51,6 @@ export function createSeriesLine(name: SeriesName, series: Series): StyledLine {
 export function listPlottedSeries({ axis, lines, bars }: ChartContent): PlottedSeries[] {
   const plottedLines = lines.map((line) => ({ ...line, mark: line.variant, axis }));
   return bars ? [{ ...bars, mark: 'bar' }, ...plottedLines] : plottedLines;
-}
-
-export function getDateStyle(range: DateRange): 'dayMonth' | 'monthYear' {
-  return countDaysInRange(range) > MAX_DAY_COUNT_WITHOUT_YEAR ? 'monthYear' : 'dayMonth';
 }
 
 export function formatChartValue(value: number, axis: ValueAxis, isScore = false): string {

@@ -19,6 +19,7 @@ import { i18n } from '@/i18n';
 import { formatNumber } from '@/i18n/format';
 
 import type { Timeline } from './CourseCard';
+import { describePeriodMeans } from './describe-course';
 import { AnswerOptions } from './FactorOptions';
 import { InlineSelect } from './InlineSelect';
 import { ReadErrorNotice } from './ReadErrorNotice';

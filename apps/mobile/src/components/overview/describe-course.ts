@@ -1,4 +1,4 @@
-import { countDaysInRange, type DateRange, DAYS_PER_WEEK } from '@psolace/core/dates';
+import { countDaysInRange, DAYS_PER_WEEK } from '@psolace/core/dates';
 import type { SymptomCourse } from '@psolace/core/overview';
 import {
   COMPARISON_PERIOD_DAYS,
@@ -7,16 +7,12 @@ import {
   type SeriesName,
 } from '@psolace/core/statistics';
 
-import { getDateStyle, getSeriesLabel } from '@/components/charts/chart-content';
+import { getSeriesLabel } from '@/components/charts/chart-content';
 import { i18n } from '@/i18n';
-import { formatDateRange, formatScore } from '@/i18n/format';
+import { formatScore } from '@/i18n/format';
 
 const DAYS_PER_YEAR = 365.25;
 const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
-
-export function describeRange(range: DateRange): string {
-  return formatDateRange(range, getDateStyle(range));
-}
 
 function describeTimeAgo({ earlier, later }: PeriodComparison): string {
   const dayCount = countDaysInRange({

@@ -9,7 +9,6 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeRange } from '@/components/overview/describe-course';
 import { OverviewCharts } from '@/components/overview/OverviewCharts';
 import { OverviewEmptyState } from '@/components/overview/OverviewEmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,6 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useOverview } from '@/hooks/overview/use-chart-queries';
 import { useToday } from '@/hooks/use-today';
+import { formatAxisRange } from '@/i18n/describe-chart-labels';
 
 export default function OverviewScreen(): ReactNode {
   const { t } = useTranslation('overview');
@@ -29,7 +29,7 @@ export default function OverviewScreen(): ReactNode {
   return (
     <Screen
       navigation="none"
-      eyebrow={describeRange(query.data?.range ?? getPresetRange(preset, today, null))}
+      eyebrow={formatAxisRange(query.data?.range ?? getPresetRange(preset, today, null))}
       title={t('title')}
       headerAction={
         <IconButton
