@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { TriggerDetails } from '@/components/overview/TriggerDetails';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { navigateBack } from '@/components/ui/navigate-back';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useTriggerSearch } from '@/hooks/overview/use-trigger-search';
+import { navigateBack } from '@/services/navigation';
 
 export default function TriggerScreen(): ReactNode {
   const { t } = useTranslation(['triggers', 'overview']);
