@@ -13,6 +13,7 @@ module.exports = {
     roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`${packagePattern}(?!d3-)`, ...otherPatterns],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     clearMocks: true,
