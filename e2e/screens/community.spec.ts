@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+
+import { signIn, signUp } from '../support/accounts';
+import { captureScreen } from '../support/capture-screen';
+import {
+  confirmAddress,
+  createMember,
+  createTip,
+  getCard,
+  openCommunityAs,
+  openTipMenu,
+} from '../support/community';
+import { enterText, getControl, getVisibleText, pressControl } from '../support/controls';
+import { API_URL } from '../support/environment';
+import { test } from '../support/in-memory-server';
+import { expect } from '../support/test';
+
+async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(getVisibleText(page, text)).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, name);
+}
+
+test('joining the community', async ({ page }) => {
+  const { email } = await signUp(page);
+  await pressControl(page, 'See how it works');
+  await captureAfterText(page, 'What stays private', 'community-invitation');
+  await pressControl(page, 'Continue');
+  await captureAfterText(page, 'E-mail me a code', 'confirm-address');
+
+  await confirmAddress(page, email);
+  await pressControl(page, 'Show an e-mail address', 'switch');
+  await enterText(page, 'Public e-mail address', 'sam@');
+  await pressControl(page, 'Publish profile');
+  await captureAfterText(page, /^Enter an e-mail address/, 'community-publish-invalid');
+
+  await page.goto('/account/password');
+  await captureAfterText(page, 'New password', 'password-after-code');
+});
+
+test('tips, people and profiles', async ({ page }) => {
+  test.slow();
+  await signIn(page, 'eightWeeks');
+  await pressControl(page, 'Community', 'tab');
+  await captureAfterText(page, /in the fridge/, 'community-tips');
+  await openTipMenu(page, 'foam grips');
+  await captureAfterText(page, 'Report tip', 'community-tip-menu');
+  await pressControl(page, 'Report tip');
+  await captureAfterText(page, 'Report this tip?', 'community-report');
+  await pressControl(page, 'Cancel');
+
+  await pressControl(page, 'Community profile');
+  await captureAfterText(page, 'moderators@example.com', 'community-own-profile');
+  await pressControl(page, 'Back');
+
+  await pressControl(page, 'People', 'radio');
+  await captureAfterText(page, 'hello.maja@example.org', 'community-people');
+  await pressControl(page, /^Maja,/);
+  await captureAfterText(page, /cotton pyjamas/, 'community-profile');
+
+  await pressControl(page, 'More options');
+  await pressControl(page, 'Block Maja');
+  await pressControl(page, 'Block');
+  await expect(getVisibleText(page, 'Maja is blocked.')).toBeVisible();
+  await page.goto('/community/blocked');
+  await captureAfterText(page, 'Unblock', 'community-blocked');
+  await pressControl(page, 'Unblock Maja');
+  await captureAfterText(page, 'You have not blocked anyone', 'community-blocked-empty');
+});
+
+test('long names and addresses', async ({ page, server }) => {
+  const member = await createMember(
+    {
+      displayName: 'Maximiliane-Josephine Lindgren',
+      bio: 'Living with stiff mornings and long winters. '.repeat(6),
+      email: 'maximiliane.josephine.lindgren.community@mail.example.org',
+    },
+    server.url,
+  );
+  await createTip(member, 'Warm water first, then a slow stretch for every finger. '.repeat(5));
+  await openCommunityAs(page, member);
+  await pressControl(getCard(page, 'Warm water'), /^Maximiliane/);
+  await captureAfterText(page, /^Tips by/, 'community-profile-long');
+
+  await page.goto('/account/password');
+  await enterText(page, 'Current password', 'not the password');
+  await enterText(page, 'New password', 'a new password');
+  await pressControl(page, 'Save password');
+  await captureAfterText(page, 'That password is not right.', 'password-refused');
+});
+
+test('connection faults', async ({ page, server }) => {
+  test.slow();
+  await signIn(page, 'eightWeeks');
+  await expect(getControl(page, 'Community', 'tab')).toBeVisible();
+  await server.setFault('offline');
+  await pressControl(page, 'Community', 'tab');
+  await captureAfterText(page, 'No connection', 'community-offline');
+
+  await server.setFault('timeout');
+  await pressControl(page, 'Retry');
+  await captureScreen(page, 'community-loading');
+  await captureAfterText(page, 'This is taking too long', 'community-timeout');
+
+  await server.setFault('offline');
+  await pressControl(page, 'Share what helps you');
+  await enterText(page, 'Your tip', 'Cotton gloves over hand cream at night.');
+  await pressControl(page, 'Post tip');
+  await captureAfterText(page, /^No connection\./, 'community-post-failed');
+
+  await server.setFault('403');
+  await pressControl(page, 'Back');
+  await captureAfterText(page, 'No access', 'community-forbidden');
+});
+
+test('rate-limited, empty and suspended lists', async ({ page }) => {
+  await signIn(page, 'eightWeeks');
+  const answerLists = (status: number, json: object) =>
+    page.route(`${API_URL}/{tips,profiles}`, (route) => route.fulfill({ status, json }));
+
+  await answerLists(429, { error: { code: 'rate_limited' } });
+  await pressControl(page, 'Community', 'tab');
+  await captureAfterText(page, 'Time for a short break', 'community-rate-limited');
+
+  await answerLists(200, { items: [], nextCursor: null });
+  await pressControl(page, 'Retry');
+  await captureAfterText(page, 'No tips yet', 'community-empty');
+
+  await answerLists(403, { error: { code: 'account_suspended' } });
+  await pressControl(page, 'People', 'radio');
+  await captureAfterText(page, 'Your access is suspended', 'community-suspended');
+});
