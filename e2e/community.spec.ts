@@ -11,20 +11,23 @@ import {
   openTipMenu,
 } from './support/community';
 import { enterText, getControl, getVisibleText, pressControl } from './support/controls';
-import { expect, test as base } from './support/test';
+import { collectPrivacyViolations, expect, test as base } from './support/test';
 
 const test = base.extend<{ openOtherPhone: () => Promise<Page> }>({
   /** Opens the Community tab as a new member, on a separate install. */
   openOtherPhone: async ({ browser }, runTest) => {
     const contexts: BrowserContext[] = [];
+    const violationLists: string[][] = [];
     await runTest(async () => {
       const context = await browser.newContext();
       contexts.push(context);
+      violationLists.push(collectPrivacyViolations(context));
       const page = await context.newPage();
       await openCommunityAs(page, await createMember());
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
+    expect(violationLists.flat()).toEqual([]);
   },
 });
 

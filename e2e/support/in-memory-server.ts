@@ -24,7 +24,7 @@ export const test = base.extend<{ server: InMemoryServer }>({
   server: [
     async ({ context }, runTest) => {
       const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/in-memory/index.ts'], {
-        cwd: path.join(__dirname, '../../apps/api'),
+        cwd: path.join(import.meta.dirname, '../../apps/api'),
         env: { ...process.env, HOST: '127.0.0.1', PORT: '0' },
         stdio: ['ignore', 'pipe', 'inherit'],
       });
