@@ -13,14 +13,14 @@ import {
 import { enterText, getControl, getVisibleText, pressControl } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { test } from '../support/in-memory-server';
-import { expect } from '../support/test';
+import { expect, test as realServerTest } from '../support/test';
 
 async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
   await expect(getVisibleText(page, text)).toBeVisible({ timeout: 30_000 });
   await captureScreen(page, name);
 }
 
-test('joining the community', async ({ page }) => {
+realServerTest('joining the community', async ({ page }) => {
   const { email } = await signUp(page);
   await pressControl(page, 'See how it works');
   await captureAfterText(page, 'What stays private', 'community-invitation');
