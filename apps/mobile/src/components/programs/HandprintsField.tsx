@@ -27,12 +27,20 @@ export function HandprintsField(): ReactNode {
   // A region whose text was deleted counts as 0, but stays blank so that it can be retyped.
   const [blankRegion, setBlankRegion] = useState<BodyRegion | null>(null);
   const percent = calculateBodySurfaceAreaPercent(field.value);
+  const isInRange = BODY_REGIONS.every(
+    (region) => (field.value?.[region] ?? 0) <= HANDPRINT_RANGES[region].max,
+  );
 
   const changeRegion = (region: BodyRegion, count: number | null): void => {
     const handprints = { ...ZERO_HANDPRINTS, ...field.value, [region]: count ?? 0 };
     const isUnanswered = count === null && calculateBodySurfaceAreaPercent(handprints) === 0;
     setBlankRegion(count === null ? region : null);
     field.onChange(isUnanswered ? null : handprints);
+  };
+
+  const setAllToZero = (): void => {
+    setBlankRegion(null);
+    field.onChange(ZERO_HANDPRINTS);
   };
 
   return (
@@ -52,7 +60,15 @@ export function HandprintsField(): ReactNode {
           />
         );
       })}
-      {percent !== null && percent <= 100 && (
+      {percent === null && (
+        <Button
+          compact
+          variant="tonal"
+          label={t('questions.handprints.none')}
+          onPress={setAllToZero}
+        />
+      )}
+      {percent !== null && isInRange && (
         <Row justify="space-between" wrap>
           <AppText weight="semiBold" color="primary">
             {t('questions.handprints.total', { percent: formatNumber(percent) })}

@@ -11,7 +11,7 @@ import { QuestionGroup } from './QuestionGroup';
 export function JointQuestions({ programRun }: { programRun: ProgramRun | null }): ReactNode {
   const { t } = useTranslation('programs');
   return (
-    <QuestionGroup name="joints" isAsked={programRun?.type === 'my_psa'}>
+    <QuestionGroup name="jointQuestions" isAsked={programRun?.type === 'my_psa'}>
       <MeasureField
         name="morningStiffnessMinutes"
         hint={t('questions.hints.morningStiffnessMinutes')}

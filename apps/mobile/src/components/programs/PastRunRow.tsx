@@ -33,7 +33,7 @@ export function PastRunRow({ run, adherence }: RunWithAdherence): ReactNode {
             <RunStatusBadge status={run.status} />
           </Row>
           <AppText variant="secondary">{dates}</AppText>
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {adherenceText}
           </AppText>
         </Column>

@@ -15,14 +15,12 @@ import { getProgramName } from '@/i18n/describe-program';
 import { PROGRAM_ICONS } from './program-icons';
 
 const QUESTION_GROUPS = {
-  skin: { programType: 'my_psoriasis', fields: SKIN_QUESTIONS },
-  joints: { programType: 'my_psa', fields: JOINT_QUESTIONS },
+  skinQuestions: { programType: 'my_psoriasis', fields: SKIN_QUESTIONS },
+  jointQuestions: { programType: 'my_psa', fields: JOINT_QUESTIONS },
 } as const;
 
-export type QuestionGroupName = keyof typeof QUESTION_GROUPS;
-
 interface QuestionGroupProps {
-  name: QuestionGroupName;
+  name: keyof typeof QUESTION_GROUPS;
   /** True when the day's program asks these questions. */
   isAsked: boolean;
   children: ReactNode;
@@ -30,15 +28,15 @@ interface QuestionGroupProps {
 
 /**
  * A program's questions in Daily Entry. They start collapsed, unless they are asked, already
- * answered, or named by the route's `questions` parameter.
+ * answered, or named by the route's `section` parameter.
  */
 export function QuestionGroup({ name, isAsked, children }: QuestionGroupProps): ReactNode {
   const { t } = useTranslation('programs');
-  const { questions } = useLocalSearchParams();
+  const { section } = useLocalSearchParams();
   const { getValues } = useEntryFormContext();
   const { programType, fields } = QUESTION_GROUPS[name];
   const [isOpen, setIsOpen] = useState(
-    () => questions === name || fields.some((field) => getValues(field) !== null),
+    () => section === name || fields.some((field) => getValues(field) !== null),
   );
   const title = t(`questions.${name}.title`);
   const summary = t(`questions.${name}.summary`);

@@ -16,7 +16,7 @@ interface SkinQuestionsProps {
 export function SkinQuestions({ date, programRun }: SkinQuestionsProps): ReactNode {
   const isDue = useIsSkinAreaDue(programRun, date);
   return (
-    <QuestionGroup name="skin" isAsked={isDue}>
+    <QuestionGroup name="skinQuestions" isAsked={isDue}>
       <HandprintsField />
       <HighImpactSitesField />
     </QuestionGroup>

@@ -6,13 +6,18 @@ import { i18n } from '@/i18n';
 import { formatDay } from '@/i18n/format';
 import type { ProgramWeek } from '@/services/programs/program-week';
 
-import type { QuestionGroupName } from './QuestionGroup';
-
-/** The tasks whose questions Daily Entry can have collapsed. */
-const TASK_QUESTION_GROUPS: Partial<Record<TaskId, QuestionGroupName>> = {
-  countHandprints: 'skin',
-  markSites: 'skin',
-  checkJoints: 'joints',
+/** The section of Daily Entry that holds each task's questions. */
+const TASK_SECTIONS: Partial<Record<TaskId, string>> = {
+  countHandprints: 'skinQuestions',
+  markSites: 'skinQuestions',
+  checkJoints: 'jointQuestions',
+  logHeelsAndBack: 'jointQuestions',
+  logStiffness: 'jointQuestions',
+  logFatigue: 'jointQuestions',
+  logSleep: 'wellbeing',
+  logStress: 'wellbeing',
+  logExercise: 'lifestyle',
+  logLifestyle: 'lifestyle',
 };
 
 export function getTaskHref(task: TaskProgress, week: ProgramWeek, today: LocalDate): Href {
@@ -22,7 +27,7 @@ export function getTaskHref(task: TaskProgress, week: ProgramWeek, today: LocalD
     case 'entries':
       return {
         pathname: '/entry/[date]',
-        params: { date: today, questions: TASK_QUESTION_GROUPS[task.id] },
+        params: { date: today, section: TASK_SECTIONS[task.id] },
       };
     case 'photos':
       return { pathname: '/photos', params: { bodyPointId: week.latestPhoto?.bodyPoint.id } };

@@ -135,12 +135,12 @@ export const programs = {
   },
   questions: {
     askedBy: '{{name}} · {{frequency}}',
-    skin: {
+    skinQuestions: {
       frequency: 'once a week',
       title: 'More about your skin',
       summary: 'Affected area and high-impact sites',
     },
-    joints: {
+    jointQuestions: {
       frequency: 'each day',
       title: 'More about your joints',
       summary: 'Stiffness, fatigue, heels and back',
@@ -151,6 +151,7 @@ export const programs = {
       regions: { head: 'Head and neck', arms: 'Arms', trunk: 'Trunk', legs: 'Legs' },
       max: 'Up to {{max}}',
       total: 'About {{percent}}% of your skin',
+      none: 'No patches at all',
       reset: 'Reset',
       resetLabel: 'Reset handprints',
     },
