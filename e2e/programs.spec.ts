@@ -59,6 +59,16 @@ test('a task opens its screen and is completed by the saved entry', async ({ pag
   await expect(getControl(page, 'Count your handprints, done')).toBeVisible();
 });
 
+test('a task scrolls a logged day to its question', async ({ page }) => {
+  await startMyPsoriasis(page);
+  await pressControl(page, 'Count your handprints, not done');
+  await saveAllClearEntry(page);
+
+  await pressControl(page, 'Count your handprints, not done');
+
+  await expect(getVisibleText(page, 'Affected area in handprints')).toBeInViewport();
+});
+
 test('the photo task opens the photo journal', async ({ page }) => {
   await startMyPsoriasis(page);
   await reopenAfterDays(page, 8);

@@ -1,7 +1,8 @@
 import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { JointQuestions } from '@/components/programs/JointQuestions';
 import { SkinQuestions } from '@/components/programs/SkinQuestions';
@@ -19,6 +20,7 @@ import { DraftNotice } from './DraftNotice';
 import { EntryFooter } from './EntryFooter';
 import { JointsSection } from './JointsSection';
 import { LifestyleSection } from './LifestyleSection';
+import { SectionAnchor } from './SectionAnchor';
 import { SkinSection } from './SkinSection';
 import { TagsSection } from './TagsSection';
 import { WellbeingSection } from './WellbeingSection';
@@ -33,18 +35,32 @@ export function EntryForm({ header, formData }: EntryFormProps): ReactNode {
   const { date, entry, previousEntry, programRun, usedTags } = formData;
   const form = useEntryForm(formData);
   const deleteMutation = useDeleteEntry();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  const scrollToSection = (offset: number): void => {
+    // A new entry stays at the top, because its required ratings come first.
+    if (entry) scrollRef.current?.scrollTo({ y: offset, animated: false });
+  };
 
   return (
     <FormProvider {...form}>
-      <Screen {...header} footer={<EntryFooter formData={formData} />}>
+      <Screen {...header} scrollRef={scrollRef} footer={<EntryFooter formData={formData} />}>
         <DraftNotice formData={formData} />
         <SkinSection date={date} previousRatings={previousEntry} />
         <JointsSection previousRatings={previousEntry} />
-        <SkinQuestions date={date} programRun={programRun} />
-        <JointQuestions programRun={programRun} />
+        <SectionAnchor name="skinQuestions" onTargetLayout={scrollToSection}>
+          <SkinQuestions date={date} programRun={programRun} />
+        </SectionAnchor>
+        <SectionAnchor name="jointQuestions" onTargetLayout={scrollToSection}>
+          <JointQuestions programRun={programRun} />
+        </SectionAnchor>
         <EntryTreatmentQuestions date={date} programRun={programRun} />
-        <WellbeingSection />
-        <LifestyleSection />
+        <SectionAnchor name="wellbeing" onTargetLayout={scrollToSection}>
+          <WellbeingSection />
+        </SectionAnchor>
+        <SectionAnchor name="lifestyle" onTargetLayout={scrollToSection}>
+          <LifestyleSection />
+        </SectionAnchor>
         <TagsSection usedTags={usedTags} />
         <Section title={t('sections.note')}>
           <Card>

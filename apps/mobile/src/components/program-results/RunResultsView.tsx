@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import type { RunReport } from '@/services/programs/run-report';
 
 import { AdherenceCard } from './AdherenceCard';
-import { DlqiResults } from './DlqiResults';
+import { QualityOfLifeResults } from './QualityOfLifeResults';
 import { JointResults } from './JointResults';
 import { SkinResults } from './SkinResults';
 import { SymptomResults } from './SymptomResults';
@@ -23,7 +23,7 @@ export function RunResultsView({ report }: { report: RunReport }): ReactNode {
         <SymptomResults results={results} />
       </Section>
       <Section title={t('sections.dlqi')}>
-        <DlqiResults results={results} suggestion={report.dlqiSuggestion} />
+        <QualityOfLifeResults results={results} suggestion={report.dlqiSuggestion} />
       </Section>
       <Section title={t('sections.questions')}>
         {run.type === 'my_psoriasis' && <SkinResults results={results} />}

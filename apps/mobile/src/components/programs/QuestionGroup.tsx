@@ -1,5 +1,4 @@
 import { JOINT_QUESTIONS, SKIN_QUESTIONS } from '@psolace/core/programs';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useIsTargetSection } from '@/hooks/entries/use-target-section';
 import { getProgramName } from '@/i18n/describe-program';
 
 import { PROGRAM_ICONS } from './program-icons';
@@ -32,11 +32,11 @@ interface QuestionGroupProps {
  */
 export function QuestionGroup({ name, isAsked, children }: QuestionGroupProps): ReactNode {
   const { t } = useTranslation('programs');
-  const { section } = useLocalSearchParams();
+  const isTarget = useIsTargetSection(name);
   const { getValues } = useEntryFormContext();
   const { programType, fields } = QUESTION_GROUPS[name];
   const [isOpen, setIsOpen] = useState(
-    () => section === name || fields.some((field) => getValues(field) !== null),
+    () => isTarget || fields.some((field) => getValues(field) !== null),
   );
   const title = t(`questions.${name}.title`);
   const summary = t(`questions.${name}.summary`);

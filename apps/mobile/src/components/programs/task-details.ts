@@ -2,12 +2,13 @@ import type { LocalDate } from '@psolace/core/dates';
 import type { TaskId, TaskProgress } from '@psolace/core/programs';
 import type { Href } from 'expo-router';
 
+import type { EntrySectionName } from '@/hooks/entries/use-target-section';
 import { i18n } from '@/i18n';
 import { formatDay } from '@/i18n/format';
 import type { ProgramWeek } from '@/services/programs/program-week';
 
 /** The section of Daily Entry that holds each task's questions. */
-const TASK_SECTIONS: Partial<Record<TaskId, string>> = {
+const TASK_SECTIONS: Partial<Record<TaskId, EntrySectionName>> = {
   countHandprints: 'skinQuestions',
   markSites: 'skinQuestions',
   checkJoints: 'jointQuestions',

@@ -2,21 +2,24 @@ import type { DlqiCheckpoint, RunResults } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DlqiAttribution } from '@/components/dlqi/DlqiAttribution';
+import { DlqiHistoryRow } from '@/components/dlqi/DlqiHistoryRow';
 import { DlqiSuggestionRow } from '@/components/programs/DlqiSuggestionRow';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { formatDate } from '@/i18n/format';
 
-interface DlqiResultsProps {
+interface QualityOfLifeResultsProps {
   results: RunResults;
   suggestion: DlqiCheckpoint | null;
 }
 
-export function DlqiResults({ results, suggestion }: DlqiResultsProps): ReactNode {
-  const { t } = useTranslation(['programResults', 'dlqi', 'dlqiQuestions']);
+export function QualityOfLifeResults({
+  results,
+  suggestion,
+}: QualityOfLifeResultsProps): ReactNode {
+  const { t } = useTranslation('programResults');
   const { dlqiResponses, dlqiChange } = results;
 
   return (
@@ -33,17 +36,10 @@ export function DlqiResults({ results, suggestion }: DlqiResultsProps): ReactNod
           ) : (
             <ListRow title={t('dlqi.noChangeTitle')} subtitle={t('dlqi.noChange')} />
           )}
-          {dlqiResponses.map(({ id, date, band, total }) => (
-            <ListRow
-              key={id}
-              title={formatDate(date, 'dayMonth')}
-              subtitle={t(`dlqi:bands.${band}`)}
-              trailing={<AppText variant="heading">{total}</AppText>}
-            />
+          {dlqiResponses.map((response) => (
+            <DlqiHistoryRow key={response.id} result={{ ...response, change: null }} />
           ))}
-          <AppText variant="caption" color="textSecondary">
-            {t('dlqiQuestions:attribution')}
-          </AppText>
+          <DlqiAttribution />
         </ListCard>
       )}
       {suggestion && (
