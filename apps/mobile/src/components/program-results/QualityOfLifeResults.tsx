@@ -1,3 +1,4 @@
+import { buildDlqiHistory } from '@psolace/core/dlqi';
 import type { DlqiCheckpoint, RunResults } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,9 +37,11 @@ export function QualityOfLifeResults({
           ) : (
             <ListRow title={t('dlqi.noChangeTitle')} subtitle={t('dlqi.noChange')} />
           )}
-          {dlqiResponses.map((response) => (
-            <DlqiHistoryRow key={response.id} result={{ ...response, change: null }} />
-          ))}
+          {buildDlqiHistory(dlqiResponses)
+            .reverse()
+            .map((result) => (
+              <DlqiHistoryRow key={result.id} result={result} />
+            ))}
           <DlqiAttribution />
         </ListCard>
       )}
