@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { signUp, waitForToday } from './support/accounts';
+import { createCredentials, signUp, submitCredentials, waitForToday } from './support/accounts';
 import { enterText, getControl, getVisibleText, pressControl } from './support/controls';
 import { expect, test } from './support/test';
 
@@ -77,4 +77,24 @@ test('the photo task opens the photo journal', async ({ page }) => {
   await pressControl(page, 'Take this week’s photo, not done');
 
   await expect(getControl(page, 'Photo journal', 'heading')).toBeVisible();
+});
+
+test('"My treatment", chosen in onboarding, starts once a treatment is added', async ({ page }) => {
+  await submitCredentials(page, 'Create account', createCredentials());
+  await enterText(page, 'Display name', 'Sam');
+  await pressControl(page, 'Both', 'radio');
+  await pressControl(page, 'Continue');
+  await expect(getControl(page, 'Step 2 of 3', 'progressbar')).toBeVisible();
+  await pressControl(page, 'Continue');
+  await pressControl(page, 'My treatment', 'radio');
+  await pressControl(page, 'Start my diary');
+
+  await pressControl(page, 'Add your treatment');
+  await enterText(page, 'Name', 'Evening cream');
+  await pressControl(page, /^Cream/, 'radio');
+  await pressControl(page, 'Every day', 'radio');
+  await pressControl(page, 'Save');
+  await pressControl(page, 'Start today');
+
+  await expect(getControl(page, 'My treatment, week 1 of 8 · day 1')).toBeVisible();
 });

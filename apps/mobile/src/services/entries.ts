@@ -12,10 +12,16 @@ import {
   type EntryValues,
   getEditWindow,
 } from '@psolace/core/entries';
-import { getElapsedRange, type ProgramRun } from '@psolace/core/programs';
+import { getElapsedRange, isSkinAreaDue, type ProgramRun } from '@psolace/core/programs';
 
 import type { Database } from '@/db/database';
-import { deleteEntry, findEntry, listTriggerTags, upsertEntry } from '@/db/repositories/entries';
+import {
+  deleteEntry,
+  findEntry,
+  listEntries,
+  listTriggerTags,
+  upsertEntry,
+} from '@/db/repositories/entries';
 import { deleteDraft, findDraft } from '@/db/repositories/key-value';
 import { listProgramRuns } from '@/db/repositories/programs';
 import { refreshActiveRun } from '@/services/programs/program-runs';
@@ -31,6 +37,7 @@ export interface EntryFormData {
   editWindow: DateRange;
   /** The run that `date` belongs to. */
   programRun: ProgramRun | null;
+  isSkinAreaDue: boolean;
   usedTags: string[];
 }
 
@@ -65,13 +72,18 @@ export async function loadEntryFormData(
   date: LocalDate,
   today: LocalDate,
 ): Promise<EntryFormData> {
+  const { editWindow, programRun } = await loadDateRules(database, date, today);
   return {
     date,
     entry: await findEntry(database, date),
     previousEntry: await findEntry(database, addDays(date, -1)),
     draft: await findDraft<EntryDraft>(database, getEntryDraftKey(date)),
     usedTags: await listTriggerTags(database, getTrailingRange(today, TAG_HISTORY_DAYS)),
-    ...(await loadDateRules(database, date, today)),
+    editWindow,
+    programRun,
+    isSkinAreaDue:
+      programRun !== null &&
+      isSkinAreaDue(programRun, date, await listEntries(database, programRun)),
   };
 }
 

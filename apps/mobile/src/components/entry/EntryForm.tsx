@@ -32,7 +32,7 @@ interface EntryFormProps {
 
 export function EntryForm({ header, formData }: EntryFormProps): ReactNode {
   const { t } = useTranslation('entry');
-  const { date, entry, previousEntry, programRun, usedTags } = formData;
+  const { date, entry, previousEntry, programRun, isSkinAreaDue, usedTags } = formData;
   const form = useEntryForm(formData);
   const deleteMutation = useDeleteEntry();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -49,7 +49,7 @@ export function EntryForm({ header, formData }: EntryFormProps): ReactNode {
         <SkinSection date={date} previousRatings={previousEntry} />
         <JointsSection previousRatings={previousEntry} />
         <SectionAnchor name="skinQuestions" onTargetLayout={scrollToSection}>
-          <SkinQuestions date={date} programRun={programRun} />
+          <SkinQuestions isAsked={isSkinAreaDue} />
         </SectionAnchor>
         <SectionAnchor name="jointQuestions" onTargetLayout={scrollToSection}>
           <JointQuestions programRun={programRun} />

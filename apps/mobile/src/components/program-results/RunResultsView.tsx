@@ -20,7 +20,7 @@ export function RunResultsView({ report }: { report: RunReport }): ReactNode {
     <>
       <AdherenceCard run={run} adherence={results.adherence} />
       <Section title={t('sections.periods')}>
-        <SymptomResults results={results} />
+        <SymptomResults report={report} />
       </Section>
       <Section title={t('sections.dlqi')}>
         <QualityOfLifeResults results={results} suggestion={report.dlqiSuggestion} />

@@ -1,5 +1,4 @@
 import { SYMPTOM_AXIS } from '@psolace/core/charts';
-import type { RunResults } from '@psolace/core/programs';
 import { getTrend } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +7,19 @@ import { createSeriesLine, getSeriesLabel } from '@/components/charts/chart-cont
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
+import { describeTreatmentEvents } from '@/i18n/describe-treatment-events';
+import type { RunReport } from '@/services/programs/run-report';
 
 import { PeriodComparisonRow } from './PeriodComparisonRow';
 import { ResultChart } from './ResultChart';
 
 const COMPARED_SERIES_NAMES = ['symptomScore', 'skinScore', 'jointPain'] as const;
 
-export function SymptomResults({ results }: { results: RunResults }): ReactNode {
+export function SymptomResults({
+  report: { results, treatments },
+}: {
+  report: RunReport;
+}): ReactNode {
   const { t } = useTranslation('programResults');
   const { range, flareDates, symptomScore, skinScore, jointPain } = results;
   if (symptomScore.series.length === 0) return <Notice message={t('noEntries')} />;
@@ -59,6 +64,7 @@ export function SymptomResults({ results }: { results: RunResults }): ReactNode 
         content={{
           range,
           flareDates,
+          events: describeTreatmentEvents(treatments, range),
           axis: SYMPTOM_AXIS,
           lines: [
             createSeriesLine('skinScore', skinScore.series),

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DoseCountTiles } from '@/components/treatments/DoseCountTiles';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -25,6 +26,7 @@ export function TreatmentResults({ report }: { report: RunReport }): ReactNode {
               onPress={() => router.push(`/treatments/${treatmentResults.treatment.id}`)}
             />
           </Card>
+          <DoseCountTiles counts={treatmentResults.doseCounts} />
         </>
       ) : (
         <Notice message={t('treatment.deleted', { name: run.treatmentName })} />

@@ -1,5 +1,5 @@
-import { addDays, type LocalDate } from '@psolace/core/dates';
-import { isSkinAreaDue, type ProgramRun, type WeekNumber } from '@psolace/core/programs';
+import { addDays } from '@psolace/core/dates';
+import type { ProgramRun, WeekNumber } from '@psolace/core/programs';
 import { getTreatmentStatus, type Treatment } from '@psolace/core/treatments';
 import type { UseQueryResult } from '@tanstack/react-query';
 
@@ -18,7 +18,7 @@ import {
 import { loadProgramWeek, type ProgramWeek } from '@/services/programs/program-week';
 import { loadRunReport, type RunReport } from '@/services/programs/run-report';
 
-export interface StartConditions {
+interface StartConditions {
   activeRun: ProgramRun | null;
   isYesterdayLogged: boolean;
   /** The current and planned treatments, most recently saved first. */
@@ -65,12 +65,4 @@ export function useStartConditions(): UseQueryResult<StartConditions> {
       .filter((treatment) => ['current', 'planned'].includes(getTreatmentStatus(treatment, today)))
       .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt)),
   }));
-}
-
-export function useIsSkinAreaDue(run: ProgramRun | null, date: LocalDate): boolean {
-  const query = useDiaryQuery(
-    ['skinAreaDue', run?.id, date],
-    async (database) => run !== null && isSkinAreaDue(run, date, await listEntries(database, run)),
-  );
-  return query.data ?? false;
 }

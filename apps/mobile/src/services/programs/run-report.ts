@@ -14,13 +14,15 @@ import { listDlqiResponses } from '@/db/repositories/dlqi';
 import { listDoses } from '@/db/repositories/doses';
 import { listEntries } from '@/db/repositories/entries';
 import { findProgramRun } from '@/db/repositories/programs';
-import { findTreatment } from '@/db/repositories/treatments';
+import { listTreatments } from '@/db/repositories/treatments';
 
 import { refreshActiveRun } from './program-runs';
 
 export interface RunReport {
   run: ProgramRun;
   results: RunResults;
+  /** All treatments, whose starts and stops the chart marks. */
+  treatments: Treatment[];
   dlqiSuggestion: DlqiCheckpoint | null;
   /** Null when the run has no treatment, or its treatment was deleted. */
   treatmentResults: { treatment: Treatment; doseCounts: DoseCounts } | null;
@@ -40,12 +42,13 @@ export async function loadRunReport(
   const dlqiResponses = await listDlqiResponses(database, getRunDlqiRange(run));
   const responseDates = dlqiResponses.map((response) => response.date);
   const results = calculateRunResults(run, { entries, dlqiResponses }, today);
-  const treatment =
-    run.treatmentId === null ? null : await findTreatment(database, run.treatmentId);
+  const treatments = await listTreatments(database);
+  const treatment = treatments.find(({ id }) => id === run.treatmentId) ?? null;
 
   return {
     run,
     results,
+    treatments,
     dlqiSuggestion: getDlqiSuggestion(run, responseDates, today),
     treatmentResults: treatment && {
       treatment,
