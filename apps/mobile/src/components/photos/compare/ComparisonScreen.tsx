@@ -64,14 +64,14 @@ export function ComparisonScreen({ bodyPoint, photos }: Timeline): ReactNode {
         title={t('compare.leftPhoto')}
         photos={photos.toReversed()}
         selectedPhoto={left}
-        isCovered={cover.isCovered}
+        cover={cover}
         onSelect={pair.selectLeft}
       />
       <PhotoStrip
         title={t('compare.rightPhoto')}
         photos={photos}
         selectedPhoto={right}
-        isCovered={cover.isCovered}
+        cover={cover}
         onSelect={pair.selectRight}
       />
       <AppText variant="caption" color="textSecondary">

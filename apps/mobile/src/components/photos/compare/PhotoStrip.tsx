@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/layout';
+import type { PhotoCover } from '@/hooks/photos/use-photo-cover';
 import { type Theme, useStyles } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 import { formatPhotoDateTime } from '@/i18n/describe-photo';
@@ -20,7 +21,7 @@ interface PhotoStripProps {
   title: string;
   photos: Photo[];
   selectedPhoto: Photo;
-  isCovered: boolean;
+  cover: PhotoCover;
   onSelect: (photo: Photo) => void;
 }
 
@@ -29,7 +30,7 @@ export function PhotoStrip({
   title,
   photos,
   selectedPhoto,
-  isCovered,
+  cover,
   onSelect,
 }: PhotoStripProps): ReactNode {
   const styles = useStyles(createStyles);
@@ -42,11 +43,14 @@ export function PhotoStrip({
         role="radio"
         label={`${title}, ${formatPhotoDateTime(photo)}`}
         aria-checked={isSelected}
-        onPress={() => onSelect(photo)}
+        onPress={() => {
+          cover.revealPhotos();
+          onSelect(photo);
+        }}
         style={styles.item}
       >
         <View style={[styles.outline, isSelected && styles.selectedOutline]}>
-          <PhotoThumbnail photo={photo} isCovered={isCovered} style={styles.thumbnail} />
+          <PhotoThumbnail photo={photo} isCovered={cover.isCovered} style={styles.thumbnail} />
         </View>
         <AppText variant="caption" weight="medium" color={isSelected ? 'primary' : 'textSecondary'}>
           {formatDay(photo.date, today)}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { Screen, SCREEN_PADDING } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
 import type { Timeline } from '@/hooks/photos/use-body-points';
@@ -13,13 +14,15 @@ import { describeBodyPoint } from '@/i18n/describe-photo';
 
 import { BodyPointActions } from '../BodyPointActions';
 import { CoverNotice } from '../CoverNotice';
+import { DeletePointSheet } from './DeletePointSheet';
 import { EditPointSheet } from './EditPointSheet';
 import { TimelineRow } from './TimelineRow';
 
 export function TimelineScreen({ bodyPoint, photos }: Timeline): ReactNode {
   const { t } = useTranslation('photos');
-  const [isEditing, setIsEditing] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'edit' | 'delete'>();
   const cover = usePhotoCover(bodyPoint);
+  const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
     <Screen
@@ -27,33 +30,51 @@ export function TimelineScreen({ bodyPoint, photos }: Timeline): ReactNode {
       eyebrow={`${t(`sides.${bodyPoint.side}`)} · ${t('photoCount', { count: photos.length })}`}
       title={describeBodyPoint(bodyPoint)}
       headerAction={
-        <IconButton
-          icon="create-outline"
-          label={t('spot.edit')}
-          onPress={() => setIsEditing(true)}
-        />
+        <Row>
+          <IconButton
+            icon="create-outline"
+            label={t('spot.edit')}
+            onPress={() => setOpenSheet('edit')}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={t('spot.delete')}
+            onPress={() => setOpenSheet('delete')}
+          />
+        </Row>
       }
       footer={<BodyPointActions bodyPoint={bodyPoint} photoCount={photos.length} />}
     >
-      <FlashList
-        data={photos}
-        keyExtractor={(photo) => photo.id}
-        renderItem={({ item }) => <TimelineRow photo={item} cover={cover} />}
-        // A new photo is inserted at the top, where it must be visible.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={bodyPoint.isPrivate ? CoverNotice : null}
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={
-          <EmptyState
-            icon="images-outline"
-            title={t('spot.emptyTitle')}
-            message={t('spot.emptyMessage')}
-          />
-        }
-        contentContainerStyle={SCREEN_PADDING}
+      {photos.length === 0 ? (
+        <EmptyState
+          icon="images-outline"
+          title={t('spot.emptyTitle')}
+          message={t('spot.emptyMessage')}
+        />
+      ) : (
+        <FlashList
+          data={photos}
+          keyExtractor={(photo) => photo.id}
+          renderItem={({ item }) => <TimelineRow photo={item} cover={cover} />}
+          // A new photo is inserted at the top, where it must be visible.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={bodyPoint.isPrivate ? CoverNotice : null}
+          ListHeaderComponentStyle={styles.header}
+          contentContainerStyle={SCREEN_PADDING}
+        />
+      )}
+      <EditPointSheet
+        key={bodyPoint.updatedAt}
+        visible={openSheet === 'edit'}
+        bodyPoint={bodyPoint}
+        onClose={closeSheet}
       />
-      {isEditing && (
-        <EditPointSheet bodyPoint={bodyPoint} photos={photos} onClose={() => setIsEditing(false)} />
+      {openSheet === 'delete' && (
+        <DeletePointSheet
+          bodyPointId={bodyPoint.id}
+          photoCount={photos.length}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

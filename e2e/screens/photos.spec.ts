@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+
+import { signIn } from '../support/accounts';
+import { captureScreen } from '../support/capture-screen';
+import {
+  enterText,
+  getControl,
+  getVisibleText,
+  pickDateOrTime,
+  pressControl,
+} from '../support/controls';
+import { dragCropHandle, drawJpeg, pickGalleryFile, tapFigure } from '../support/photos';
+import { expect, test } from '../support/test';
+
+const LONG_LABEL = 'The stubborn patch just below my left elbow, outer side';
+
+async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await captureScreen(page, `photos-${name}`);
+}
+
+test('Photo journal with photos', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await signIn(page, 'eightWeeks');
+  await pressControl(page, 'Photos', 'tab');
+  await captureWithText(page, '20:14', 'journal');
+
+  await pressControl(page, 'Left elbow, 4 photos');
+  await captureWithText(page, /^Skin score/, 'timeline');
+  await pressControl(page, 'Compare');
+  await captureWithText(page, / apart$/, 'compare');
+  await getControl(page, /^Photo,/)
+    .last()
+    .click();
+  await captureWithText(page, 'Zoom in', 'viewer');
+  await pressControl(page, 'Edit photo details');
+  await captureWithText(page, 'Caption', 'edit-photo');
+  await pressControl(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Back');
+
+  await pressControl(page, 'Add photo');
+  await expect(getControl(page, 'Take photo')).toBeEnabled();
+  await pressControl(page, 'Timer off');
+  await captureWithText(page, 'Last photo', 'camera');
+  await pickGalleryFile(page, Uint8Array.of(0));
+  await captureWithText(page, /could not be read/, 'unreadable-image');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Back');
+
+  await pressControl(page, 'List of spots');
+  await captureWithText(page, 'Your spots', 'site-list');
+  await pressControl(page, /^Left groin,/);
+  await pressControl(page, 'Compare');
+  await captureWithText(page, /^This spot is private/, 'compare-private');
+});
+
+test('Photo journal from empty', async ({ page }) => {
+  await signIn(page, 'empty');
+  await pressControl(page, 'Photos', 'tab');
+  await captureWithText(page, 'Start a picture history', 'empty');
+
+  await tapFigure(page, 'Front', 0.74, 0.36);
+  await captureWithText(page, 'New spot', 'new-spot');
+  await enterText(page, 'Spot name', LONG_LABEL);
+  await pressControl(page, 'Add photo');
+  await captureWithText(page, 'Camera access is off', 'camera-denied');
+
+  await pickGalleryFile(page, await drawJpeg(page, { width: 900, height: 1200 }));
+  await dragCropHandle(page, 0.15);
+  await captureWithText(page, 'Crop', 'crop');
+  await pressControl(page, 'Rotate');
+  await pressControl(page, 'Use photo');
+  await pickDateOrTime(page, 'Date', '2024-09-28');
+  await enterText(page, 'Caption', 'Cracked and sore after a weekend in the garden. '.repeat(6));
+  await captureWithText(page, 'Photo details', 'details');
+  await pressControl(page, 'Save photo');
+  await captureWithText(page, '1 spot · 1 photo', 'first-photo');
+
+  await pressControl(page, `${LONG_LABEL}, 1 photo`);
+  await pressControl(page, /^Photo,.*garden/);
+  await pressControl(page, 'Delete photo');
+  await captureWithText(page, /^This is the last photo/, 'delete-last-photo');
+  await pressControl(page, 'Delete photo, keep spot');
+  await captureWithText(page, 'No photos here yet', 'timeline-empty');
+  await pressControl(page, 'Edit spot');
+  await captureWithText(page, 'Private spot', 'edit-spot');
+});
+
+test('Photo journal with 1,000 photos', async ({ page }) => {
+  await signIn(page, 'tenYears');
+  await pressControl(page, 'Photos', 'tab');
+  await captureWithText(page, '20:14', 'journal-ten-years');
+});
