@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { signIn, waitForToday } from './support/accounts';
-import {
-  enterText,
-  getControl,
-  getVisibleText,
-  pickDateOrTime,
-  pressControl,
-} from './support/controls';
+import { enterText, getControl, getVisibleText, pressControl } from './support/controls';
 import { expect, test } from './support/test';
 import { beginTreatment, getPreviewDates, openTreatment } from './support/treatments';
 
@@ -183,10 +177,8 @@ test.describe('a diary of eight weeks', () => {
 
     await openTreatment(page, 'Evening cream');
 
-    await expect(
-      getControl(page, /^Symptom score: \d\.\d before, \d\.\d since$/, 'group'),
-    ).toBeVisible();
-    await expect(getVisibleText(page, /^\d+ days$/)).toHaveCount(2);
+    await expect(getVisibleText(page, /^\d+ logged days before, \d+ since$/)).toBeVisible();
+    await expect(getVisibleText(page, /^\d\.\d → \d\.\d$/)).toHaveCount(3);
   });
 
   test('the Overview chart marks a start and a stop', async ({ page }) => {

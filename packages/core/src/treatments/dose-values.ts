@@ -1,4 +1,4 @@
-import { toLocalDate, toLocalTime } from '../dates';
+import { getEarlierDate, toLocalDate, toLocalTime } from '../dates';
 import type { DoseValues } from './dose';
 import type { DoseItem } from './dose-items';
 
@@ -15,10 +15,12 @@ export function createDoseValues(
 ): DoseValues {
   const { dueDate, slotIndex, dose } = item;
   const slotValues = { treatmentId, dueDate, slotIndex, status };
+  const today = toLocalDate(now);
   if (status === 'skipped') {
-    return { ...slotValues, date: dueDate ?? date, time: null, injectionSite: null };
+    const skipDate = getEarlierDate(dueDate ?? date, today);
+    return { ...slotValues, date: skipDate, time: null, injectionSite: null };
   }
-  const currentTime = date === toLocalDate(now) ? toLocalTime(now) : null;
+  const currentTime = date === today ? toLocalTime(now) : null;
   const time = dose?.status === 'taken' && dose.date === date ? dose.time : currentTime;
   return { ...slotValues, date, time, injectionSite };
 }

@@ -35,8 +35,8 @@ function describeOtherTreatments(days: TreatmentDay[]): string {
 }
 
 function renderDayRows(day: TreatmentDay): ReactNode {
-  const { id } = day.treatment;
-  if (day.isInUse && day.isAsNeeded) return <AsNeededRow key={id} day={day} />;
+  const { id, stopDate } = day.treatment;
+  if (day.isAsNeeded && stopDate === null) return <AsNeededRow key={id} day={day} />;
   return day.items.map((item) => (
     <TodayDoseRow key={`${id}:${getDoseItemKey(item)}`} day={day} item={item} />
   ));
@@ -49,7 +49,7 @@ export function TodayTreatments(): ReactNode {
     <QueryView query={query} skeletonHeights={[70]}>
       {(days) => (
         <ListCard>
-          {days.flatMap(renderDayRows)}
+          {days.filter((day) => day.isInUse).flatMap(renderDayRows)}
           <ListRow
             icon="medkit-outline"
             title={t('title')}

@@ -95,31 +95,28 @@ export const treatments = {
   comparison: {
     title: 'Before and since',
     symptoms: 'Symptoms',
-    periods: { earlier: 'Before', later: 'Since' },
     symptomTrends: {
       lower: 'Your symptom score has been lower since the start',
       steady: 'Your symptom score has been steady since the start',
       higher: 'Your symptom score has been higher since the start',
     },
-    loggedDays_one: '{{count}} day',
-    loggedDays_other: '{{count, number}} days',
-    rowLabel: '{{label}}: {{earlier}} before, {{later}} since',
+    loggedDays: '{{earlierDayCount, number}} logged days before, {{laterDayCount, number}} since',
     method:
       'Averages of your logged days, out of 10: the 8 weeks before the start, against the time on this treatment. Other things can change symptoms too.',
     notEnoughDays:
       'A comparison needs {{count}} logged days in the 8 weeks before the start, and {{count}} since.',
     dlqi: 'Quality of life (DLQI)',
-    dlqiScore: 'DLQI, out of 30',
+    dlqiScale: 'Quality of life (DLQI), from 0 to 30. Lower is better.',
     dlqiTrends: {
       better: 'Your skin affects your life less than before',
       steady: 'Your skin affects your life about as much as before',
       worse: 'Your skin affects your life more than before',
     },
     daysBefore_zero: 'On the first day',
-    daysBefore_one: '{{count}} day before',
-    daysBefore_other: '{{count}} days before',
-    daysAfter_one: 'After {{count}} day',
-    daysAfter_other: 'After {{count, number}} days',
+    daysBefore_one: '{{count}} day before the start',
+    daysBefore_other: '{{count}} days before the start',
+    daysAfter_one: '{{count}} day after the start',
+    daysAfter_other: '{{count, number}} days after the start',
     noDlqi:
       'A comparison needs one questionnaire from the 8 weeks up to the start, and one from after it.',
   },

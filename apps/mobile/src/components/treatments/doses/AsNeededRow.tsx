@@ -4,14 +4,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
 import { useSaveDose } from '@/hooks/treatments/use-doses';
 import type { TreatmentDay } from '@/services/treatments/treatment-days';
 
 import { DoseActionRow } from './DoseActionRow';
+import { InjectionSitePrompt } from './InjectionSitePrompt';
 
 export function AsNeededRow({ day }: { day: TreatmentDay }): ReactNode {
   const { t } = useTranslation('doses');
   const { treatment, date, items } = day;
+  const lastItem = items.at(-1);
   const saveMutation = useSaveDose();
 
   const logDose = (): void =>
@@ -22,21 +25,24 @@ export function AsNeededRow({ day }: { day: TreatmentDay }): ReactNode {
     });
 
   return (
-    <DoseActionRow
-      kind={treatment.kind}
-      title={treatment.name}
-      subtitle={t('asNeeded', { count: items.length })}
-      onPress={() => router.push(`/treatments/${treatment.id}`)}
-      button={
-        <Button
-          compact
-          variant="secondary"
-          label={t('log')}
-          accessibilityLabel={t('logFor', { name: treatment.name })}
-          disabled={saveMutation.isPending}
-          onPress={logDose}
-        />
-      }
-    />
+    <Column gap="sm">
+      <DoseActionRow
+        kind={treatment.kind}
+        title={treatment.name}
+        subtitle={t('asNeeded', { count: items.length })}
+        onPress={() => router.push(`/treatments/${treatment.id}`)}
+        button={
+          <Button
+            compact
+            variant="secondary"
+            label={t('log')}
+            accessibilityLabel={t('logFor', { name: treatment.name })}
+            disabled={saveMutation.isPending}
+            onPress={logDose}
+          />
+        }
+      />
+      {lastItem && <InjectionSitePrompt day={day} item={lastItem} />}
+    </Column>
   );
 }

@@ -42,7 +42,7 @@ export function DoseQuestion({ day, item }: { day: TreatmentDay; item: DoseItem 
         checkedValues={[item.dose?.status ?? null]}
         onPress={toggleStatus}
       />
-      {treatment.kind === 'injection' && <InjectionSitePrompt day={day} item={item} />}
+      <InjectionSitePrompt day={day} item={item} />
     </Column>
   );
 }

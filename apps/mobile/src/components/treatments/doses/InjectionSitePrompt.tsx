@@ -20,6 +20,7 @@ export function InjectionSitePrompt({
   const siteMutation = useUpsertDose();
   const previousSiteText = describePreviousSite(day.previousInjection);
 
+  if (day.treatment.kind !== 'injection') return null;
   if (dose?.status === 'taken' && dose.injectionSite === null) {
     return (
       <InjectionSiteField

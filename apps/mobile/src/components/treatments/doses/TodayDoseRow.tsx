@@ -42,7 +42,7 @@ export function TodayDoseRow({ day, item }: { day: TreatmentDay; item: DoseItem 
           )
         }
       />
-      {treatment.kind === 'injection' && <InjectionSitePrompt day={day} item={item} />}
+      <InjectionSitePrompt day={day} item={item} />
       {isEditing && (
         <DoseSheet treatment={treatment} item={item} onClose={() => setIsEditing(false)} />
       )}

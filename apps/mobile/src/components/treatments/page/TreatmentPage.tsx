@@ -5,14 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import type { TreatmentReport } from '@/services/treatments/treatment-report';
 
 import { DoseSheet } from '../doses/DoseSheet';
-import { ComparisonSection } from './ComparisonSection';
+import { DlqiComparisonCard } from './DlqiComparisonCard';
 import { DosesSection } from './DosesSection';
 import { ManageSection } from './ManageSection';
 import { ScheduleHistorySection } from './ScheduleHistorySection';
 import { SideEffectsSection } from './SideEffectsSection';
+import { SymptomComparisonCard } from './SymptomComparisonCard';
 import { TreatmentFactsCard } from './TreatmentFactsCard';
 
 export function TreatmentPage({ report }: { report: TreatmentReport }): ReactNode {
@@ -46,7 +48,13 @@ export function TreatmentPage({ report }: { report: TreatmentReport }): ReactNod
       {history && (
         <>
           <DosesSection treatment={treatment} history={history} />
-          <ComparisonSection history={history} />
+          <Section title={t('comparison.title')}>
+            <SymptomComparisonCard comparisons={history.symptomComparisons} />
+            <DlqiComparisonCard
+              comparison={history.dlqiComparison}
+              startDate={treatment.startDate}
+            />
+          </Section>
           <SideEffectsSection treatmentId={treatment.id} notes={history.sideEffectNotes} />
         </>
       )}
