@@ -11,13 +11,14 @@ import { profiles } from '@/db/schema';
 import { startSession } from '@/services/session';
 import { hideSnackbar } from '@/store/snackbar';
 
+import { sqliteEngine } from './sqlite-engine';
 import { openTestDatabase, TEST_USER } from './test-diary';
 
 export const TODAY = '2027-01-09';
 export const TEST_TOKEN = 'test-token';
 
-/** Enough for the longest chain of dependent queries, from launch to a screen's data. */
-const FLUSH_ROUND_COUNT = 8;
+/** The app counts as idle after this many timer rounds without a database statement. */
+const IDLE_ROUND_COUNT = 8;
 
 interface LaunchOptions {
   /** The device's clock. Without an offset it is local time. */
@@ -35,8 +36,11 @@ interface DiaryOptions extends LaunchOptions {
 
 /** Lets pending queries, mutations and their renders finish. */
 export async function flushUpdates(): Promise<void> {
-  for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
+  let idleRoundCount = 0;
+  while (idleRoundCount < IDLE_ROUND_COUNT) {
+    const statementCount = sqliteEngine.statements.length;
     await act(() => jest.advanceTimersByTimeAsync(1));
+    idleRoundCount = sqliteEngine.statements.length === statementCount ? idleRoundCount + 1 : 0;
   }
 }
 

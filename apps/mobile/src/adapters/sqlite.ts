@@ -8,7 +8,7 @@ export interface SqliteConnection {
 
 export interface Sqlite {
   openConnection: (fileName: string) => Promise<SqliteConnection>;
-  /** Deletes a closed or missing database, its `-wal` and `-shm` files included. */
+  /** Deletes a closed or missing database. Its `-wal` and `-shm` files, if any, stay. */
   deleteDatabase: (fileName: string) => Promise<void>;
 }
 
@@ -31,10 +31,9 @@ export const expoSqlite: Sqlite = {
   },
 
   async deleteDatabase(fileName) {
-    // deleteDatabaseAsync rejects a missing file and leaves -wal and -shm behind. Opening creates
-    // the file, and leaving WAL mode makes SQLite remove the other two.
+    // deleteDatabaseAsync rejects a missing file, and opening creates it.
     const database = await openDatabaseAsync(fileName, { useNewConnection: true });
-    await database.execAsync('PRAGMA journal_mode = DELETE').finally(() => database.closeAsync());
+    await database.closeAsync();
     await deleteDatabaseAsync(fileName);
   },
 };
