@@ -1,10 +1,12 @@
 export const PATH_FRACTION_DIGITS = 1;
 
+const ROUNDING_FACTOR = 10 ** PATH_FRACTION_DIGITS;
+
 /** A template tag for SVG path data that rounds each coordinate. */
 function formatPath(commands: TemplateStringsArray, ...coordinates: number[]): string {
   return String.raw(
     commands,
-    ...coordinates.map((coordinate) => Number(coordinate.toFixed(PATH_FRACTION_DIGITS))),
+    ...coordinates.map((coordinate) => Math.round(coordinate * ROUNDING_FACTOR) / ROUNDING_FACTOR),
   );
 }
 

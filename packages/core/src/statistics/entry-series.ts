@@ -36,7 +36,7 @@ type SeriesEntry = SymptomEntry & Partial<Pick<DailyEntry, AnswerSeriesName>>;
 
 /** Maps yes to 1, no to 0 and a multiple choice to its number of selections. */
 export function toSeriesValue(answer: DailyEntry[AnswerSeriesName]): number | null {
-  if (answer === null) return null;
+  if (answer === null || typeof answer === 'number') return answer;
   return Array.isArray(answer) ? answer.length : Number(answer);
 }
 
