@@ -108,6 +108,22 @@ describe('MySQL outage', () => {
     expect(new Set(statuses)).toEqual(new Set([400, 503]));
   });
 
+  it('answers 503 when a query stalls for 12 s', async ({ api, storage }) => {
+    const checkConnection = vi
+      .spyOn(storage.repositories, 'checkConnection')
+      .mockReturnValue(new Promise(() => {}));
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    onTestFinished(() => {
+      vi.useRealTimers();
+    });
+    const responsePromise = Promise.resolve(api.client.get('/health'));
+    await vi.waitUntil(() => checkConnection.mock.calls.length > 0, 10_000);
+
+    vi.advanceTimersByTime(12_000);
+
+    expectError(await responsePromise, 503, 'service_unavailable');
+  });
+
   it('ends without a restart', async ({ mysql, startApi }) => {
     const [storage, proxy] = await connectThroughProxy(mysql.url);
     const { client } = await (await startApi(storage)).signUp(EMAIL);

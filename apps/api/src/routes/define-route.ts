@@ -1,9 +1,16 @@
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler } from 'express';
+import pTimeout from 'p-timeout';
 import type { z } from 'zod';
 
 import type { Dependencies } from '../dependencies.js';
 import { ApiError, type ErrorCode } from '../errors.js';
 import type { Guard } from './guards.js';
+
+// A stalled MySQL or SMTP connection raises no error. The app aborts its request after 15 s.
+const RESPONSE_TIMEOUT_MS = 12_000;
+const TIMEOUT_ERROR = new ApiError('service_unavailable', {
+  message: `The request took longer than ${RESPONSE_TIMEOUT_MS} ms.`,
+});
 
 type InputSchema<Input> = z.ZodObject & z.ZodType<Input>;
 
@@ -50,14 +57,21 @@ export function defineRoute<Caller, Params, Query, Body, Result = void>(
     request: { caller: Caller; params: Params; query: Query; body: Body },
   ) => NoInfer<Result> | Promise<NoInfer<Result>>,
 ): Route {
+  async function processRequest(dependencies: Dependencies, request: Request): Promise<Result> {
+    return handleRequest(dependencies, {
+      caller: await contract.guard.authorizeRequest(dependencies, request),
+      params: parseInput<Params>(contract.params, request.params, 'path'),
+      query: parseInput<Query>(contract.query, request.query, 'query'),
+      body: parseInput<Body>(contract.body, request.body, 'body'),
+    });
+  }
+
   return {
     ...contract,
     createHandler: (dependencies) => async (request, response) => {
-      const result = await handleRequest(dependencies, {
-        caller: await contract.guard.authorizeRequest(dependencies, request),
-        params: parseInput<Params>(contract.params, request.params, 'path'),
-        query: parseInput<Query>(contract.query, request.query, 'query'),
-        body: parseInput<Body>(contract.body, request.body, 'body'),
+      const result = await pTimeout(processRequest(dependencies, request), {
+        milliseconds: RESPONSE_TIMEOUT_MS,
+        message: TIMEOUT_ERROR,
       });
       response.status(contract.status).json(result);
     },

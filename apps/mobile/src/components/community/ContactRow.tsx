@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAdapters } from '@/hooks/use-adapters';
@@ -29,9 +30,11 @@ export function ContactRow({ name, email }: { name: string; email: string }): Re
 
   return (
     <Row wrap justify="space-between">
-      <AppText variant="secondary" color="textSecondary">
-        {email}
-      </AppText>
+      <Column>
+        <AppText variant="secondary" color="textSecondary">
+          {email}
+        </AppText>
+      </Column>
       <Button
         compact
         variant="tonal"

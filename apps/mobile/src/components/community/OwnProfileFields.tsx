@@ -1,3 +1,4 @@
+import { DIAGNOSES } from '@psolace/core/profile';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,19 +10,18 @@ import {
   type PublicProfileFields,
 } from '@/api/input-schemas';
 import { Card } from '@/components/ui/Card';
+import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Column } from '@/components/ui/Column';
 import { FieldLabel } from '@/components/ui/FieldLabel';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-
-import { DiagnosisChips } from './DiagnosisChips';
 
 interface OwnProfileFieldsProps {
   control: Control<ProfileFormValues, unknown, PublicProfileFields>;
 }
 
 export function OwnProfileFields({ control }: OwnProfileFieldsProps): ReactNode {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation(['community', 'common']);
   const { field: diagnosis } = useController({ control, name: 'diagnosis' });
   const { field: isEmailShown } = useController({ control, name: 'isEmailShown' });
   return (
@@ -38,7 +38,8 @@ export function OwnProfileFields({ control }: OwnProfileFieldsProps): ReactNode 
         />
         <Column gap="sm">
           <FieldLabel label={t('ownProfile.diagnosis')} />
-          <DiagnosisChips
+          <ChoiceList
+            options={DIAGNOSES.map((value) => ({ value, label: t(`common:diagnoses.${value}`) }))}
             label={t('ownProfile.diagnosis')}
             value={diagnosis.value}
             onChange={diagnosis.onChange}

@@ -3,11 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ServerList } from '@/components/server/ServerList';
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { usePublicProfiles } from '@/hooks/community/use-public-profiles';
 
-import { DiagnosisChips } from './DiagnosisChips';
+import { DiagnosisFilter } from './DiagnosisFilter';
 import { ProfileCard } from './ProfileCard';
 
 export function ProfileList(): ReactNode {
@@ -19,16 +18,7 @@ export function ProfileList(): ReactNode {
       query={query}
       getKey={(profile) => profile.userId}
       renderItem={(profile) => <ProfileCard profile={profile} />}
-      header={
-        <DiagnosisChips label={t('people.filter')} value={diagnosis} onChange={setDiagnosis}>
-          <Chip
-            role="radio"
-            label={t('people.everyone')}
-            checked={diagnosis === undefined}
-            onPress={() => setDiagnosis(undefined)}
-          />
-        </DiagnosisChips>
-      }
+      header={<DiagnosisFilter value={diagnosis} onChange={setDiagnosis} />}
       emptyState={
         <EmptyState
           icon="people-outline"

@@ -89,7 +89,7 @@ function ProfileDetails({ profile }: { profile: PublicProfile }): ReactNode {
           </AppText>
         </Column>
       </Column>
-      {!!profile.bio && <AppText align="center">{profile.bio}</AppText>}
+      {!!profile.bio && <AppText>{profile.bio}</AppText>}
       {profile.email !== null && (
         <>
           <Divider />

@@ -61,7 +61,7 @@ export const community = {
   },
   people: {
     filter: 'Filter by diagnosis',
-    everyone: 'Everyone',
+    all: 'All',
     emptyTitle: 'Nobody here yet',
     emptyMessage: 'People appear here when they publish a profile.',
     openHint: 'Opens the profile',
