@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Vitest reads the dependencies of a fixture from its pattern. */
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { inject, onTestFinished, test, vi } from 'vitest';
 
