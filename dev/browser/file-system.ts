@@ -99,6 +99,6 @@ export const browserFileSystem: FileSystem = {
 
   async pickFile() {
     const file = await showFileInput();
-    return file ? URL.createObjectURL(file) : null;
+    return file ? { byteCount: file.size, saveCopy: (uri) => writeBlob(uri, file) } : null;
   },
 };

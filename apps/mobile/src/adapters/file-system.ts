@@ -14,6 +14,12 @@ interface SequentialWriter {
   close: () => Promise<void>;
 }
 
+export interface PickedFile {
+  byteCount: number;
+  /** Can be called once. */
+  saveCopy: (destinationUri: string) => Promise<void>;
+}
+
 /**
  * App-private files, addressed by URI. Writing or moving creates the parent directories and
  * replaces an existing file. Never store a URI: the iOS container path changes on app update.
@@ -33,11 +39,8 @@ export interface FileSystem {
   deleteDirectory: (uri: string) => Promise<void>;
   openReader: (uri: string) => Promise<RandomAccessReader>;
   openWriter: (uri: string) => Promise<SequentialWriter>;
-  /**
-   * Shows the system file picker and returns a URI to read, or null on cancel. The URI can be the
-   * user's original, so never delete it. A copy made by the system is put at `copyUri`.
-   */
-  pickFile: (copyUri: string) => Promise<string | null>;
+  /** Shows the system file picker. Returns null on cancel. */
+  pickFile: () => Promise<PickedFile | null>;
   /** Keeps a directory out of iCloud backups. On Android, the app config turns backups off. */
   excludeFromBackup: (directoryUri: string) => Promise<void>;
 }
@@ -106,13 +109,18 @@ export const expoFileSystem: FileSystem = {
     return { appendBytes: (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
   },
 
-  async pickFile(copyUri) {
+  async pickFile() {
     // No MIME filter: mail and cloud apps label the same ZIP file with different types.
     const { result } = await runSystemDialog(() => File.pickFileAsync({ mimeTypes: ['*/*'] }));
     if (!result) return null;
-    if (Platform.OS === 'android') return result.uri;
-    await moveFile(result.uri, copyUri);
-    return copyUri;
+    return {
+      byteCount: result.size,
+      // iOS returns a copy. Android returns the original, which its provider may not let us seek in.
+      saveCopy: (destinationUri) =>
+        Platform.OS === 'ios'
+          ? moveFile(result.uri, destinationUri)
+          : result.copy(createEmptyFile(destinationUri), { overwrite: true }),
+    };
   },
 
   async excludeFromBackup(directoryUri) {

@@ -100,6 +100,10 @@ export class File extends FileSystemNode {
     return { result, canceled: false };
   }
 
+  get size(): number {
+    return fs.statSync(this.localPath).size;
+  }
+
   create({ intermediates = false, overwrite = false } = {}): void {
     assertFreeSpace();
     if (intermediates) this.parentDirectory.create({ intermediates, idempotent: true });
@@ -118,6 +122,11 @@ export class File extends FileSystemNode {
 
   async base64(): Promise<string> {
     return fs.readFileSync(this.localPath, 'base64');
+  }
+
+  async copy(destination: File): Promise<void> {
+    assertFreeSpace();
+    fs.copyFileSync(this.localPath, destination.localPath);
   }
 
   async move(destination: File, { overwrite = false } = {}): Promise<void> {

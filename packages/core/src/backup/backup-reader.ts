@@ -24,7 +24,6 @@ function findDocumentEntry(entries: ZipEntry[]): ZipEntry {
 
 /** Rejects with a `ZipError` or a `BackupError`, as does `readPhotoFile`. */
 export async function openBackupReader(source: ByteSource): Promise<BackupReader> {
-  assertWithinLimit('archiveByteCount', source.byteCount);
   const entries = await listZipEntries(source);
   const documentEntry = findDocumentEntry(entries);
   assertWithinLimit('documentByteCount', documentEntry.byteCount);

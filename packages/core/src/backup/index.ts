@@ -1,4 +1,4 @@
-export { BACKUP_LIMITS } from './archive-layout';
+export { assertWithinLimit, BACKUP_LIMITS } from './archive-layout';
 export { BACKUP_FORMAT_VERSION, type BackupDocument } from './backup-document';
 export { BackupError, type BackupErrorCode } from './backup-error';
 export { openBackupReader } from './backup-reader';

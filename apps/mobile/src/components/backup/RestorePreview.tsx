@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IntroCard } from '@/components/settings/IntroCard';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { formatDate } from '@/i18n/format';
@@ -52,18 +54,16 @@ export function RestorePreview({ document, plan }: StagedRestore): ReactNode {
 function ReplacedDates({ entries }: { entries: DailyEntry[] }): ReactNode {
   const { t } = useTranslation('backup');
   if (entries.length === 0) return null;
-  const count = entries.length - MAX_LISTED_DATES;
-  const dates = entries
-    .map((entry) => entry.date)
-    .sort()
-    .slice(0, MAX_LISTED_DATES)
-    .map((date) => formatDate(date, 'dayMonthYear'))
-    .join(' · ');
+  const dates = entries.map((entry) => entry.date).sort();
+  const unlistedCount = dates.length - MAX_LISTED_DATES;
   return (
-    <AppText variant="secondary" color="textSecondary">
-      {count > 0
-        ? t('restore.replacedDatesAndMore', { dates, count })
-        : t('restore.replacedDates', { dates })}
-    </AppText>
+    <Row role="group" aria-label={t('restore.replacedDates')} wrap gap="xs">
+      {dates.slice(0, MAX_LISTED_DATES).map((date) => (
+        <Badge key={date} tone="neutral" label={formatDate(date, 'dayMonthYear')} />
+      ))}
+      {unlistedCount > 0 && (
+        <Badge tone="neutral" label={t('restore.moreDates', { count: unlistedCount })} />
+      )}
+    </Row>
   );
 }

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,6 +22,8 @@ interface TransferScreenProps {
 export function TransferScreen({ operation, progress, onCancel }: TransferScreenProps): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
   const label = t(`${operation}.progress`);
+  // The system suspends the app when the screen turns off.
+  useKeepAwake(operation, { suppressDeactivateWarnings: true });
   return (
     <Screen
       title={t(`${operation}.title`)}

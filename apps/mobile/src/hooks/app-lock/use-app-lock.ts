@@ -78,5 +78,11 @@ export function useAppLock(isEnabled: boolean): { state: LockState; unlockApp: (
     return () => subscription.remove();
   }, [isEnabled]);
 
+  useEffect(() => {
+    if (!isEnabled) return;
+    void deviceLock.setPreviewHidden(true);
+    return () => void deviceLock.setPreviewHidden(false);
+  }, [deviceLock, isEnabled]);
+
   return { state, unlockApp };
 }

@@ -8,7 +8,6 @@ import { useToday } from '@/hooks/use-today';
 import {
   commitRestore,
   discardStagedRestore,
-  pickBackupFile,
   type StagedRestore,
   stageRestore,
 } from '@/services/backup/restore-diary';
@@ -43,8 +42,8 @@ export function useRestore(): Restore {
   );
   const staging = useTransfer(async (storage, controls) => {
     commitMutation.reset();
-    const uri = await pickBackupFile(fileSystem);
-    return uri === null ? null : stageRestore(storage, { uri, today }, controls);
+    const file = await fileSystem.pickFile();
+    return file && stageRestore(storage, { file, today }, controls);
   });
 
   useEffect(() => () => void discardStagedRestore(fileSystem), [fileSystem]);

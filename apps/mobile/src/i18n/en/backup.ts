@@ -79,8 +79,9 @@ export const backup = {
     added: 'Will be added',
     replaced: 'Will be replaced',
     replacedHint: 'The export holds a later version of these than this phone does.',
-    replacedDates: 'Entries: {{dates}}',
-    replacedDatesAndMore: 'Entries: {{dates}} and {{count}} more',
+    replacedDates: 'Dates of the replaced entries',
+    moreDates_one: 'and {{count}} more entry',
+    moreDates_other: 'and {{count}} more entries',
     nothingReplaced: 'Nothing on this phone will be replaced or deleted.',
     nothingDeleted: 'Everything else on this phone stays as it is.',
     endsRun:

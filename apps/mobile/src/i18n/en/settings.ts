@@ -3,6 +3,7 @@ export const settings = {
   sections: {
     care: 'Your care',
     data: 'Your data',
+    community: 'Community',
     appearance: 'Appearance',
     information: 'Information',
     account: 'Account',
@@ -11,6 +12,12 @@ export const settings = {
     title: 'Name and diagnosis',
     intro: 'These stay on your phone. Your community profile, if you have one, has its own.',
     saved: 'Changes saved',
+    discard: {
+      title: 'Discard your changes?',
+      message: 'Your name and diagnosis will stay as they were.',
+      action: 'Discard',
+      cancel: 'Keep editing',
+    },
   },
   treatments: 'Treatments',
   programs: 'Programs',
@@ -53,7 +60,7 @@ export const settings = {
     },
     credits: 'Credits',
     dlqi: 'Dermatology Life Quality Index',
-    typeface: { title: 'Work Sans', text: 'Typeface by Wei Huang, SIL Open Font License 1.1' },
-    icons: { title: 'Ionicons', text: 'Icons by Ionic, MIT License' },
+    typeface: { title: 'Work Sans', text: 'The typeface, SIL Open Font License 1.1' },
+    icons: { title: 'Ionicons', text: 'The icons, MIT License' },
   },
 } as const;

@@ -1,4 +1,5 @@
 import {
+  assertWithinLimit,
   type BackupDocument,
   hasDiaryRecords,
   openBackupReader,
@@ -6,8 +7,9 @@ import {
   type RestorePlan,
 } from '@psolace/core/backup';
 import { type LocalDate, toLocalDate } from '@psolace/core/dates';
+import type { ByteSource } from '@psolace/core/zip';
 
-import type { FileSystem } from '@/adapters/file-system';
+import type { FileSystem, PickedFile } from '@/adapters/file-system';
 import { readDiaryTables, writeDiaryChanges } from '@/db/repositories/diary-tables';
 import { deleteOrphanFiles } from '@/services/photos/delete-photos';
 import { photoFileMutex } from '@/services/photos/photo-file-mutex';
@@ -31,10 +33,6 @@ function getStagingUri(fileSystem: FileSystem): string {
   return getTemporaryFileUri(fileSystem, 'Restore');
 }
 
-export function pickBackupFile(fileSystem: FileSystem): Promise<string | null> {
-  return fileSystem.pickFile(`${getStagingUri(fileSystem)}/backup.zip`);
-}
-
 /** Waits for a commit in progress. Never rejects: the next launch deletes what remains. */
 export async function discardStagedRestore(fileSystem: FileSystem): Promise<void> {
   await photoFileMutex
@@ -42,35 +40,45 @@ export async function discardStagedRestore(fileSystem: FileSystem): Promise<void
     .catch(() => undefined);
 }
 
+async function extractBackup(
+  { database, fileSystem, userId }: DiaryStorage,
+  { archive, today }: { archive: ByteSource; today: LocalDate },
+  controls: TransferControls,
+): Promise<StagedRestore> {
+  const { document, readPhotoFile } = await openBackupReader(archive);
+  const localTables = await database.transaction(readDiaryTables);
+  const plan = planRestore(localTables, document.tables, { userId, today });
+  const addedPhotos = new Set(plan.changes.photos.addedRows);
+  await transferPhotos(document.tables.photos, controls, async (photo) => {
+    for (const path of listPhotoPaths(photo)) {
+      const bytes = await readPhotoFile(path);
+      if (addedPhotos.has(photo)) {
+        await fileSystem.writeBytes(`${getStagingUri(fileSystem)}/${path}`, bytes);
+      }
+    }
+  });
+  return { document, plan, isDiaryEmpty: !hasDiaryRecords(localTables) };
+}
+
 /**
  * Validates the whole backup, every photo included, and extracts the new photos to a temporary
  * directory. A full disk therefore shows here too. The diary does not change.
  */
 export async function stageRestore(
-  { database, fileSystem, userId }: DiaryStorage,
-  { uri, today }: { uri: string; today: LocalDate },
+  storage: DiaryStorage,
+  { file, today }: { file: PickedFile; today: LocalDate },
   controls: TransferControls,
 ): Promise<StagedRestore> {
-  const file = await fileSystem.openReader(uri);
+  const { fileSystem } = storage;
+  const archiveUri = `${getStagingUri(fileSystem)}/backup.zip`;
+  assertWithinLimit('archiveByteCount', file.byteCount);
   try {
-    const { document, readPhotoFile } = await openBackupReader(file);
-    const localTables = await database.transaction(readDiaryTables);
-    const plan = planRestore(localTables, document.tables, { userId, today });
-    const addedPhotos = new Set(plan.changes.photos.addedRows);
-    await transferPhotos(document.tables.photos, controls, async (photo) => {
-      for (const path of listPhotoPaths(photo)) {
-        const bytes = await readPhotoFile(path);
-        if (addedPhotos.has(photo)) {
-          await fileSystem.writeBytes(`${getStagingUri(fileSystem)}/${path}`, bytes);
-        }
-      }
-    });
-    return { document, plan, isDiaryEmpty: !hasDiaryRecords(localTables) };
+    await file.saveCopy(archiveUri);
+    const archive = await fileSystem.openReader(archiveUri);
+    return await extractBackup(storage, { archive, today }, controls).finally(archive.close);
   } catch (error) {
     await discardStagedRestore(fileSystem);
     throw error;
-  } finally {
-    await file.close();
   }
 }
 

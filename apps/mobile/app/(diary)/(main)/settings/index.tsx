@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CommunitySettingsCard } from '@/components/community/CommunitySettingsCard';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { AppearanceControl } from '@/components/settings/AppearanceControl';
@@ -39,6 +40,9 @@ export default function SettingsScreen(): ReactNode {
       </Section>
       <Section title={t('sections.data')}>
         <DataCard />
+      </Section>
+      <Section title={t('sections.community')}>
+        <CommunitySettingsCard />
       </Section>
       <Section title={t('sections.appearance')}>
         <AppearanceControl />

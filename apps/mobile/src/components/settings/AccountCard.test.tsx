@@ -1,0 +1,161 @@
+import { apiMock, buildErrorResponse } from '@test/api-mock';
+import { listContainerFiles } from '@test/device-storage';
+import { enterText, pressControl } from '@test/interactions';
+import { listFiringTimes, notificationCenter } from '@test/notification-center';
+import {
+  flushUpdates,
+  launchApp,
+  launchDiary,
+  navigateTo,
+  restartApp,
+  TEST_TOKEN,
+} from '@test/render-app';
+import { TEST_USER } from '@test/test-diary';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { type Adapters, nativeAdapters } from '@/adapters';
+import { openDiaryDatabase } from '@/db/open-diary-database';
+import { insertProfile } from '@/db/repositories/profile';
+import { startSession } from '@/services/session';
+
+const UNVERIFIED_USER = { ...TEST_USER, emailVerified: false };
+
+async function signOut(password?: string): Promise<void> {
+  await pressControl('Sign out');
+  if (password) await enterText('Password', password);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+  await flushUpdates();
+}
+
+/** Unlike `launchDiary`, it leaves no second connection open on the database to be deleted. */
+async function requestDeletion(adapters?: Partial<Adapters>): Promise<void> {
+  notificationCenter.permission = 'granted';
+  await startSession(nativeAdapters, { token: TEST_TOKEN, user: TEST_USER });
+  const { database, closeDatabase } = await openDiaryDatabase(nativeAdapters.sqlite, TEST_USER.id);
+  await insertProfile(database, TEST_USER.id, {
+    displayName: 'Sam',
+    diagnosis: 'pso',
+    reminderTime: '20:00',
+  });
+  await closeDatabase();
+  await launchApp({ adapters });
+  await navigateTo('/settings/delete-account');
+  expect(listFiringTimes()).not.toEqual([]);
+  await pressControl('Delete my account');
+  await pressControl('Delete account and diary');
+}
+
+function expectSignedOut(): void {
+  expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen();
+}
+
+describe('sign-out', () => {
+  it("ends the server's session", async () => {
+    await launchDiary({ href: '/settings' });
+
+    await signOut();
+
+    expect(apiMock.history.post).toMatchObject([
+      { url: '/auth/logout', headers: { Authorization: `Bearer ${TEST_TOKEN}` } },
+    ]);
+  });
+
+  it('does not wait for the server', async () => {
+    apiMock.onPost('/auth/logout').reply(() => new Promise(() => {}));
+    await launchDiary({ href: '/settings' });
+
+    await signOut();
+
+    expectSignedOut();
+  });
+
+  it('does not offer the diary on Welcome when the session had already ended', async () => {
+    apiMock.onPost('/auth/logout').reply(401, buildErrorResponse('unauthenticated'));
+    await launchDiary({ href: '/settings' });
+
+    await signOut();
+
+    expectSignedOut();
+  });
+
+  it('cancels reminders', async () => {
+    notificationCenter.permission = 'granted';
+    await launchDiary({ href: '/settings', profile: { reminderTime: '20:00' } });
+    expect(listFiringTimes()).not.toEqual([]);
+
+    await signOut();
+
+    expect(listFiringTimes()).toEqual([]);
+  });
+
+  it('refuses an unverified address with a wrong password', async () => {
+    apiMock.onPost('/account/password/check').reply(400, buildErrorResponse('incorrect_password'));
+    await launchDiary({ href: '/settings', user: UNVERIFIED_USER });
+
+    await signOut('mistyped');
+
+    expect(screen.getByText('That password is not right.')).toBeOnTheScreen();
+  });
+
+  it('accepts an unverified address with its password', async () => {
+    apiMock.onPost('/account/password/check', { password: 'calm skin days' }).reply(204);
+    await launchDiary({ href: '/settings', user: UNVERIFIED_USER });
+
+    await signOut('calm skin days');
+
+    expectSignedOut();
+  });
+});
+
+describe('account deletion', () => {
+  it('cancels reminders', async () => {
+    apiMock.onDelete('/account').reply(204);
+
+    await requestDeletion();
+
+    expect(listFiringTimes()).toEqual([]);
+  });
+
+  it('offers to erase again after a failed erase', async () => {
+    apiMock.onDelete('/account').reply(204);
+    const deleteDatabase = jest
+      .fn(nativeAdapters.sqlite.deleteDatabase)
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+    await requestDeletion({ sqlite: { ...nativeAdapters.sqlite, deleteDatabase } });
+
+    await pressControl('Erase diary');
+
+    expect(listContainerFiles()).toEqual([]);
+  });
+
+  describe('after a lost response and then a 401', () => {
+    beforeEach(async () => {
+      apiMock.onDelete('/account').networkErrorOnce();
+      await requestDeletion();
+      apiMock.onAny('/account').reply(401, buildErrorResponse('unauthenticated'));
+    });
+
+    it('erases the diary when the user agrees', async () => {
+      await pressControl('Retry');
+
+      await pressControl('Erase diary');
+
+      expect(listContainerFiles()).toEqual([]);
+    });
+
+    it('keeps the diary when the user declines', async () => {
+      await pressControl('Retry');
+
+      await pressControl('Keep my diary');
+      await pressControl('Continue to my diary');
+
+      expect(screen.getByText('Good evening, Sam')).toBeOnTheScreen();
+    });
+
+    it('asks at the next launch', async () => {
+      await restartApp();
+
+      expect(screen.getByText('Erase the diary on this phone?')).toBeOnTheScreen();
+    });
+  });
+});
