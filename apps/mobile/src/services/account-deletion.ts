@@ -30,18 +30,30 @@ async function clearPendingDeletion({ deviceStorage }: Adapters): Promise<void> 
   useAccountDeletionStore.setState({ pendingDeletion: null, hasEraseFailed: false });
 }
 
+async function deleteDatabaseFiles(
+  { fileSystem, sqlite }: Adapters,
+  userId: string,
+): Promise<void> {
+  const fileName = getDiaryFileName(userId);
+  await sqlite.deleteDatabase(fileName);
+  // expo-sqlite deletes only the main file. After a crash, the write-ahead log holds diary rows.
+  for (const suffix of ['-wal', '-shm']) {
+    await fileSystem.deleteFile(fileSystem.getDocumentUri('SQLite', fileName + suffix));
+  }
+}
+
 /** Erases the account from this phone. Every step can run again after an interruption. */
 export async function eraseLocalData(
   adapters: Adapters,
   { userId, closeDatabase }: DeletionTarget,
 ): Promise<void> {
-  const { deviceStorage, fileSystem, reminders, sqlite } = adapters;
+  const { deviceStorage, fileSystem, reminders } = adapters;
   await savePendingDeletion(adapters, { userId, status: 'confirmed' });
   try {
     if (useSessionStore.getState().user?.id === userId) await clearSession(adapters);
     await closeDatabase?.();
     await reminders.cancelReminders();
-    await sqlite.deleteDatabase(getDiaryFileName(userId));
+    await deleteDatabaseFiles(adapters, userId);
     await fileSystem.deleteDirectory(getPhotoDirectoryUri(fileSystem, userId));
     await deleteTemporaryFiles(fileSystem);
     await deleteDeviceSettings(deviceStorage, userId);

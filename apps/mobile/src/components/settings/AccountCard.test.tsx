@@ -2,21 +2,11 @@ import { apiMock, buildErrorResponse } from '@test/api-mock';
 import { listContainerFiles } from '@test/device-storage';
 import { enterText, pressControl } from '@test/interactions';
 import { listFiringTimes, notificationCenter } from '@test/notification-center';
-import {
-  flushUpdates,
-  launchApp,
-  launchDiary,
-  navigateTo,
-  restartApp,
-  TEST_TOKEN,
-} from '@test/render-app';
+import { flushUpdates, launchDiary, restartApp, TEST_TOKEN } from '@test/render-app';
 import { TEST_USER } from '@test/test-diary';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { type Adapters, nativeAdapters } from '@/adapters';
-import { openDiaryDatabase } from '@/db/open-diary-database';
-import { insertProfile } from '@/db/repositories/profile';
-import { startSession } from '@/services/session';
 
 const UNVERIFIED_USER = { ...TEST_USER, emailVerified: false };
 
@@ -27,19 +17,13 @@ async function signOut(password?: string): Promise<void> {
   await flushUpdates();
 }
 
-/** Unlike `launchDiary`, it leaves no second connection open on the database to be deleted. */
 async function requestDeletion(adapters?: Partial<Adapters>): Promise<void> {
   notificationCenter.permission = 'granted';
-  await startSession(nativeAdapters, { token: TEST_TOKEN, user: TEST_USER });
-  const { database, closeDatabase } = await openDiaryDatabase(nativeAdapters.sqlite, TEST_USER.id);
-  await insertProfile(database, TEST_USER.id, {
-    displayName: 'Sam',
-    diagnosis: 'pso',
-    reminderTime: '20:00',
+  await launchDiary({
+    href: '/settings/delete-account',
+    profile: { reminderTime: '20:00' },
+    adapters,
   });
-  await closeDatabase();
-  await launchApp({ adapters });
-  await navigateTo('/settings/delete-account');
   expect(listFiringTimes()).not.toEqual([]);
   await pressControl('Delete my account');
   await pressControl('Delete account and diary');
