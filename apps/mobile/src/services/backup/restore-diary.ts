@@ -11,7 +11,6 @@ import type { ByteSource } from '@psolace/core/zip';
 
 import type { FileSystem, PickedFile } from '@/adapters/file-system';
 import { readDiaryTables, writeDiaryChanges } from '@/db/repositories/diary-tables';
-import { deleteOrphanFiles } from '@/services/photos/delete-photos';
 import { photoFileMutex } from '@/services/photos/photo-file-mutex';
 import { getPhotoDirectoryUri } from '@/services/photos/photo-paths';
 import { getTemporaryFileUri } from '@/services/storage-locations';
@@ -92,13 +91,13 @@ export async function commitRestore(
   today: LocalDate,
 ): Promise<void> {
   const { database, fileSystem, userId } = storage;
+  const movedUris: string[] = [];
   try {
     await photoFileMutex.runExclusive(async () => {
       for (const path of plan.changes.photos.addedRows.flatMap(listPhotoPaths)) {
-        await fileSystem.moveFile(
-          `${getStagingUri(fileSystem)}/${path}`,
-          `${getPhotoDirectoryUri(fileSystem, userId)}/${path}`,
-        );
+        const uri = `${getPhotoDirectoryUri(fileSystem, userId)}/${path}`;
+        await fileSystem.moveFile(`${getStagingUri(fileSystem)}/${path}`, uri);
+        movedUris.push(uri);
       }
       await database.transaction(async (transaction) => {
         // Planned again: a run can have completed while the preview was open.
@@ -108,7 +107,7 @@ export async function commitRestore(
       });
     });
   } catch (error) {
-    await deleteOrphanFiles(storage);
+    await Promise.allSettled(movedUris.map((uri) => fileSystem.deleteFile(uri)));
     throw error;
   } finally {
     await discardStagedRestore(fileSystem);
