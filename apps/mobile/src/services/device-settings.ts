@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/adapters/key-value-storage';
 
 // An account's settings on this phone. They are readable before the diary opens and enter no export.
-const DEVICE_SETTING_NAMES = ['appLock', 'lastExportDate'] as const;
+const DEVICE_SETTING_NAMES = ['appLock', 'lastExportDate', 'communityProfilePublished'] as const;
 
 export function getDeviceSettingKey(
   userId: string,
