@@ -87,7 +87,10 @@ export function DlqiQuestionnaire({ draft }: { draft: DlqiDraft | null }): React
       {resumedDraft && (
         <Notice
           icon="create-outline"
-          message={t('questionnaire.resumed', { date: formatDay(resumedDraft.startDate, today) })}
+          message={t(
+            `questionnaire.${resumedDraft.startDate === today ? 'resumed' : 'resumedLater'}`,
+            { date: formatDay(resumedDraft.startDate, today) },
+          )}
           action={{ label: t('questionnaire.restart'), onPress: restartQuestionnaire }}
         />
       )}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
 
 import { DlqiHistory } from './DlqiHistory';
+import { DlqiIntro } from './DlqiIntro';
 import { DlqiScoreCard } from './DlqiScoreCard';
 import { DlqiSubscales } from './DlqiSubscales';
 
@@ -13,30 +13,15 @@ import { DlqiSubscales } from './DlqiSubscales';
 export function DlqiResults({ history }: { history: DlqiResult[] }): ReactNode {
   const { t } = useTranslation('dlqi');
   const [latestResult] = history;
-  const explanation = (
-    <AppText variant="secondary" color="textSecondary" align={latestResult ? undefined : 'center'}>
-      {t('about')}
-    </AppText>
-  );
-
-  if (!latestResult) {
-    return (
-      <>
-        <EmptyState
-          icon="clipboard-outline"
-          title={t('intro.title')}
-          message={t('intro.message')}
-        />
-        {explanation}
-      </>
-    );
-  }
+  if (!latestResult) return <DlqiIntro />;
   return (
     <>
       <DlqiScoreCard result={latestResult} />
       <DlqiSubscales answers={latestResult.answers} />
       <DlqiHistory history={history} />
-      {explanation}
+      <AppText variant="secondary" color="textSecondary">
+        {t('about')}
+      </AppText>
     </>
   );
 }

@@ -20,9 +20,10 @@ import { useToday } from '@/hooks/use-today';
 import { formatDay } from '@/i18n/format';
 
 import { BAND_SEVERITY_LEVELS } from './band-severity-levels';
+import { DlqiBandLegend } from './DlqiBandLegend';
 
-const AXIS: ValueAxis = { min: 0, max: DLQI_MAX_TOTAL, ticks: [0, 5, 10, 20, DLQI_MAX_TOTAL] };
-const CHART_HEIGHT = 240;
+const AXIS: ValueAxis = { min: 0, max: DLQI_MAX_TOTAL, ticks: [0, 10, 20, DLQI_MAX_TOTAL] };
+const CHART_HEIGHT = 200;
 
 /** The days on each side of a single point, which has no range of its own. */
 const SINGLE_POINT_MARGIN_DAYS = 14;
@@ -46,11 +47,10 @@ export function DlqiTrendCard({ history }: { history: DlqiResult[] }): ReactNode
     axis: AXIS,
     lines: [{ series, label: t('trend.series'), variant: 'primary', isSparse: true }],
     bands: DLQI_BANDS.map((band) => ({
-      // Each stripe starts where the one below it ends.
-      min: Math.max(0, DLQI_BAND_RANGES[band].min - 1),
-      max: DLQI_BAND_RANGES[band].max,
-      // The lowest stripe is one point high, which is too thin for text.
-      label: band === 'noEffect' ? '' : t(`shortBands.${band}`),
+      // Stripes meet between whole scores, so that no point lies on a boundary.
+      min: Math.max(AXIS.min, DLQI_BAND_RANGES[band].min - 0.5),
+      max: Math.min(AXIS.max, DLQI_BAND_RANGES[band].max + 0.5),
+      label: '',
       color: colors.severity[BAND_SEVERITY_LEVELS[band]],
     })),
   };
@@ -63,6 +63,7 @@ export function DlqiTrendCard({ history }: { history: DlqiResult[] }): ReactNode
           : t('trend.singleDate')}
       </AppText>
       <Chart content={content} height={CHART_HEIGHT} />
+      <DlqiBandLegend />
     </Card>
   );
 }

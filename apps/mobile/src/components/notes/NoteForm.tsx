@@ -87,5 +87,6 @@ export function NoteForm({ header, formData }: NoteFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: 3 * CONTROL_HEIGHT },
+  // Long text scrolls inside the field, which keeps its error and counter in view.
+  text: { minHeight: 3 * CONTROL_HEIGHT, maxHeight: 5 * CONTROL_HEIGHT },
 });

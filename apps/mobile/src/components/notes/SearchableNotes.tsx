@@ -1,6 +1,6 @@
 import { createNoteSearch, type DiaryNote } from '@psolace/core/notes';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,16 +19,25 @@ function isInSameMonth(note: DiaryNote, otherNote: DiaryNote | undefined): boole
   return note.date.slice(0, 7) === otherNote?.date.slice(0, 7);
 }
 
-export function SearchableNotes({ notes }: { notes: DiaryNote[] }): ReactNode {
+interface SearchableNotesProps {
+  notes: DiaryNote[];
+  searchText: string;
+  onSearchTextChange: (searchText: string) => void;
+}
+
+export function SearchableNotes({
+  notes,
+  searchText,
+  onSearchTextChange,
+}: SearchableNotesProps): ReactNode {
   const { t } = useTranslation('notes');
   const listRef = useRef<FlashListRef<DiaryNote>>(null);
-  const [searchText, setSearchText] = useState('');
   const searchNotes = useMemo(() => createNoteSearch(notes), [notes]);
   const matchingNotes = useMemo(() => searchNotes(searchText), [searchNotes, searchText]);
   useAnnouncement(searchText && t('search.matchCount', { count: matchingNotes.length }));
 
   const changeSearchText = (text: string): void => {
-    setSearchText(text);
+    onSearchTextChange(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
@@ -52,7 +61,6 @@ export function SearchableNotes({ notes }: { notes: DiaryNote[] }): ReactNode {
             icon="search"
             title={t('search.emptyTitle')}
             message={t('search.emptyMessage')}
-            action={{ label: t('search.showAll'), onPress: () => changeSearchText('') }}
           />
         }
         // Otherwise a new note is inserted above the visible ones, out of view.

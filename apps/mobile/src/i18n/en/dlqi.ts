@@ -4,17 +4,25 @@ export const dlqi = {
   intro: {
     title: 'How much does your skin affect your life?',
     message:
-      'The DLQI is ten questions about your past week. It takes about two minutes, and gives a score that dermatologists know.',
+      'The DLQI, or Dermatology Life Quality Index, shows what a look at your skin cannot. It is meant for ages 16 and over.',
+    questions: { title: 'Ten short questions', subtitle: 'About your past week, in two minutes' },
+    score: { title: 'A score from 0 to 30', subtitle: 'Lower means less effect on your life' },
+    checkUp: {
+      title: 'Ready for your check-up',
+      subtitle: 'Dermatologists use it to follow a treatment',
+    },
   },
   about:
-    'The DLQI (Dermatology Life Quality Index) runs from 0 to 30. A lower score means that your skin got in the way less. It is meant for ages 16 and over.',
+    'The DLQI (Dermatology Life Quality Index) runs from 0 to 30. A lower score means that your skin got in the way less.',
   start: 'Start questionnaire',
   startAnother: 'New questionnaire',
   resume: 'Continue ({{answered}} of {{total}} answered)',
   questionnaire: {
     progress: 'Question {{number}} of {{total}}',
     submit: 'Submit',
-    resumed: 'You started on {{date}}, and your answers are still here.',
+    resumed: 'Your answers so far are still here.',
+    resumedLater:
+      'Your answers from {{date}} are still here. If your past week was different, start over.',
     restart: 'Start over',
   },
   result: {
@@ -22,8 +30,8 @@ export const dlqi = {
     score: 'DLQI score {{total}} of {{max}}',
     scoreMax: 'of {{max}}',
     bandRange: 'on your life (scores {{min}}–{{max}})',
-    notRelevant_one: '{{count}} answer was “Not relevant”, which counts as 0.',
-    notRelevant_other: '{{count}} answers were “Not relevant”, which counts as 0.',
+    notRelevant_one: '{{count}} “Not relevant” answer counts as 0.',
+    notRelevant_other: '{{count}} “Not relevant” answers count as 0.',
     subscales: 'Areas of life',
     answers: 'Your answers',
   },
@@ -35,13 +43,14 @@ export const dlqi = {
     equal: 'The same score as on {{date}}',
     better: 'That is a meaningful improvement.',
     worse: 'That is a meaningful change. You may want to mention it at your next check-up.',
-    steady: 'No meaningful change. That takes at least {{points}} points.',
+    steady: 'Not a meaningful change, which takes {{points}} points or more.',
   },
   trend: {
     singleDate: 'Answer again in a few weeks to see your trend',
     better: 'Your skin affects your life less than on {{date}}',
     worse: 'Your skin affects your life more than on {{date}}',
     steady: 'Your skin affects your life about as much as on {{date}}',
+    band: '{{min}}–{{max}} {{band}}',
     series: 'DLQI score (lower is better)',
   },
   history: {
@@ -64,9 +73,9 @@ export const dlqi = {
     notRelevant: 'Not relevant',
     yes: 'Yes',
     no: 'No',
-    noALot: 'No, but a problem: a lot',
-    noALittle: 'No, but a problem: a little',
-    noNotAtAll: 'No, and not a problem at all',
+    noALot: 'No, but affected a lot',
+    noALittle: 'No, but affected a little',
+    noNotAtAll: 'No, not affected at all',
   },
   bands: {
     noEffect: 'No effect',

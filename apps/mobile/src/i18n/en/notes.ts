@@ -17,7 +17,6 @@ export const notes = {
     matchCount_other: '{{count}} notes found',
     emptyTitle: 'No notes found',
     emptyMessage: 'Try fewer or shorter words.',
-    showAll: 'Show all notes',
   },
   editor: {
     newTitle: 'New note',

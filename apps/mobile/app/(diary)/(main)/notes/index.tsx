@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchableNotes } from '@/components/notes/SearchableNotes';
@@ -13,10 +13,15 @@ import { formatNumber } from '@/i18n/format';
 export default function NotesScreen(): ReactNode {
   const { t } = useTranslation('notes');
   const query = useDiaryNotes();
+  const [searchText, setSearchText] = useState('');
   const addAction = {
     icon: 'add',
     label: t('add'),
-    onPress: () => router.push('/notes/new'),
+    onPress: () => {
+      // A search would hide the new note.
+      setSearchText('');
+      router.push('/notes/new');
+    },
   } as const;
 
   if (query.isSuccess && query.data.length > 0) {
@@ -28,7 +33,11 @@ export default function NotesScreen(): ReactNode {
         scrollable={false}
         footer={<Button {...addAction} />}
       >
-        <SearchableNotes notes={query.data} />
+        <SearchableNotes
+          notes={query.data}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+        />
       </Screen>
     );
   }
