@@ -110,7 +110,7 @@ describe('charts', () => {
 
   it('recovers from a failed read with Retry', async () => {
     await openOverview(buildRecentEntries(3, () => ({ fatigue: 4 })));
-    sqliteEngine.failurePattern = /"fatigue" is not null/;
+    sqliteEngine.failurePattern = /json_group_array.*"fatigue"/;
     await chooseOption(/^Show a chart of/, 'Fatigue');
     sqliteEngine.failurePattern = null;
 

@@ -1,21 +1,42 @@
 import type { DailyEntry } from '@psolace/core/entries';
 import type { FactorSelection } from '@psolace/core/overview';
-import { buildDailyEntries } from '@psolace/core/testing/entries';
+import { buildDailyEntries, buildSymptomRatings } from '@psolace/core/testing/entries';
 import { buildSeries } from '@psolace/core/testing/statistics';
 import { openTestDatabase } from '@test/test-diary';
 
 import { dailyEntries } from '@/db/schema';
 
-import { getFactorSeries } from './entry-series';
+import { getFactorSeries, listSymptomEntries } from './entry-series';
 
 const RANGE = { startDate: '2027-01-01', endDate: '2027-01-03' };
 
-async function readSeries(selection: FactorSelection, days: Partial<DailyEntry>[]) {
+async function createDiary(days: Partial<DailyEntry>[]) {
   const database = await openTestDatabase();
   const entries = buildDailyEntries(RANGE.startDate, days.length, (dayIndex) => days[dayIndex]!);
   await database.insert(dailyEntries).values(entries.reverse());
-  return getFactorSeries(database, selection, RANGE);
+  return database;
 }
+
+async function readSeries(selection: FactorSelection, days: Partial<DailyEntry>[]) {
+  return getFactorSeries(await createDiary(days), selection, RANGE);
+}
+
+describe('listSymptomEntries', () => {
+  it('returns the symptom fields only, with jointSwelling as a boolean', async () => {
+    const database = await createDiary([{ itching: 4, jointSwelling: true }, { note: 'Calm' }]);
+
+    expect(await listSymptomEntries(database, RANGE)).toEqual([
+      { date: '2027-01-01', ...buildSymptomRatings(0), itching: 4, jointSwelling: true },
+      { date: '2027-01-02', ...buildSymptomRatings(0), jointSwelling: false },
+    ]);
+  });
+
+  it('returns an empty list for a range without entries', async () => {
+    const database = await createDiary([{}]);
+
+    expect(await listSymptomEntries(database, { ...RANGE, startDate: '2027-01-02' })).toEqual([]);
+  });
+});
 
 describe('getFactorSeries', () => {
   it('returns the values inside the range, oldest first', async () => {
@@ -32,6 +53,14 @@ describe('getFactorSeries', () => {
     const series = await readSeries({ source: 'field', factor: 'smoked' }, days);
 
     expect(series).toEqual(buildSeries(RANGE.startDate, [1, null, 0]));
+  });
+
+  it('counts the selections of a multiple choice', async () => {
+    const series = await readSeries({ source: 'field', factor: 'highImpactSites' }, [
+      { highImpactSites: ['scalp', 'face'] },
+    ]);
+
+    expect(series).toEqual(buildSeries(RANGE.startDate, [2]));
   });
 
   it('matches a tag as a whole, not as a substring', async () => {

@@ -1,4 +1,5 @@
-import type { DateRange } from '@psolace/core/dates';
+import type { DateRange, LocalDate } from '@psolace/core/dates';
+import type { DailyEntry } from '@psolace/core/entries';
 import type { AnswerCounts, FactorSelection } from '@psolace/core/overview';
 import {
   type AnswerSeriesName,
@@ -6,7 +7,7 @@ import {
   type SymptomEntry,
   toSeriesValue,
 } from '@psolace/core/statistics';
-import { and, between, count, isNotNull, type SQL } from 'drizzle-orm';
+import { between, count, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { dailyEntries } from '@/db/schema/entries';
@@ -15,17 +16,33 @@ function buildRangeCondition({ startDate, endDate }: DateRange): SQL {
   return between(dailyEntries.date, startDate, endDate);
 }
 
-/** Returns the symptom columns of the entries in `range`, oldest first. */
-export async function listSymptomEntries(
+/**
+ * Selects `fields` of the entries in `range`, oldest first, as one JSON value. For ten years of
+ * entries, parsing it is several times faster than transferring and mapping each cell.
+ */
+async function selectAsJson<Row>(
   database: Database,
+  fields: Record<keyof Row, SQLWrapper>,
   range: DateRange,
-): Promise<SymptomEntry[]> {
-  const { date, redness, scaling, itching, skinPain, jointPain, jointSwelling } = dailyEntries;
-  return database
-    .select({ date, redness, scaling, itching, skinPain, jointPain, jointSwelling })
+): Promise<Row[]> {
+  const pairs = Object.entries<SQLWrapper>(fields).map(([key, value]) => sql`${key}, ${value}`);
+  const row = sql`json_object(${sql.join(pairs, sql`, `)})`;
+  const [result] = await database
+    .select({ json: sql<string>`json_group_array(${row} order by ${dailyEntries.date})` })
     .from(dailyEntries)
-    .where(buildRangeCondition(range))
-    .orderBy(date);
+    .where(buildRangeCondition(range));
+  return result ? (JSON.parse(result.json) as Row[]) : [];
+}
+
+/** Returns the symptom columns of the entries in `range`, oldest first. */
+export function listSymptomEntries(database: Database, range: DateRange): Promise<SymptomEntry[]> {
+  const { date, redness, scaling, itching, skinPain, jointPain } = dailyEntries;
+  const jointSwelling = sql`json(iif(${dailyEntries.jointSwelling}, 'true', 'false'))`;
+  return selectAsJson<SymptomEntry>(
+    database,
+    { date, redness, scaling, itching, skinPain, jointPain, jointSwelling },
+    range,
+  );
 }
 
 export async function countAnswers(database: Database, range: DateRange): Promise<AnswerCounts> {
@@ -50,11 +67,12 @@ async function getAnswerSeries(
   name: AnswerSeriesName,
   range: DateRange,
 ): Promise<Series> {
-  const rows = await database
-    .select({ date: dailyEntries.date, answer: dailyEntries[name] })
-    .from(dailyEntries)
-    .where(and(buildRangeCondition(range), isNotNull(dailyEntries[name])))
-    .orderBy(dailyEntries.date);
+  // SQLite stores yes and no as 1 and 0, and a multiple choice as a JSON array.
+  const rows = await selectAsJson<{ date: LocalDate; answer: DailyEntry[AnswerSeriesName] }>(
+    database,
+    { date: dailyEntries.date, answer: sql`json(${dailyEntries[name]})` },
+    range,
+  );
   return rows.flatMap(({ date, answer }) => {
     const value = toSeriesValue(answer);
     return value === null ? [] : { date, value };
@@ -62,11 +80,11 @@ async function getAnswerSeries(
 }
 
 async function getTagSeries(database: Database, tag: string, range: DateRange): Promise<Series> {
-  const rows = await database
-    .select({ date: dailyEntries.date, tags: dailyEntries.triggerTags })
-    .from(dailyEntries)
-    .where(buildRangeCondition(range))
-    .orderBy(dailyEntries.date);
+  const rows = await selectAsJson<{ date: LocalDate; tags: string[] }>(
+    database,
+    { date: dailyEntries.date, tags: sql`json(${dailyEntries.triggerTags})` },
+    range,
+  );
   return rows.map(({ date, tags }) => ({ date, value: Number(tags.includes(tag)) }));
 }
 
