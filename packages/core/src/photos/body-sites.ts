@@ -3,7 +3,7 @@ import type { BodyPosition, BodySide } from './body-point';
 
 /** Left and right are the patient's. */
 export const LATERALITIES = ['left', 'right'] as const;
-export type Laterality = (typeof LATERALITIES)[number];
+type Laterality = (typeof LATERALITIES)[number];
 
 /** In view box units. `offset` is the distance from the midline, and 0 for an unpaired site. */
 type SiteCoordinates = readonly [side: BodySide, offset: number, y: number];

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { addMonths, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../dates';
 
-export interface IntervalPart {
+interface IntervalPart {
   unit: 'year' | 'month' | 'week' | 'day';
   count: number;
 }

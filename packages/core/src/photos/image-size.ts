@@ -12,10 +12,10 @@ export function getDownscaleTarget(size: Size, maxSideLength: number): ResizeTar
   return size.width >= size.height ? { width: maxSideLength } : { height: maxSideLength };
 }
 
-/** Returns the largest size with the aspect ratio of `size` that fits in `bounds`. */
+/** Returns the largest whole size with the aspect ratio of `size` that fits in `bounds`. */
 export function fitSize(size: Size, bounds: Size): Size {
   const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-  return { width: size.width * scale, height: size.height * scale };
+  return { width: Math.round(size.width * scale), height: Math.round(size.height * scale) };
 }
 
 /** `degrees` must be a multiple of 90. */

@@ -4,7 +4,7 @@ import type { FileSystem } from '@/adapters/file-system';
 
 /** Each photo has one file, named by its `fileUri`, in each of these directories. */
 export const PHOTO_VARIANTS = ['full', 'thumbnails'] as const;
-export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
+type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 
 /** Returns the directory that holds every photo file of the account. */
 export function getPhotoDirectoryUri(fileSystem: FileSystem, userId: string): string {

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/layout';
 import type { PhotoCover } from '@/hooks/photos/use-photo-cover';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { type Theme, useStyles } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 import { formatPhotoDateTime } from '@/i18n/describe-photo';
@@ -35,6 +36,7 @@ export function PhotoStrip({
 }: PhotoStripProps): ReactNode {
   const styles = useStyles(createStyles);
   const today = useToday();
+  const isLargeText = useIsLargeText();
 
   function renderPhoto({ item: photo }: { item: Photo }): ReactElement {
     const isSelected = photo.id === selectedPhoto.id;
@@ -47,7 +49,7 @@ export function PhotoStrip({
           cover.revealPhotos();
           onSelect(photo);
         }}
-        style={styles.item}
+        style={[styles.item, isLargeText && styles.largeTextItem]}
       >
         <View style={[styles.outline, isSelected && styles.selectedOutline]}>
           <PhotoThumbnail photo={photo} isCovered={cover.isCovered} style={styles.thumbnail} />
@@ -80,6 +82,7 @@ function createStyles({ colors }: Theme) {
     strip: { marginHorizontal: -spacing.lg },
     content: { paddingHorizontal: spacing.md },
     item: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+    largeTextItem: { marginRight: spacing.md },
     outline: { padding: 2, borderRadius: radii.card, borderWidth: 2, borderColor: 'transparent' },
     selectedOutline: { borderColor: colors.primary },
     thumbnail: { width: THUMBNAIL_SIZE },

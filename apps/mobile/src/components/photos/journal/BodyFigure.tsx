@@ -22,6 +22,8 @@ import { BodyPointDot } from './BodyPointDot';
 const TAP_MAX_DISTANCE = 12;
 /** Stiff fingers press slowly. */
 const TAP_MAX_DURATION_MS = 5000;
+/** More numbered dots than this would overlap and hide the figure. */
+const MAX_NUMBERED_DOT_COUNT = 12;
 /** The caption must fit under the figure, which does not grow with the text. */
 const CAPTION_PROPS = { color: 'textSecondary', maxFontSizeMultiplier: 1.4 } as const;
 
@@ -77,6 +79,7 @@ export function BodyFigure({
               position={point}
               photoCount={point.photoCount}
               isSelected={point.id === selectedPointId}
+              isCompact={points.length > MAX_NUMBERED_DOT_COUNT}
             />
           ))}
           {newPosition?.side === side && <BodyPointDot position={newPosition} isSelected />}

@@ -8,6 +8,7 @@ import { radii } from '@/constants/layout';
 import { type Theme, useStyles } from '@/hooks/use-theme';
 
 const DOT_SIZE = 22;
+const COMPACT_DOT_SIZE = 11;
 const HALO_SIZE = 36;
 
 interface BodyPointDotProps {
@@ -15,9 +16,16 @@ interface BodyPointDotProps {
   /** Omitted for a point that is not stored yet. */
   photoCount?: number;
   isSelected: boolean;
+  /** Draws a small dot without its count, unless it is selected. */
+  isCompact?: boolean;
 }
 
-export function BodyPointDot({ position, photoCount, isSelected }: BodyPointDotProps): ReactNode {
+export function BodyPointDot({
+  position,
+  photoCount,
+  isSelected,
+  isCompact,
+}: BodyPointDotProps): ReactNode {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onPrimary' : 'primary';
   return (
@@ -29,21 +37,25 @@ export function BodyPointDot({ position, photoCount, isSelected }: BodyPointDotP
       ]}
     >
       {isSelected && <View style={styles.halo} />}
-      <View style={[styles.dot, isSelected && styles.selectedDot]}>
-        {photoCount === undefined ? (
-          <Icon name="add" size={16} color={color} />
-        ) : (
-          <AppText
-            testID="body-point-dot"
-            variant="caption"
-            weight="semiBold"
-            color={color}
-            allowFontScaling={false}
-          >
-            {photoCount}
-          </AppText>
-        )}
-      </View>
+      {isCompact && !isSelected ? (
+        <View style={styles.compactDot} />
+      ) : (
+        <View style={[styles.dot, isSelected && styles.selectedDot]}>
+          {photoCount === undefined ? (
+            <Icon name="add" size={16} color={color} />
+          ) : (
+            <AppText
+              testID="body-point-dot"
+              variant="caption"
+              weight="semiBold"
+              color={color}
+              allowFontScaling={false}
+            >
+              {photoCount}
+            </AppText>
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -77,6 +89,14 @@ function createStyles({ colors }: Theme) {
       borderWidth: 2,
       borderColor: colors.primary,
       backgroundColor: colors.surface,
+    },
+    compactDot: {
+      width: COMPACT_DOT_SIZE,
+      height: COMPACT_DOT_SIZE,
+      borderRadius: radii.pill,
+      borderWidth: 1,
+      borderColor: colors.surface,
+      backgroundColor: colors.primary,
     },
     selectedDot: { backgroundColor: colors.primary },
   });
