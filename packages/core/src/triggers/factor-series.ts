@@ -1,4 +1,4 @@
-import { mean } from 'jstat';
+import { cumsum, mean } from 'jstat';
 
 import type { DailyEntry } from '../entries';
 import { countOccurrences, toSeriesValue } from '../statistics';
@@ -10,7 +10,7 @@ export type DiaryDays = readonly (DailyEntry | undefined)[];
 export interface FactorSeries {
   id: TriggerFactor;
   isRecorded: boolean[];
-  /** Each day's difference from the factor's mean, estimated where it is not recorded. */
+  /** Each day's difference from the factor's local mean, estimated where it is not recorded. */
   deviations: number[];
   /** The factor's mean on its above-average days minus its mean on the other days. */
   contrast: number;
@@ -18,9 +18,35 @@ export interface FactorSeries {
 
 const MIN_DAYS_PER_LEVEL = 3;
 const MAX_TAG_COUNT = 20;
+const LOCAL_MEAN_RADIUS_DAYS = 21;
 
 /** The least-squares weight of each adjacent day when a factor's autocorrelation is about 0.4. */
 const ADJACENT_DAY_WEIGHT = 1 / 3;
+
+function calculateLocalSums(values: number[]): number[] {
+  const sums = cumsum(values);
+  return values.map((_, dayIndex) => {
+    const lastIndex = Math.min(dayIndex + LOCAL_MEAN_RADIUS_DAYS, values.length - 1);
+    return (sums[lastIndex] ?? 0) - (sums[dayIndex - LOCAL_MEAN_RADIUS_DAYS - 1] ?? 0);
+  });
+}
+
+/** A change over months, such as a season, can coincide with a change of the symptoms by chance. */
+function subtractLocalMean(values: (number | null)[]): (number | null)[] {
+  const sums = calculateLocalSums(values.map((value) => value ?? 0));
+  const counts = calculateLocalSums(values.map((value) => (value === null ? 0 : 1)));
+  return values.map((value, dayIndex) =>
+    value === null ? null : value - (sums[dayIndex] ?? 0) / (counts[dayIndex] ?? 1),
+  );
+}
+
+function imputeDeviations(deviations: (number | null)[]): number[] {
+  return deviations.map(
+    (deviation, dayIndex) =>
+      deviation ??
+      ADJACENT_DAY_WEIGHT * ((deviations[dayIndex - 1] ?? 0) + (deviations[dayIndex + 1] ?? 0)),
+  );
+}
 
 function buildFactorSeries(id: TriggerFactor, values: (number | null)[]): FactorSeries | null {
   const recordedValues = values.filter((value) => value !== null);
@@ -29,15 +55,10 @@ function buildFactorSeries(id: TriggerFactor, values: (number | null)[]): Factor
   const lowValues = recordedValues.filter((value) => value <= average);
   if (Math.min(highValues.length, lowValues.length) < MIN_DAYS_PER_LEVEL) return null;
 
-  const getDeviation = (dayIndex: number): number => (values[dayIndex] ?? average) - average;
   return {
     id,
     isRecorded: values.map((value) => value !== null),
-    deviations: values.map((value, dayIndex) =>
-      value === null
-        ? ADJACENT_DAY_WEIGHT * (getDeviation(dayIndex - 1) + getDeviation(dayIndex + 1))
-        : value - average,
-    ),
+    deviations: imputeDeviations(subtractLocalMean(values)),
     contrast: mean(highValues) - mean(lowValues),
   };
 }

@@ -9,8 +9,8 @@ import { createSlopeTest, estimateSlope, type SlopeTest, type SlopeTestResult } 
 import { buildSymptomModel, type SymptomModel } from './symptom-model';
 import type { TriggerPattern } from './trigger-pattern';
 
-/** Below the 5% limit on diaries with a false pattern: real diaries depart from the model. */
-const SIGNIFICANCE_LEVEL = 0.03;
+/** Half of the 5% limit on diaries with a false pattern: real diaries depart from the model. */
+const SIGNIFICANCE_LEVEL = 0.025;
 
 type Finding = Hypothesis & SlopeTestResult;
 
