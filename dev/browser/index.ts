@@ -4,6 +4,7 @@ import { browserDateTimePicker } from './date-time-picker';
 import { browserDeviceLock } from './device-lock';
 import { browserFileSystem } from './file-system';
 import { browserKeyValueStorage } from './key-value-storage';
+import { addPrintPreview, browserPrinter } from './printer';
 import { browserReminders, browserReminderTaps } from './reminders';
 import { browserSharing } from './sharing';
 
@@ -18,10 +19,11 @@ export const browserAdapters: Adapters = {
     ...nativeAdapters.linking,
     openSettings: async () => alert('On a phone, this opens the system settings.'),
   },
+  printer: browserPrinter,
   reminders: browserReminders,
   reminderTaps: browserReminderTaps,
   secureStorage: browserKeyValueStorage,
-  sharing: browserSharing,
+  sharing: addPrintPreview(browserSharing),
   systemAppearance: {
     setColorScheme(scheme) {
       document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;

@@ -10,6 +10,7 @@ import { expoImagePicker } from './image-picker';
 import { expoDeviceStorage } from './key-value-storage';
 import { expoLinking } from './linking';
 import { nativeNetwork } from './network';
+import { expoPrinter } from './printer';
 import { expoReminderTaps } from './reminder-taps';
 import { expoReminders } from './reminders';
 import { expoSecureStorage } from './secure-storage';
@@ -31,6 +32,7 @@ export const nativeAdapters = {
   imagePicker: expoImagePicker,
   linking: expoLinking,
   network: nativeNetwork,
+  printer: expoPrinter,
   reminders: expoReminders,
   reminderTaps: expoReminderTaps,
   secureStorage: expoSecureStorage,

@@ -1,0 +1,67 @@
+import { type ReactNode, useContext } from 'react';
+
+import { Chart } from '@/components/charts/Chart';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { formatDate } from '@/i18n/format';
+import type { SummaryBlock } from '@/i18n/summary/summary-document';
+
+import { ExpandableList } from './ExpandableList';
+import { PhotoGroupView } from './PhotoGroupView';
+import { PresentationContext, SummaryText } from './SummaryText';
+import { TableView } from './TableView';
+
+function BlockBody({ block }: { block: SummaryBlock }): ReactNode {
+  const isPresented = useContext(PresentationContext);
+  switch (block.type) {
+    case 'chart':
+      return isPresented ? (
+        <Chart content={block.chart} height={260} textVariant="body" />
+      ) : (
+        <Chart content={block.chart} />
+      );
+    case 'table':
+      return <TableView title={block.title} table={block} />;
+    case 'photos':
+      return <PhotoGroupView group={block} />;
+    case 'text':
+      return (
+        <ExpandableList
+          title={block.title}
+          items={block.paragraphs}
+          renderItem={(paragraph) => <SummaryText variant="secondary">{paragraph}</SummaryText>}
+        />
+      );
+    case 'notes':
+      return (
+        <ExpandableList
+          title={block.title}
+          items={block.notes}
+          renderItem={({ date, text }) => (
+            <Column>
+              <SummaryText variant="caption" weight="semiBold" color="textSecondary">
+                {formatDate(date, 'dayMonthYear')}
+              </SummaryText>
+              <SummaryText variant="secondary">{text}</SummaryText>
+            </Column>
+          )}
+        />
+      );
+  }
+}
+
+export function BlockCard({ block }: { block: SummaryBlock }): ReactNode {
+  return (
+    <Card>
+      <SummaryText role="heading" variant="body" weight="semiBold">
+        {block.title}
+      </SummaryText>
+      <BlockBody block={block} />
+      {!!block.footnote && (
+        <SummaryText variant="caption" color="textSecondary">
+          {block.footnote}
+        </SummaryText>
+      )}
+    </Card>
+  );
+}

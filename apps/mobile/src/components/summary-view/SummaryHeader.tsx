@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import type { SummaryDocument } from '@/i18n/summary/summary-document';
+
+import { SummaryText } from './SummaryText';
+
+export function SummaryHeader({ content }: { content: SummaryDocument }): ReactNode {
+  const { t } = useTranslation('summaryDocument');
+  return (
+    <>
+      <Card gap="xs">
+        <AppText variant="label" color="textSecondary">
+          {content.title}
+        </AppText>
+        <SummaryText role="heading" variant="title">
+          {content.patientName}
+        </SummaryText>
+        {content.facts.map((fact) => (
+          <SummaryText key={fact} variant="secondary" color="textSecondary">
+            {fact}
+          </SummaryText>
+        ))}
+      </Card>
+      {content.topics.length > 0 && (
+        <Card tone="primary" gap="sm">
+          <AppText role="heading" variant="label" color="textSecondary">
+            {t('topics')}
+          </AppText>
+          {content.topics.map((topic, index) => (
+            <SummaryText key={index} variant="body">{`${index + 1}. ${topic}`}</SummaryText>
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import {
+  FULL_NAME_MAX_LENGTH,
+  summaryDetailsSchema,
+  TOPIC_MAX_LENGTH,
+} from '@psolace/core/summary';
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DateField } from '@/components/ui/DateField';
+import { FieldError } from '@/components/ui/FieldError';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
+import { useSaveSummaryDetails } from '@/hooks/summary/use-summary-options';
+import { useFormDraft } from '@/hooks/use-form-draft';
+import { useProfile } from '@/hooks/use-profile';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useToday } from '@/hooks/use-today';
+import {
+  type DetailsFormData,
+  SUMMARY_DETAILS_DRAFT_KEY,
+} from '@/services/summary/summary-options';
+
+const TOPIC_INDEXES = [0, 1, 2] as const;
+
+interface DetailsFormProps {
+  header: ScreenHeaderProps;
+  formData: DetailsFormData;
+}
+
+export function DetailsForm({ header, formData: { details, draft } }: DetailsFormProps): ReactNode {
+  const { t } = useTranslation(['summary', 'entry', 'common']);
+  const { displayName } = useProfile();
+  const today = useToday();
+  const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
+  const form = useSchemaForm(summaryDetailsSchema, draft ?? details);
+  useFormDraft(form, SUMMARY_DETAILS_DRAFT_KEY);
+  const birthDate = useController({ control: form.control, name: 'birthDate' });
+  const saveMutation = useSaveSummaryDetails();
+
+  function discardDraft(): void {
+    form.reset(details);
+    setIsDraftRestored(false);
+  }
+
+  return (
+    <Screen
+      {...header}
+      footer={
+        <>
+          {saveMutation.isError && <FieldError message={t('common:saveError')} />}
+          <Button
+            label={t('common:save')}
+            loading={saveMutation.isPending || saveMutation.isSuccess}
+            onPress={form.handleSubmit((values) => saveMutation.mutate(values))}
+          />
+        </>
+      }
+    >
+      {isDraftRestored && (
+        <Notice
+          icon="create-outline"
+          message={t('entry:draft.message')}
+          action={{ label: t('entry:draft.discard'), onPress: discardDraft }}
+        />
+      )}
+      <AppText color="textSecondary">{t('details.intro')}</AppText>
+      <Card gap="lg">
+        {TOPIC_INDEXES.map((index) => (
+          <FormTextField
+            key={index}
+            control={form.control}
+            name={`topics.${index}`}
+            label={t(`details.topics.${index}`)}
+            placeholder={index === 0 ? t('details.placeholder') : undefined}
+            lengthLimit={TOPIC_MAX_LENGTH}
+            multiline
+          />
+        ))}
+      </Card>
+      <Section title={t('details.identity')}>
+        <Card gap="lg">
+          <FormTextField
+            control={form.control}
+            name="fullName"
+            label={t('details.fullName')}
+            hint={t('details.fullNameHint', { name: displayName })}
+            lengthLimit={FULL_NAME_MAX_LENGTH}
+            autoComplete="name"
+            autoCapitalize="words"
+          />
+          <DateField
+            label={t('details.birthDate')}
+            value={birthDate.field.value}
+            maxDate={today}
+            error={birthDate.fieldState.error?.message}
+            onChange={birthDate.field.onChange}
+          />
+          {birthDate.field.value !== null && (
+            <Button
+              compact
+              variant="text"
+              label={t('details.removeBirthDate')}
+              onPress={() => birthDate.field.onChange(null)}
+            />
+          )}
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { DateRange } from '@psolace/core/dates';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SummaryView } from '@/components/summary-view/SummaryView';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useDoctorSummary, useSummaryRecords } from '@/hooks/summary/use-summary';
+import { useSummaryOptions } from '@/hooks/summary/use-summary-options';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { navigateBack } from '@/services/navigation';
+
+/** Another person may hold the phone, so every way out of this screen asks first. */
+export function PresentationScreen({ range }: { range: DateRange }): ReactNode {
+  const { t } = useTranslation('summary');
+  const recordsQuery = useSummaryRecords(range);
+  const optionsQuery = useSummaryOptions();
+  const summary = useDoctorSummary(recordsQuery.data, optionsQuery.data);
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const requestEnd = useCallback(() => setIsConfirmingEnd(true), []);
+  useHardwareBack(requestEnd);
+
+  return (
+    <Screen navigation="close" title={t('title')} onNavigate={requestEnd}>
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <StatusBar hidden />
+      <QueryView<unknown>
+        query={recordsQuery.isSuccess ? optionsQuery : recordsQuery}
+        skeletonHeights={[140, 300, 260]}
+      >
+        {() =>
+          summary ? (
+            <SummaryView summary={summary} isPresented />
+          ) : (
+            <EmptyState icon="document-text-outline" title={t('empty.title')} />
+          )
+        }
+      </QueryView>
+      <ConfirmSheet
+        visible={isConfirmingEnd}
+        title={t('present.endTitle')}
+        message={t('present.endMessage')}
+        confirmLabel={t('present.end')}
+        onConfirm={() => {
+          setIsConfirmingEnd(false);
+          navigateBack();
+        }}
+        onClose={() => setIsConfirmingEnd(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { SUMMARY_SECTIONS, type SummarySection } from '@psolace/core/summary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/ListCard';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { toggleItem } from '@/components/ui/toggle-item';
+import { useUpdateSummaryOptions } from '@/hooks/summary/use-summary-options';
+
+interface SectionsSheetProps {
+  sections: SummarySection[];
+  onClose: () => void;
+}
+
+export function SectionsSheet({ sections, onClose }: SectionsSheetProps): ReactNode {
+  const { t } = useTranslation(['summary', 'common']);
+  const updateMutation = useUpdateSummaryOptions();
+
+  function toggleSection(section: SummarySection): void {
+    // The sheet would cover the snackbar that reports a failure.
+    updateMutation.mutate((options) => ({ sections: toggleItem(options.sections, section) }), {
+      onError: onClose,
+    });
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('sections.title')}
+      onClose={onClose}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
+    >
+      <AppText color="textSecondary">{t('sections.intro')}</AppText>
+      <ListCard>
+        {SUMMARY_SECTIONS.map((section) => (
+          <SwitchRow
+            key={section}
+            title={t(`sections.names.${section}`)}
+            subtitle={t(`sections.descriptions.${section}`)}
+            value={sections.includes(section)}
+            onChange={() => toggleSection(section)}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}

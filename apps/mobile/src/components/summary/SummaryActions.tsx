@@ -1,0 +1,41 @@
+import type { DoctorSummary } from '@psolace/core/summary';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Row } from '@/components/ui/Row';
+import { useShareSummary } from '@/hooks/summary/use-summary';
+
+/** Both actions are disabled while `summary` is null. */
+export function SummaryActions({ summary }: { summary: DoctorSummary | null }): ReactNode {
+  const { t } = useTranslation('summary');
+  const shareMutation = useShareSummary();
+
+  return (
+    <>
+      {shareMutation.isError && <FieldError message={t('shareError')} />}
+      <Row wrap>
+        <Button
+          fill
+          variant="secondary"
+          icon="expand-outline"
+          label={t('present.action')}
+          disabled={!summary || shareMutation.isPending}
+          onPress={() =>
+            router.push({ pathname: '/summary/present', params: { ...summary?.range } })
+          }
+        />
+        <Button
+          fill
+          icon="share-outline"
+          label={t('sharePdf')}
+          disabled={!summary}
+          loading={shareMutation.isPending}
+          onPress={() => summary && shareMutation.mutate(summary)}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useToday } from '@/hooks/use-today';
+
+/** Without `onShowAll`, the whole diary is empty. */
+export function SummaryEmptyState({ onShowAll }: { onShowAll?: () => void }): ReactNode {
+  const { t } = useTranslation('summary');
+  const today = useToday();
+  return (
+    <EmptyState
+      icon="document-text-outline"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={
+        onShowAll
+          ? { label: t('empty.showAll'), onPress: onShowAll }
+          : { label: t('empty.logToday'), onPress: () => router.push(`/entry/${today}`) }
+      }
+    />
+  );
+}

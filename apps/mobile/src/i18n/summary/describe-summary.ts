@@ -1,0 +1,111 @@
+import { countDaysInRange } from '@psolace/core/dates';
+import type { DoctorSummary } from '@psolace/core/summary';
+
+import { i18n } from '@/i18n';
+import { formatDate } from '@/i18n/format';
+
+import { describeAnswers, describeTriggers } from './describe-answers';
+import { describeDlqiAnswers, describeDlqiHistory } from './describe-dlqi';
+import { describeFigures } from './describe-figures';
+import { describeFindings, describeFurtherFindings } from './describe-findings';
+import { describePhotoGroup } from './describe-photo-group';
+import { describeCourse, describeFlareEpisodes, describeSymptomTable } from './describe-symptoms';
+import { describeSideEffects, describeTreatments } from './describe-treatments';
+import { formatPeriod } from './format-summary';
+import type { SummaryBlock, SummaryDocument } from './summary-document';
+
+const FIRST_PAGE_TREATMENT_COUNT = 4;
+
+/** Page 1 holds every continuing treatment, and ended ones as far as there is room. */
+function countFirstPageTreatments({ treatments }: DoctorSummary): number {
+  const continuingCount = treatments.filter(({ endDate }) => endDate === null).length;
+  return Math.max(continuingCount, FIRST_PAGE_TREATMENT_COUNT);
+}
+
+function listFacts({ patient, range, loggedDayCount }: DoctorSummary): string[] {
+  const facts = [
+    patient.birthDate &&
+      i18n.t('summaryDocument:birthDate', { date: formatDate(patient.birthDate, 'dayMonthYear') }),
+    i18n.t(`diagnosesInFull.${patient.diagnosis}`),
+    formatPeriod(range),
+    i18n.t('programs:adherence.days', { loggedDayCount, count: countDaysInRange(range) }),
+  ];
+  return facts.filter((fact) => fact !== null);
+}
+
+function listFirstPageBlocks(summary: DoctorSummary): SummaryBlock[] {
+  const { symptoms, range } = summary;
+  const treatments = summary.treatments.slice(0, countFirstPageTreatments(summary));
+  const symptomBlocks: SummaryBlock[] = symptoms
+    ? [describeCourse(symptoms, summary), describeSymptomTable(symptoms, range)]
+    : [
+        {
+          type: 'text',
+          title: i18n.t('summaryDocument:course'),
+          paragraphs: [i18n.t('summaryDocument:noEntries')],
+        },
+      ];
+  return [
+    ...symptomBlocks,
+    describeTreatments(i18n.t('summaryDocument:treatments.title'), treatments, range),
+    describeFindings(summary),
+  ];
+}
+
+function listDetailBlocks(summary: DoctorSummary): SummaryBlock[] {
+  const earlierTreatments = summary.treatments.slice(countFirstPageTreatments(summary));
+  const photoBlocks = summary.photoGroups.map((group): SummaryBlock => ({
+    type: 'photos',
+    title: i18n.t('summaryDocument:photos.title', { spot: describePhotoGroup(group) }),
+    ...group,
+  }));
+  return [
+    describeFlareEpisodes(summary.symptoms?.flareEpisodes ?? []),
+    describeTreatments(
+      i18n.t('summaryDocument:treatments.earlierTitle'),
+      earlierTreatments,
+      summary.range,
+    ),
+    describeSideEffects(summary.sideEffects),
+    describeDlqiHistory(summary),
+    ...describeDlqiAnswers(summary),
+    ...describeFurtherFindings(summary),
+    describeAnswers(i18n.t('summaryDocument:answers.programTitle'), summary.jointAnswers),
+    describeAnswers(i18n.t('summaryDocument:answers.wellbeingTitle'), summary.wellbeing),
+    describeAnswers(i18n.t('summaryDocument:answers.lifestyleTitle'), summary.lifestyle),
+    describeTriggers(summary.triggerPatterns),
+    ...photoBlocks,
+    { type: 'notes', title: i18n.t('summaryDocument:notes'), notes: summary.notes },
+  ];
+}
+
+function hasContent(block: SummaryBlock): boolean {
+  switch (block.type) {
+    case 'table':
+      return block.rows.length > 0;
+    case 'text':
+      return block.paragraphs.length > 0;
+    case 'notes':
+      return block.notes.length > 0;
+    default:
+      return true;
+  }
+}
+
+export function describeSummary(summary: DoctorSummary): SummaryDocument {
+  const attribution = i18n.t('dlqiQuestions:attribution');
+  return {
+    title: i18n.t('summaryDocument:title'),
+    patientName: summary.patient.name,
+    facts: listFacts(summary),
+    topics: summary.topics,
+    figures: describeFigures(summary),
+    figureFootnote:
+      summary.dlqiScores.length > 0
+        ? i18n.t('summaryDocument:figures.dlqiNote', { attribution })
+        : null,
+    firstPageBlocks: listFirstPageBlocks(summary).filter(hasContent),
+    definitions: i18n.t('summaryDocument:definitions'),
+    detailBlocks: listDetailBlocks(summary).filter(hasContent),
+  };
+}

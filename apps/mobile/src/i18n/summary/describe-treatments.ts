@@ -1,0 +1,95 @@
+import type { DateRange } from '@psolace/core/dates';
+import type { SideEffect, TreatmentSummary } from '@psolace/core/summary';
+
+import { i18n } from '@/i18n';
+import { describeSchedule } from '@/i18n/describe-schedule';
+import { formatNumber } from '@/i18n/format';
+
+import { formatDateInRange, formatDayCount, formatPeriod } from './format-summary';
+import type { SummaryBlock, TableCell } from './summary-document';
+
+/** A longer text appears only in the table of side effects. */
+const MAX_INLINE_SIDE_EFFECT_LENGTH = 30;
+
+function describePeriod({ treatment, endDate }: TreatmentSummary, range: DateRange): TableCell {
+  const text = formatDateInRange(treatment.startDate, range);
+  if (endDate === null) return { text };
+  const endText = i18n.t('summaryDocument:treatments.until', {
+    date: formatDateInRange(endDate, range),
+  });
+  return {
+    text: `${text}, ${endText}`,
+    detail: treatment.stopReason && i18n.t(`treatments:stopReasons.${treatment.stopReason}`),
+  };
+}
+
+function describeDoses({ schedule, doseCounts }: TreatmentSummary): TableCell {
+  const { scheduledCount, takenCount, skippedCount, notRecordedCount, unscheduledCount } =
+    doseCounts;
+  if (schedule.type === 'asNeeded' && scheduledCount === 0)
+    return { text: formatNumber(unscheduledCount) };
+
+  const otherCounts = [
+    ['skipped', skippedCount],
+    ['notRecorded', notRecordedCount],
+    ['extra', unscheduledCount],
+  ] as const;
+  return {
+    text:
+      scheduledCount === 0
+        ? i18n.t('summaryDocument:treatments.noDoses')
+        : i18n.t('summaryDocument:treatments.taken', { takenCount, scheduledCount }),
+    detail: otherCounts
+      .filter(([, count]) => count > 0)
+      .map(([name, count]) => i18n.t(`summaryDocument:treatments.${name}`, { count }))
+      .join(', '),
+  };
+}
+
+function describeSideEffectDays(sideEffects: SideEffect[]): string {
+  const [first] = sideEffects;
+  if (!first) return i18n.t('summaryDocument:treatments.noSideEffects');
+  const days = formatDayCount(sideEffects.reduce((sum, { dayCount }) => sum + dayCount, 0));
+  const isInline = sideEffects.length === 1 && first.text.length <= MAX_INLINE_SIDE_EFFECT_LENGTH;
+  return isInline ? `${first.text}, ${days}` : days;
+}
+
+export function describeTreatments(
+  title: string,
+  summaries: TreatmentSummary[],
+  range: DateRange,
+): SummaryBlock {
+  const isCauseAmbiguous = summaries.filter(({ sideEffects }) => sideEffects.length > 0).length > 1;
+  return {
+    type: 'table',
+    title,
+    columns: (['schedule', 'since', 'dosesTaken', 'sideEffects'] as const).map((column) =>
+      i18n.t(`summaryDocument:treatments.${column}`),
+    ),
+    hasTextCells: true,
+    rows: summaries.map((summary) => ({
+      header: { text: summary.treatment.name, detail: summary.treatment.dosage },
+      cells: [
+        { text: describeSchedule(summary.schedule) },
+        describePeriod(summary, range),
+        describeDoses(summary),
+        { text: describeSideEffectDays(summary.sideEffects) },
+      ],
+    })),
+    footnote: isCauseAmbiguous ? i18n.t('summaryDocument:treatments.sideEffectNote') : undefined,
+  };
+}
+
+export function describeSideEffects(sideEffects: SideEffect[]): SummaryBlock {
+  return {
+    type: 'text',
+    title: i18n.t('summaryDocument:sideEffects.title'),
+    paragraphs: sideEffects.map((sideEffect) =>
+      i18n.t('summaryDocument:sideEffects.item', {
+        period: formatPeriod(sideEffect),
+        days: formatDayCount(sideEffect.dayCount),
+        text: sideEffect.text,
+      }),
+    ),
+  };
+}

@@ -1,0 +1,67 @@
+import type { DiaryTables } from '@psolace/core/backup';
+import { addDays, toLocalDate } from '@psolace/core/dates';
+import { buildDiaryTables } from '@psolace/core/testing/backup';
+import { buildDlqiResponse } from '@psolace/core/testing/dlqi';
+import { buildDailyEntries, buildSymptomRatings } from '@psolace/core/testing/entries';
+import { buildNote } from '@psolace/core/testing/notes';
+import { buildBodyPoint, buildPhoto } from '@psolace/core/testing/photos';
+import { buildProgramRun } from '@psolace/core/testing/programs';
+import { buildDose, buildTreatment } from '@psolace/core/testing/treatments';
+
+const DAY_COUNT = 180;
+export const PHOTO_SIZE = { width: 300, height: 400 };
+
+/** Near the length limit: prose, one unbreakable word, and more lines than a page holds. */
+export const LONG_NOTES = [
+  ...Array.from(
+    { length: 6 },
+    (_, index) => `${'The itch kept me awake again. '.repeat(65)}End ${index}.`,
+  ),
+  'W'.repeat(2000),
+  Array.from({ length: 100 }, (_, index) => `Line ${index}`).join('\n'),
+];
+
+/** 180 days with long notes, 12 photos and a full first summary page. */
+export function buildLongDiary(): DiaryTables {
+  const getDate = (dayIndex: number) => addDays(toLocalDate(new Date()), dayIndex - DAY_COUNT);
+  const bodyPoints = [
+    buildBodyPoint(),
+    buildBodyPoint({ side: 'front', x: 0.4, y: 0.7, label: 'Right knee' }),
+  ];
+  const treatments = [
+    'Calcipotriol and betamethasone foam',
+    'Emollient',
+    'Scalp solution',
+    'Tablets',
+  ].map((name, index) =>
+    buildTreatment({ name, dosage: 'As prescribed', startDate: getDate(20 + 35 * index) }),
+  );
+  return buildDiaryTables({
+    dailyEntries: buildDailyEntries(getDate(0), DAY_COUNT, (dayIndex) => ({
+      ...buildSymptomRatings(Math.round(4 + 3 * Math.sin(dayIndex / 9))),
+      jointPain: 3,
+      jointSwelling: dayIndex % 6 === 0,
+      swollenJoints: dayIndex % 6 === 0 ? ['right.knee', 'left.wrist'] : [],
+      highImpactSites: ['scalp', 'nails'],
+      morningStiffnessMinutes: 30,
+    })),
+    treatments,
+    doses: treatments.map((treatment) => buildDose(treatment)),
+    programRuns: [10, 100].map((dayIndex) =>
+      buildProgramRun({ startDate: getDate(dayIndex), status: 'completed' }),
+    ),
+    dlqiResponses: [22, 14].map((total, index) =>
+      buildDlqiResponse({ total, date: getDate(150 * index) }),
+    ),
+    notes: LONG_NOTES.map((text, index) => buildNote({ text, date: getDate(20 * index) })),
+    bodyPoints,
+    photos: Array.from({ length: 12 }, (_, index) =>
+      buildPhoto({
+        ...PHOTO_SIZE,
+        bodyPointId: bodyPoints[index < 7 ? 0 : 1]!.id,
+        date: getDate(14 * index),
+        caption: 'After a week without the cream.',
+      }),
+    ),
+  });
+}

@@ -1,0 +1,1 @@
+export { splitIntoChunks } from './split-into-chunks';
