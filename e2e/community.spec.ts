@@ -155,6 +155,18 @@ test('a block hides a member until it is removed in Settings', async ({ page }) 
   await expect(getCard(page, text)).toBeVisible();
 });
 
+test('the diagnosis filter lists only matching people', async ({ page }) => {
+  const member = await createMember({ diagnosis: 'both' });
+  const otherMember = await createMember({ diagnosis: 'psa' });
+  await openCommunityAs(page, member);
+  await pressControl(page, 'People', 'radio');
+
+  await pressControl(page, 'Both', 'radio');
+
+  await expect(getCard(page, member.name)).toBeVisible();
+  await expect(getCard(page, otherMember.name)).toHaveCount(0);
+});
+
 test('unpublishing hides the Community tab', async ({ page }) => {
   await openCommunityAs(page, await createMember());
 

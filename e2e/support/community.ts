@@ -24,7 +24,7 @@ export function createUniqueName(): string {
 
 /** Creates a verified account with a published profile, through the API alone. */
 export async function createMember(
-  profile: { displayName?: string; bio?: string; email?: string } = {},
+  profile: { displayName?: string; diagnosis?: string; bio?: string; email?: string } = {},
   baseURL = API_URL,
 ): Promise<Member> {
   const { email, password } = createCredentials();
