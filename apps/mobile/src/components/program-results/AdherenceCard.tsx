@@ -17,26 +17,25 @@ interface AdherenceCardProps {
 }
 
 export function AdherenceCard({ run, adherence }: AdherenceCardProps): ReactNode {
-  const { t } = useTranslation(['programs', 'programResults']);
+  const { t } = useTranslation('programResults');
   const isLargeText = useIsLargeText();
   const Container = isLargeText ? Column : Row;
-  const percentText = t('percent', { percent: adherence.percent });
 
   return (
     <Card>
       <Container gap="lg">
         <ScoreRing
-          label={`${t('adherence.title')} ${percentText}`}
-          valueText={percentText}
-          caption={t('programResults:ofDays')}
+          label={describeLoggedDays(adherence)}
+          valueText={String(adherence.loggedDayCount)}
+          caption={t('ofDays', { count: adherence.elapsedDayCount })}
           progress={adherence.percent / 100}
         />
         <Column fill={!isLargeText} gap="sm">
           <RunStatusBadge status={run.status} />
           <Column>
-            <AppText weight="semiBold">{t('adherence.title')}</AppText>
+            <AppText weight="semiBold">{t('adherence', { percent: adherence.percent })}</AppText>
             <AppText variant="secondary" color="textSecondary">
-              {describeLoggedDays(adherence)}
+              {t('adherenceExplanation')}
             </AppText>
           </Column>
         </Column>

@@ -30,7 +30,7 @@ export function YesNoStrip({ label, range, series }: YesNoStripProps): ReactNode
   );
 
   return (
-    <Column accessible gap="xs">
+    <Column accessible gap="sm">
       <ListRow
         title={label}
         subtitle={t('joints.yesDays', { yesCount: countYesDays(series), count: series.length })}

@@ -29,6 +29,8 @@ export function ActiveRunCard({
   const Header = isLargeText ? Column : Row;
   const { dayNumber, weekNumber } = getRunProgress(run, useToday());
   const guide = guides[run.type][weekNumber];
+  // A run that was just started would otherwise open with "0%".
+  const hasAdherence = dayNumber > 1 || adherence.loggedDayCount > 0;
 
   return (
     <Card>
@@ -41,12 +43,14 @@ export function ActiveRunCard({
             {t('progress', { weekNumber, dayNumber })}
           </AppText>
         </Column>
-        <Column accessible align={isLargeText ? 'flex-start' : 'flex-end'}>
-          <AppText variant="title">{t('percent', { percent: adherence.percent })}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('adherence.title')}
-          </AppText>
-        </Column>
+        {hasAdherence && (
+          <Column accessible align={isLargeText ? 'flex-start' : 'flex-end'}>
+            <AppText variant="title">{t('percent', { percent: adherence.percent })}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t('adherence.title')}
+            </AppText>
+          </Column>
+        )}
       </Header>
       <Column gap="sm">
         <RunProgressBar dayNumber={dayNumber} />

@@ -5,13 +5,16 @@ export const programResults = {
     questions: 'This program’s questions',
     guides: 'The guides are yours to keep',
   },
-  ofDays: 'of days',
+  adherence: 'Diary adherence {{percent}}%',
+  adherenceExplanation: 'The share of days that you logged',
+  ofDays_one: 'of {{count}} day',
+  ofDays_other: 'of {{count}} days',
   change: '{{earlier}} → {{later}}',
   noEntries: 'No days were logged during this program, so there are no symptoms to compare.',
   periods: {
     trends: { lower: 'Better', steady: 'Steady', higher: 'Worse' },
     basis:
-      'Averages out of 10, from {{earlierDayCount}} logged days in the first two weeks and {{laterDayCount}} in the last two. A change of less than 1 point counts as steady.',
+      'Averages out of 10, from {{earlierDayCount}} logged days in the first two weeks and {{laterDayCount}} in the last two. A change of less than 1 point, before rounding, counts as steady.',
     missing:
       'A comparison needs at least four weeks, with 7 logged days in the first two weeks and 7 in the last two.',
   },
