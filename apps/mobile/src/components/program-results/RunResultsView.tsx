@@ -6,8 +6,8 @@ import { Section } from '@/components/ui/Section';
 import type { RunReport } from '@/services/programs/run-report';
 
 import { AdherenceCard } from './AdherenceCard';
-import { QualityOfLifeResults } from './QualityOfLifeResults';
 import { JointResults } from './JointResults';
+import { QualityOfLifeResults } from './QualityOfLifeResults';
 import { SkinResults } from './SkinResults';
 import { SymptomResults } from './SymptomResults';
 import { TreatmentResults } from './TreatmentResults';

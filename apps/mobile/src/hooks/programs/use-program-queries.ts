@@ -3,7 +3,7 @@ import type { ProgramRun, WeekNumber } from '@psolace/core/programs';
 import { getTreatmentStatus, type Treatment } from '@psolace/core/treatments';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findEntry, listEntries } from '@/db/repositories/entries';
+import { findEntry } from '@/db/repositories/entries';
 import { findProgramRun } from '@/db/repositories/programs';
 import { listTreatments } from '@/db/repositories/treatments';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
