@@ -1,7 +1,7 @@
-import type { DateRange, LocalDate } from '@psolace/core/dates';
+import type { DateRange } from '@psolace/core/dates';
 import { calculateSkinScore } from '@psolace/core/entries';
 import type { BodyPoint, Photo, PhotoDetails } from '@psolace/core/photos';
-import { between, desc, eq, min } from 'drizzle-orm';
+import { between, desc, eq } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { getCurrentTimestamp } from '@/db/record-fields';
@@ -59,15 +59,6 @@ export async function listPhotoFileUris(database: Database): Promise<string[]> {
   return rows.map((row) => row.fileUri);
 }
 
-export async function hasPhotoInRange(database: Database, range: DateRange): Promise<boolean> {
-  const rows = await database
-    .select({ id: photos.id })
-    .from(photos)
-    .where(between(photos.date, range.startDate, range.endDate))
-    .limit(1);
-  return rows.length > 0;
-}
-
 export async function findLatestPhoto(database: Database): Promise<PhotoWithBodyPoint | null> {
   const [row] = await database
     .select({ photo: photos, bodyPoint: bodyPoints })
@@ -76,11 +67,6 @@ export async function findLatestPhoto(database: Database): Promise<PhotoWithBody
     .orderBy(desc(photos.date), desc(photos.takenAt))
     .limit(1);
   return row ?? null;
-}
-
-export async function findFirstPhotoDate(database: Database): Promise<LocalDate | null> {
-  const [row] = await database.select({ date: min(photos.date) }).from(photos);
-  return row?.date ?? null;
 }
 
 /** Inserts `photo`, and `bodyPoint` with it when this is the point's first photo. */
