@@ -145,6 +145,22 @@ describe('events', () => {
     expect(new Set(eventLabels.map((label) => label.y)).size).toBe(2);
   });
 
+  it('keeps labels above the plot', () => {
+    const { eventLabels, layout } = buildGeometry({
+      events: repeatValue({ date: '2027-01-03', label: 'Started cream' }, 3),
+    });
+
+    expect(Math.max(...eventLabels.map((label) => label.y))).toBeLessThan(layout.plot.top);
+  });
+
+  it('keeps the rule of an event whose label finds no row', () => {
+    const { eventLabels, eventPath } = buildGeometry({
+      events: repeatValue({ date: '2027-01-03', label: 'Started cream' }, 4),
+    });
+
+    expect([countSubpaths(eventPath), eventLabels.length]).toEqual([4, 3]);
+  });
+
   it('truncates a label that fits on neither side', () => {
     const { eventLabels } = buildGeometry({
       events: [{ date: '2027-01-05', label: 'x'.repeat(80) }],

@@ -1,4 +1,3 @@
-import { isDateInRange } from '../dates';
 import {
   BASELINE_OFFSET_EM,
   type DateLabel,
@@ -16,9 +15,9 @@ import {
   scaleValue,
   type TextPosition,
 } from './chart-layout';
-import { listEventLabels, type TextLabel } from './event-labels';
+import { buildEventGeometry, type TextLabel } from './event-geometry';
 import { buildLineGeometry, type LineGeometry } from './line-geometry';
-import { createHorizontalRulePath, createVerticalRulePath } from './shapes';
+import { createHorizontalRulePath } from './shapes';
 
 interface BandGeometry {
   rectangle: { x: number; y: number; width: number; height: number };
@@ -67,26 +66,27 @@ export function buildChartGeometry<Line extends ChartLine, Band extends ChartBan
   size: ChartSize,
 ): ChartGeometry<Line, Band> {
   const { range, axis, lines, bars, bands = [], flareDates = [], events = [] } = data;
-  const layout = createChartLayout(data, size);
-  const { left, right, top, bottom } = layout.plot;
-  const eventsInRange = events.filter((event) => isDateInRange(event.date, range));
+  const fullLayout = createChartLayout(data, size);
+  const eventGeometry = buildEventGeometry(events, fullLayout);
+  const plot = { ...fullLayout.plot, top: fullLayout.plot.top + eventGeometry.height };
+  const layout = { ...fullLayout, plot };
 
   return {
     layout,
     bands: bands.map((band) => ({ ...band, ...buildBandGeometry(band, axis, layout) })),
     gridPath: axis.ticks
-      .map((tick) => createHorizontalRulePath(scaleValue(layout, axis, tick), left, right))
+      .map((tick) =>
+        createHorizontalRulePath(scaleValue(layout, axis, tick), plot.left, plot.right),
+      )
       .join(''),
     barPath: bars ? buildBarPath(bars, 'mean', layout) : '',
     barPeakPath: bars && layout.daysPerBucket > 1 ? buildBarPath(bars, 'max', layout) : '',
-    eventPath: eventsInRange
-      .map((event) => createVerticalRulePath(scaleDate(layout, event.date), top, bottom))
-      .join(''),
+    eventPath: eventGeometry.path,
     lines: lines.map((line) => ({ ...line, ...buildLineGeometry(line, axis, layout) })),
     flarePath: buildFlarePath(flareDates, layout),
     valueLabels: listValueLabels(axis, 'left', layout),
     barValueLabels: bars ? listValueLabels(bars.axis, 'right', layout) : [],
     dateLabels: listDateLabels(layout),
-    eventLabels: listEventLabels(eventsInRange, layout),
+    eventLabels: eventGeometry.labels,
   };
 }

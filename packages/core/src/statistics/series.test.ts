@@ -1,7 +1,16 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { buildSeries } from '../../test/statistics';
-import { calculateMean, findPeak, shiftSeries, sliceSeries } from './series';
+import { addDays, isDateInRange } from '../dates';
+import {
+  calculateMean,
+  countYesDays,
+  findPeak,
+  findValue,
+  shiftSeries,
+  sliceSeries,
+} from './series';
 
 describe('sliceSeries', () => {
   it('includes both ends of the range', () => {
@@ -11,6 +20,23 @@ describe('sliceSeries', () => {
 
     expect(slice).toEqual(buildSeries('2027-01-02', [2, 3]));
   });
+
+  it('equals a filter by date for any series and range', () => {
+    const dates = fc.integer({ min: -3, max: 15 }).map((offset) => addDays('2027-01-01', offset));
+    fc.assert(
+      fc.property(
+        fc.array(fc.option(fc.nat(10))),
+        fc.record({ startDate: dates, endDate: dates }),
+        (values, range) => {
+          const series = buildSeries('2027-01-01', values);
+
+          expect(sliceSeries(series, range)).toEqual(
+            series.filter((point) => isDateInRange(point.date, range)),
+          );
+        },
+      ),
+    );
+  });
 });
 
 describe('shiftSeries', () => {
@@ -18,6 +44,21 @@ describe('shiftSeries', () => {
     const series = buildSeries('2026-12-30', [1, null, 3]);
 
     expect(shiftSeries(series, 2)).toEqual(buildSeries('2027-01-01', [1, null, 3]));
+  });
+});
+
+describe('findValue', () => {
+  it.each([
+    ['2027-01-01', 0],
+    ['2027-01-02', null],
+  ])('reads %s of a series with a 0 and a gap as %s', (date, expectedValue) => {
+    expect(findValue(buildSeries('2027-01-01', [0, null, 3]), date)).toBe(expectedValue);
+  });
+});
+
+describe('countYesDays', () => {
+  it('counts neither no nor unanswered days', () => {
+    expect(countYesDays(buildSeries('2027-01-01', [1, 0, null, 1]))).toBe(2);
   });
 });
 

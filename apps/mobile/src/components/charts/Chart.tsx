@@ -23,6 +23,7 @@ const MAX_LABEL_FONT_SIZE = 18;
 interface ChartProps {
   /** The geometry is rebuilt whenever this object changes, so memoize a long series. */
   content: ChartContent;
+  /** At the default text size. The chart grows with its labels. */
   height?: number;
   /** The size of the labels and the legend. */
   textVariant?: TextVariant;
@@ -33,12 +34,14 @@ interface ChartProps {
 /** A chart over time with its legend. A tap or a horizontal drag shows the values of one day. */
 export function Chart({
   content,
-  height = 170,
+  height: baseHeight = content.events?.length ? 196 : 170,
   textVariant = 'caption',
   opensEntries = false,
 }: ChartProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const fontSize = Math.min(textVariants[textVariant].fontSize * fontScale, MAX_LABEL_FONT_SIZE);
+  const baseFontSize = textVariants[textVariant].fontSize;
+  const fontSize = Math.min(baseFontSize * fontScale, MAX_LABEL_FONT_SIZE);
+  const height = (baseHeight * fontSize) / baseFontSize;
   const [width, setWidth] = useState(0);
   const [touchedDate, setTouchedDate] = useState<LocalDate | null>(null);
   const selectedDate =

@@ -47,7 +47,7 @@ export const ChartLabels = memo(function ChartLabels({
       ))}
       {geometry.eventLabels.map(({ text, ...position }, index) => (
         <G key={index}>
-          {/* The outline keeps the label legible where a line runs behind it. */}
+          {/* The outline keeps the label legible where the rule of another event crosses it. */}
           <Text {...position} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
             {text}
           </Text>

@@ -18,7 +18,7 @@ export function ChartLinePaths({ line, fillsArea }: ChartLinePathsProps): ReactN
   const color = colors[LINE_COLORS[line.variant]];
   return (
     <G>
-      {fillsArea && (
+      {fillsArea && line.areaPath !== '' && (
         <>
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">

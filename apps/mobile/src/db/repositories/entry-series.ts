@@ -17,32 +17,44 @@ function buildRangeCondition({ startDate, endDate }: DateRange): SQL {
 }
 
 /**
- * Selects `fields` of the entries in `range`, oldest first, as one JSON value. For ten years of
- * entries, parsing it is several times faster than transferring and mapping each cell.
+ * Returns the date and `columns` of each entry in `range`, oldest first. The rows travel as one JSON
+ * value: for ten years, that is several times faster than transferring and mapping each cell.
  */
-async function selectAsJson<Row>(
+async function selectTuples<Values extends unknown[]>(
   database: Database,
-  fields: Record<keyof Row, SQLWrapper>,
+  columns: { [Index in keyof Values]: SQLWrapper },
   range: DateRange,
-): Promise<Row[]> {
-  const pairs = Object.entries<SQLWrapper>(fields).map(([key, value]) => sql`${key}, ${value}`);
-  const row = sql`json_object(${sql.join(pairs, sql`, `)})`;
+): Promise<[LocalDate, ...Values][]> {
+  const tuple = sql`json_array(${sql.join([dailyEntries.date, ...columns], sql`, `)})`;
   const [result] = await database
-    .select({ json: sql<string>`json_group_array(${row} order by ${dailyEntries.date})` })
+    .select({ json: sql<string>`json_group_array(${tuple})` })
     .from(dailyEntries)
     .where(buildRangeCondition(range));
-  return result ? (JSON.parse(result.json) as Row[]) : [];
+  const tuples = JSON.parse(result?.json ?? '[]') as [LocalDate, ...Values][];
+  // An ORDER BY inside the aggregate would double the time of the query.
+  return tuples.sort((first, second) => (first[0] < second[0] ? -1 : 1));
 }
 
 /** Returns the symptom columns of the entries in `range`, oldest first. */
-export function listSymptomEntries(database: Database, range: DateRange): Promise<SymptomEntry[]> {
-  const { date, redness, scaling, itching, skinPain, jointPain } = dailyEntries;
-  const jointSwelling = sql`json(iif(${dailyEntries.jointSwelling}, 'true', 'false'))`;
-  return selectAsJson<SymptomEntry>(
+export async function listSymptomEntries(
+  database: Database,
+  range: DateRange,
+): Promise<SymptomEntry[]> {
+  const { redness, scaling, itching, skinPain, jointPain, jointSwelling } = dailyEntries;
+  const tuples = await selectTuples<[number, number, number, number, number, 0 | 1]>(
     database,
-    { date, redness, scaling, itching, skinPain, jointPain, jointSwelling },
+    [redness, scaling, itching, skinPain, jointPain, jointSwelling],
     range,
   );
+  return tuples.map((tuple) => ({
+    date: tuple[0],
+    redness: tuple[1],
+    scaling: tuple[2],
+    itching: tuple[3],
+    skinPain: tuple[4],
+    jointPain: tuple[5],
+    jointSwelling: tuple[6] === 1,
+  }));
 }
 
 export async function countAnswers(database: Database, range: DateRange): Promise<AnswerCounts> {
@@ -68,24 +80,18 @@ async function getAnswerSeries(
   range: DateRange,
 ): Promise<Series> {
   // SQLite stores yes and no as 1 and 0, and a multiple choice as a JSON array.
-  const rows = await selectAsJson<{ date: LocalDate; answer: DailyEntry[AnswerSeriesName] }>(
-    database,
-    { date: dailyEntries.date, answer: sql`json(${dailyEntries[name]})` },
-    range,
-  );
-  return rows.flatMap(({ date, answer }) => {
+  const column = sql`json(${dailyEntries[name]})`;
+  const tuples = await selectTuples<[DailyEntry[AnswerSeriesName]]>(database, [column], range);
+  return tuples.flatMap(([date, answer]) => {
     const value = toSeriesValue(answer);
     return value === null ? [] : { date, value };
   });
 }
 
 async function getTagSeries(database: Database, tag: string, range: DateRange): Promise<Series> {
-  const rows = await selectAsJson<{ date: LocalDate; tags: string[] }>(
-    database,
-    { date: dailyEntries.date, tags: sql`json(${dailyEntries.triggerTags})` },
-    range,
-  );
-  return rows.map(({ date, tags }) => ({ date, value: Number(tags.includes(tag)) }));
+  const column = sql`json(${dailyEntries.triggerTags})`;
+  const tuples = await selectTuples<[string[]]>(database, [column], range);
+  return tuples.map(([date, tags]) => ({ date, value: Number(tags.includes(tag)) }));
 }
 
 /** A tag's series is 1 on the days that have the tag and 0 on the other logged days. */

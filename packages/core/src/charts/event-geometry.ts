@@ -1,0 +1,86 @@
+import { countDaysBetween, isDateInRange } from '../dates';
+import type { ChartEvent } from './chart-data';
+import { CHARACTER_WIDTH_EM, type ChartLayout, scaleDate, type TextPosition } from './chart-layout';
+import { createVerticalRulePath } from './shapes';
+
+const MAX_ROW_COUNT = 3;
+
+export interface TextLabel extends TextPosition {
+  text: string;
+}
+
+interface EventGeometry {
+  path: string;
+  labels: TextLabel[];
+  /** The height of the rows in use. */
+  height: number;
+}
+
+interface LabelBox extends Omit<TextLabel, 'y'> {
+  left: number;
+  right: number;
+}
+
+function truncateText(text: string, maxLength: number): string {
+  const characters = Array.from(text);
+  if (characters.length <= maxLength) return text;
+  return `${characters
+    .slice(0, Math.max(0, maxLength - 1))
+    .join('')
+    .trimEnd()}…`;
+}
+
+/** Puts `label` on the right of its rule, or on the left where more of it fits there. */
+function fitLabel(label: string, ruleX: number, { plot, fontSize }: ChartLayout): LabelBox {
+  const characterWidth = fontSize * CHARACTER_WIDTH_EM;
+  const gap = fontSize * 0.4;
+  const leftSpace = ruleX - gap - plot.left;
+  const rightSpace = plot.right - ruleX - gap;
+  const isOnRight = rightSpace >= Math.min(leftSpace, label.length * characterWidth);
+  const text = truncateText(
+    label,
+    Math.floor((isOnRight ? rightSpace : leftSpace) / characterWidth),
+  );
+  const width = text.length * characterWidth + gap;
+  return isOnRight
+    ? { text, x: ruleX + gap, textAnchor: 'start', left: ruleX, right: ruleX + width }
+    : { text, x: ruleX - gap, textAnchor: 'end', left: ruleX - width, right: ruleX };
+}
+
+/**
+ * Lays the labels out in rows at the top of the chart, where they cover no data. The newest events
+ * go first; an event that finds no free row keeps its rule and has no label.
+ */
+export function buildEventGeometry(
+  events: readonly ChartEvent[],
+  layout: ChartLayout,
+): EventGeometry {
+  const { range, plot, fontSize } = layout;
+  const rowHeight = fontSize * 1.25;
+  const rows = Array.from({ length: MAX_ROW_COUNT }, (): LabelBox[] => []);
+  const geometry: EventGeometry = { path: '', labels: [], height: 0 };
+  const newestFirst = events
+    .filter((event) => isDateInRange(event.date, range))
+    .sort((first, second) => countDaysBetween(first.date, second.date));
+
+  for (const event of newestFirst) {
+    const ruleX = scaleDate(layout, event.date);
+    const box = fitLabel(event.label, ruleX, layout);
+    const row = rows.find((boxes) =>
+      boxes.every(({ left, right }) => right <= box.left || left >= box.right),
+    );
+    const rowTop = rowHeight * (row ? rows.indexOf(row) : MAX_ROW_COUNT);
+    geometry.path += createVerticalRulePath(ruleX, rowTop, plot.bottom);
+    if (!row) continue;
+
+    row.push(box);
+    geometry.labels.push({
+      text: box.text,
+      x: box.x,
+      y: rowTop + fontSize,
+      textAnchor: box.textAnchor,
+    });
+    geometry.height = Math.max(geometry.height, rowTop + rowHeight);
+  }
+  return geometry;
+}
