@@ -11,7 +11,6 @@ import {
   type ChartLayout,
   type ChartSize,
   createChartLayout,
-  scaleDate,
   scaleValue,
   type TextPosition,
 } from './chart-layout';
@@ -65,7 +64,7 @@ export function buildChartGeometry<Line extends ChartLine, Band extends ChartBan
   data: ChartData<Line, Band>,
   size: ChartSize,
 ): ChartGeometry<Line, Band> {
-  const { range, axis, lines, bars, bands = [], flareDates = [], events = [] } = data;
+  const { axis, lines, bars, bands = [], flareDates = [], events = [] } = data;
   const fullLayout = createChartLayout(data, size);
   const eventGeometry = buildEventGeometry(events, fullLayout);
   const plot = { ...fullLayout.plot, top: fullLayout.plot.top + eventGeometry.height };

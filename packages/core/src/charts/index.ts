@@ -8,13 +8,7 @@ export type {
   ValueAxis,
 } from './chart-data';
 export { buildChartGeometry, type ChartGeometry } from './chart-geometry';
-export {
-  type ChartLayout,
-  type ChartSize,
-  scaleDate,
-  scaleValue,
-  type TextPosition,
-} from './chart-layout';
+export { type ChartLayout, scaleDate, scaleValue, type TextPosition } from './chart-layout';
 export { findAdjacentDates, findDateAtPosition } from './date-selection';
 export type { LineGeometry } from './line-geometry';
 export { buildMonthGeometry } from './month-geometry';

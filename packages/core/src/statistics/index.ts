@@ -25,8 +25,6 @@ export {
   getTrend,
   MIN_PERIOD_DAY_COUNT,
   type PeriodComparison,
-  type PeriodMean,
-  type Trend,
 } from './period-comparison';
 export {
   calculateMean,

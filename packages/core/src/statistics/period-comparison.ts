@@ -9,7 +9,7 @@ const TREND_THRESHOLD = 1;
 // Scores are multiples of 0.2, so a change of exactly 1 can evaluate to 0.9999999999999996.
 const ROUNDING_TOLERANCE = 1e-9;
 
-export interface PeriodMean {
+interface PeriodMean {
   range: DateRange;
   mean: number;
   /** The number of days in `range` that have a value. */
@@ -21,7 +21,7 @@ export interface PeriodComparison {
   later: PeriodMean;
 }
 
-export type Trend = 'lower' | 'steady' | 'higher';
+type Trend = 'lower' | 'steady' | 'higher';
 
 function calculatePeriodMean(series: Series, range: DateRange): PeriodMean | null {
   const points = sliceSeries(series, range);
