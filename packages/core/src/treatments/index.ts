@@ -7,12 +7,7 @@ export {
   getEnclosingDueRange,
   matchDoseSlots,
 } from './dose-matching';
-export {
-  type DoseSlot,
-  findNextUnrecordedDate,
-  listDoseSlots,
-  listUpcomingDoses,
-} from './dose-slots';
+export { findNextUnrecordedDate, listDoseSlots, listUpcomingDoses } from './dose-slots';
 export { createDoseValues, type DoseAnswer } from './dose-values';
 export { listNextDueDates, listSlotIndexes } from './due-dates';
 export type { Schedule, ScheduleRevision } from './schedule';
@@ -69,5 +64,4 @@ export {
   getTreatmentPeriod,
   getTreatmentStatus,
   listTreatmentEvents,
-  type TreatmentStatus,
 } from './treatment-period';

@@ -13,7 +13,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
-import { useTreatmentDays } from '@/hooks/treatments/use-treatments';
+import { useTreatmentDays } from '@/hooks/treatments/use-treatment-days';
 import type { TreatmentDay } from '@/services/treatments/treatment-days';
 
 import { AsNeededRow } from './doses/AsNeededRow';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
-import { useTreatmentDays } from '@/hooks/treatments/use-treatments';
+import { useTreatmentDays } from '@/hooks/treatments/use-treatment-days';
 import { useToday } from '@/hooks/use-today';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/format';

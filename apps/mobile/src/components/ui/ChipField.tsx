@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip } from './Chip';
 import { Column } from './Column';
@@ -18,6 +19,8 @@ interface ChipFieldProps<Value> {
     accessibilityLabel?: string;
     disabled?: boolean;
   }[];
+  /** Aligns short labels in columns. In points at the default text size. */
+  minChipWidth?: number;
   checkedValues: readonly (Value | null)[];
   onPress: (value: Value) => unknown;
 }
@@ -29,21 +32,24 @@ export function ChipField<Value>({
   error,
   role,
   options,
+  minChipWidth = 0,
   checkedValues,
   onPress,
 }: ChipFieldProps<Value>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Column gap="sm">
       <FieldLabel label={label} hint={hint} />
       <Row wrap role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
         {options.map(({ value, ...chipProps }) => (
-          <Chip
-            key={chipProps.label}
-            {...chipProps}
-            role={role}
-            checked={checkedValues.includes(value)}
-            onPress={() => onPress(value)}
-          />
+          <Column key={chipProps.label} style={{ minWidth: minChipWidth * fontScale }}>
+            <Chip
+              {...chipProps}
+              role={role}
+              checked={checkedValues.includes(value)}
+              onPress={() => onPress(value)}
+            />
+          </Column>
         ))}
       </Row>
       <FieldError message={error} />

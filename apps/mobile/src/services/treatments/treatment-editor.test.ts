@@ -54,6 +54,14 @@ describe('saveEditorValues', () => {
     ]);
   });
 
+  it('restarts on the day after a dose that is already recorded', async () => {
+    await database.insert(doses).values(buildDose(treatment, { date: TODAY }));
+
+    await saveEditor('restart');
+
+    expect((await listTreatments(database)).at(-1)?.startDate).toBe('2027-01-10');
+  });
+
   it('deletes the draft of another mode of the same treatment', async () => {
     await saveDraft(database, scheduleDraftKey, { name: treatment.name });
 

@@ -57,19 +57,22 @@ function createEditorSetup(
   today: LocalDate,
 ): EditorSetup {
   const stored = { treatment, hasDoses: doses.length > 0 };
+  const earliestDate = getEarliestChangeDate(treatment, doses, today);
   if (mode === 'schedule') {
-    const minAnchorDate = getEarliestChangeDate(treatment, doses, today);
-    const change = getDefaultScheduleChange(treatment, minAnchorDate);
+    const change = getDefaultScheduleChange(treatment, earliestDate);
     return {
       stored,
       initialValues: toTreatmentDraft(treatment, change),
-      limits: { minAnchorDate },
+      limits: { minAnchorDate: earliestDate },
     };
   }
 
   const values = toTreatmentDraft(treatment, getLatestScheduleRevision(treatment));
   if (mode === 'restart') {
-    return { initialValues: { ...values, startDate: today, anchorDate: today }, limits: {} };
+    return {
+      initialValues: { ...values, startDate: earliestDate, anchorDate: earliestDate },
+      limits: {},
+    };
   }
   const maxStartDate = getMaxStartDate(treatment, stored.hasDoses);
   return { stored, initialValues: values, limits: { maxStartDate } };

@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '@psolace/core/dates';
+import { countDaysInRange, getEarlierDate, type LocalDate } from '@psolace/core/dates';
 import {
   compareTreatmentDlqi,
   compareTreatmentSymptoms,
@@ -24,8 +24,8 @@ import { findTreatment } from '@/db/repositories/treatments';
 import { refreshActiveRun } from '@/services/programs/program-runs';
 
 export interface TreatmentHistory {
-  /** From the start to the end or today. */
-  period: DateRange;
+  /** The number of days that `doseCounts` covers. */
+  countedDayCount: number;
   doseCounts: DoseCounts;
   /** Newest first. */
   doseItems: DoseItem[];
@@ -54,8 +54,10 @@ async function loadTreatmentHistory(
   const comparedRange = { ...getBaselineRange(period), endDate: period.endDate };
   const entries = await listSymptomEntries(database, comparedRange);
   const responses = await listDlqiResponses(database, comparedRange);
+  const { anchorDate } = treatment.scheduleRevisions[0];
+  const firstCountedDate = getEarlierDate(anchorDate, doses[0]?.date ?? period.endDate);
   return {
-    period,
+    countedDayCount: countDaysInRange({ ...period, startDate: firstCountedDate }),
     doseCounts: countDoses(treatment, doses, period, today),
     doseItems: listDoseItems(treatment, doses, period).reverse(),
     sideEffectNotes: await listSideEffectNotes(database, period),

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useTreatmentDays } from '@/hooks/treatments/use-treatments';
+import { useTreatmentDays } from '@/hooks/treatments/use-treatment-days';
 import { useToday } from '@/hooks/use-today';
 
 export default function TreatmentsScreen(): ReactNode {

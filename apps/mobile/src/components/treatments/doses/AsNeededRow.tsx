@@ -14,13 +14,13 @@ import { InjectionSitePrompt } from './InjectionSitePrompt';
 export function AsNeededRow({ day }: { day: TreatmentDay }): ReactNode {
   const { t } = useTranslation('doses');
   const { treatment, date, items } = day;
-  const lastItem = items.at(-1);
+  const newItem = createUnscheduledItem(date);
   const saveMutation = useSaveDose();
 
   const logDose = (): void =>
     saveMutation.mutate({
       treatment,
-      item: createUnscheduledItem(date),
+      item: newItem,
       answer: { status: 'taken' },
     });
 
@@ -42,7 +42,7 @@ export function AsNeededRow({ day }: { day: TreatmentDay }): ReactNode {
           />
         }
       />
-      {lastItem && <InjectionSitePrompt day={day} item={lastItem} />}
+      <InjectionSitePrompt day={day} item={items.at(-1) ?? newItem} />
     </Column>
   );
 }

@@ -39,6 +39,7 @@ export function DoseFields({ treatment, item, form, data }: DoseFieldsProps): Re
       {!!item?.dueDate && (
         <Column gap="sm">
           <FieldLabel
+            hint={treatment.dosage ?? undefined}
             label={addSlotName(
               t('dueOn', { date: formatDay(item.dueDate, today, 'longDay') }),
               treatment,

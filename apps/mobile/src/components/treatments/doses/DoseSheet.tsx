@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDoseForm } from '@/hooks/treatments/use-dose-form';
+import { type DoseForm, useDoseForm } from '@/hooks/treatments/use-dose-form';
 
 import { DoseFields } from './DoseFields';
-import { ScheduleShiftSheet } from './ScheduleShiftSheet';
+import { ScheduleShiftChoice } from './ScheduleShiftChoice';
 
 interface DoseSheetProps {
   treatment: Treatment;
@@ -19,39 +19,44 @@ interface DoseSheetProps {
 }
 
 export function DoseSheet({ treatment, item, onClose }: DoseSheetProps): ReactNode {
-  const { t } = useTranslation(['doses', 'common']);
+  const { t } = useTranslation('doses');
   const form = useDoseForm(treatment, item, onClose);
 
+  if (form.pendingShift) {
+    return (
+      <Sheet visible title={t('shift.title')} onClose={form.cancelShift}>
+        <ScheduleShiftChoice shift={form.pendingShift} onChoose={form.saveDose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       visible
       title={item ? treatment.name : t('log')}
       onClose={onClose}
-      footer={
-        <>
-          {form.hasSaveError && <Notice tone="error" message={t('common:changeError')} />}
-          <Button
-            label={t('common:save')}
-            loading={form.isSaving}
-            disabled={!form.query.isSuccess || form.query.isFetching}
-            onPress={form.submitDose}
-          />
-          {form.removeDose && (
-            <Button variant="danger" label={t('form.remove')} onPress={form.removeDose} />
-          )}
-        </>
-      }
+      footer={<DoseActions form={form} />}
     >
       <QueryView query={form.query} skeletonHeights={[80]}>
         {(data) => <DoseFields treatment={treatment} item={item} form={form} data={data} />}
       </QueryView>
-      {form.pendingShift && (
-        <ScheduleShiftSheet
-          shift={form.pendingShift}
-          onChoose={form.saveDose}
-          onClose={form.cancelShift}
-        />
-      )}
     </Sheet>
+  );
+}
+
+function DoseActions({ form }: { form: DoseForm }): ReactNode {
+  const { t } = useTranslation(['doses', 'common']);
+  return (
+    <>
+      {form.hasSaveError && <Notice tone="error" message={t('common:changeError')} />}
+      <Button
+        label={t('common:save')}
+        loading={form.isSaving}
+        disabled={!form.query.isSuccess || form.query.isFetching}
+        onPress={form.submitDose}
+      />
+      {form.removeDose && (
+        <Button variant="danger" label={t('form.remove')} onPress={form.removeDose} />
+      )}
+    </>
   );
 }

@@ -13,6 +13,7 @@ import { formatNumber } from '@/i18n/format';
 import type { ScheduleFieldsProps } from './schedule-fields-props';
 
 const LAST_LOADING_WEEK = 16;
+const WEEK_CHIP_WIDTH = 56;
 const INTERVAL_UNITS = ['weeks', 'days'] as const;
 const INTERVAL_RANGES = {
   weeks: SCHEDULE_RANGES.weekCount,
@@ -54,6 +55,7 @@ export function IntervalFields({ draft, invalidPaths, onChange }: ScheduleFields
             accessibilityLabel: t('loadingWeek', { week }),
             disabled: week === 0,
           }))}
+          minChipWidth={WEEK_CHIP_WIDTH}
           checkedValues={[0, ...draft.loadingWeeks]}
           onPress={(week) => onChange({ loadingWeeks: toggleItem(draft.loadingWeeks, week) })}
         />

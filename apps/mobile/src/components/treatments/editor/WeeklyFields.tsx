@@ -11,6 +11,8 @@ import { listWeekdayNames } from '@/i18n/describe-schedule';
 
 import type { ScheduleFieldsProps } from './schedule-fields-props';
 
+const WEEKDAY_CHIP_WIDTH = 72;
+
 export function WeeklyFields({ draft, invalidPaths, onChange }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation('schedules');
   const range = SCHEDULE_RANGES.weekCount;
@@ -72,6 +74,7 @@ function WeekdayField({ label, isInvalid, weekdays, onChange }: WeekdayFieldProp
         label: shortName,
         accessibilityLabel: name,
       }))}
+      minChipWidth={WEEKDAY_CHIP_WIDTH}
       checkedValues={weekdays}
       onPress={(weekday) => onChange(toggleItem(weekdays, weekday))}
     />

@@ -1,4 +1,3 @@
-import { countDaysInRange } from '@psolace/core/dates';
 import { type DoseItem, getDoseItemKey, type Treatment } from '@psolace/core/treatments';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -23,11 +22,11 @@ interface DosesSectionProps {
 
 export function DosesSection({ treatment, history }: DosesSectionProps): ReactNode {
   const { t } = useTranslation('doses');
-  const { period, doseCounts, doseItems } = history;
+  const { countedDayCount, doseCounts, doseItems } = history;
   const [editedItem, setEditedItem] = useState<DoseItem | null>(null);
 
   return (
-    <Section title={t('history.title', { count: countDaysInRange(period) })}>
+    <Section title={t('history.title', { count: countedDayCount })}>
       {doseCounts.scheduledCount + doseCounts.unscheduledCount > 0 && (
         <DoseCountTiles counts={doseCounts} />
       )}
