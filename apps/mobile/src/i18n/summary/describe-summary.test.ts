@@ -1,0 +1,131 @@
+import type { SummaryRecords } from '@psolace/core/summary';
+import { buildDlqiResponse } from '@psolace/core/testing/dlqi';
+import {
+  buildDailyEntries,
+  buildDailyEntry,
+  buildSymptomRatings,
+} from '@psolace/core/testing/entries';
+import { buildProgramRun } from '@psolace/core/testing/programs';
+import { buildSummary } from '@psolace/core/testing/summary';
+import { buildDose, buildTreatment } from '@psolace/core/testing/treatments';
+
+import { describeSummary } from './describe-summary';
+
+function describeRecords(records: Partial<SummaryRecords>) {
+  return describeSummary(buildSummary(records));
+}
+
+function getFirstPageText(records: Partial<SummaryRecords>): string {
+  return JSON.stringify(describeRecords(records).firstPageBlocks);
+}
+
+function getDoseCell(records: Partial<SummaryRecords>) {
+  const table = describeRecords(records).firstPageBlocks.find((block) => block.type === 'table');
+  return table?.rows[0]?.cells[table.columns.indexOf('Doses taken')];
+}
+
+describe('describeSummary figures', () => {
+  it('compares the first and the last 14 days', () => {
+    const entries = buildDailyEntries('2026-11-15', 56, (index) =>
+      buildSymptomRatings(index < 14 ? 5 : 2),
+    );
+
+    expect(describeRecords({ entries }).figures[0]?.value).toBe('5.0 → 2.0');
+  });
+
+  it('gives the average when the two periods would overlap', () => {
+    const entries = buildDailyEntries('2026-12-20', 21, () => buildSymptomRatings(3));
+
+    expect(describeRecords({ entries }).figures[0]).toEqual({
+      value: '3.0',
+      label: 'Average score, 0–10',
+    });
+  });
+
+  it('gives the DLQI totals with their bands', () => {
+    const dlqiResponses = [16, 12, 7].map((total) => buildDlqiResponse({ total }));
+
+    expect(describeRecords({ dlqiResponses }).figures).toMatchObject([
+      { value: '16 → 7', detail: 'Very large effect → Moderate effect' },
+    ]);
+  });
+
+  it('credits the DLQI beside its score', () => {
+    const { figureFootnote } = describeRecords({ dlqiResponses: [buildDlqiResponse()] });
+
+    expect(figureFootnote).toMatch(/Finlay and Khan.*adapted/);
+  });
+});
+
+describe('describeSummary treatments', () => {
+  it('tells skipped doses from unrecorded ones', () => {
+    const treatment = buildTreatment({ startDate: '2027-01-05' });
+    const doses = [
+      buildDose(treatment),
+      buildDose(treatment, { date: '2027-01-06', status: 'skipped' }),
+    ];
+
+    expect(getDoseCell({ treatments: [treatment], doses })).toEqual({
+      text: '1 of 4',
+      detail: '1 skipped, 2 not recorded',
+    });
+  });
+
+  it('gives an as-needed treatment no number of due doses', () => {
+    const treatment = buildTreatment({ schedule: { type: 'asNeeded' } });
+    const doses = [buildDose(treatment, { dueDate: null })];
+
+    expect(getDoseCell({ treatments: [treatment], doses })).toEqual({ text: '1' });
+  });
+
+  it('keeps every continuing treatment on page 1', () => {
+    const treatments = Array.from({ length: 6 }, () => buildTreatment());
+
+    expect(getFirstPageText({ treatments }).match(/Evening cream/g)).toHaveLength(6);
+  });
+
+  it('moves ended treatments beyond the fourth to a later page', () => {
+    const treatments = Array.from({ length: 5 }, () =>
+      buildTreatment({ stopDate: '2027-01-06', stopReason: 'improved' }),
+    );
+
+    expect(describeRecords({ treatments }).detailBlocks).toMatchObject([
+      { title: 'Earlier treatments', rows: [{}] },
+    ]);
+  });
+});
+
+describe('describeSummary findings', () => {
+  it('labels adherence as diary adherence, with the days logged', () => {
+    const programRuns = [buildProgramRun({ type: 'my_psoriasis', startDate: '2027-01-06' })];
+
+    expect(getFirstPageText({ programRuns, entryDates: ['2027-01-06'] })).toContain(
+      'My psoriasis, day 4 of 56: diary adherence 25% (1 of 4 days logged).',
+    );
+  });
+
+  it.each([
+    [{ bodySurfaceAreaPercent: 4.5 }, /Affected area: 4.5% on/],
+    [{ highImpactSites: [] }, /High-impact sites on [^:]+: none/],
+    [{ morningStiffnessMinutes: 30 }, /Morning stiffness: 30 min on average/],
+  ])('puts the answer %j on page 1', (answer, expectedText) => {
+    expect(getFirstPageText({ entries: [buildDailyEntry(answer)] })).toMatch(expectedText);
+  });
+
+  it('mentions no question that was never answered', () => {
+    expect(getFirstPageText({ entries: [buildDailyEntry()] })).not.toMatch(/area|sites|stiffness/);
+  });
+
+  it('gives the reason of a flare episode', () => {
+    const { detailBlocks } = describeRecords({
+      entries: [buildDailyEntry({ jointSwelling: true })],
+    });
+
+    expect(detailBlocks).toMatchObject([
+      {
+        title: 'Flare episodes',
+        rows: [{ cells: [{ text: '1' }, { text: '0.0' }, { text: 'Joint swelling' }] }],
+      },
+    ]);
+  });
+});
