@@ -1,15 +1,17 @@
 import type { DiaryTables } from '@psolace/core/backup';
 import { addDays, toLocalDate } from '@psolace/core/dates';
+import { parseSummaryOptions } from '@psolace/core/summary';
 import { buildDiaryTables } from '@psolace/core/testing/backup';
 import { buildDlqiResponse } from '@psolace/core/testing/dlqi';
 import { buildDailyEntries, buildSymptomRatings } from '@psolace/core/testing/entries';
 import { buildNote } from '@psolace/core/testing/notes';
 import { buildBodyPoint, buildPhoto } from '@psolace/core/testing/photos';
 import { buildProgramRun } from '@psolace/core/testing/programs';
+import { buildStoredRecord } from '@psolace/core/testing/records';
 import { buildDose, buildTreatment } from '@psolace/core/testing/treatments';
 
 const DAY_COUNT = 180;
-export const PHOTO_SIZE = { width: 300, height: 400 };
+const PHOTO_SIZE = { width: 300, height: 400 };
 
 /** Near the length limit: prose, one unbreakable word, and more lines than a page holds. */
 export const LONG_NOTES = [
@@ -36,7 +38,12 @@ export function buildLongDiary(): DiaryTables {
   ].map((name, index) =>
     buildTreatment({ name, dosage: 'As prescribed', startDate: getDate(20 + 35 * index) }),
   );
+  const options = {
+    ...parseSummaryOptions(null),
+    topics: ['The itch wakes me.', 'My knee swells.', 'The foam stings.'],
+  };
   return buildDiaryTables({
+    preferences: [{ ...buildStoredRecord(), key: 'summaryOptions', value: options }],
     dailyEntries: buildDailyEntries(getDate(0), DAY_COUNT, (dayIndex) => ({
       ...buildSymptomRatings(Math.round(4 + 3 * Math.sin(dayIndex / 9))),
       jointPain: 3,

@@ -16,7 +16,8 @@ export interface PdfPage {
   height: number;
   text: string;
   textBoxes: Box[];
-  imageBoxes: Box[];
+  /** An image that a page break splits counts on both pages. */
+  imageCount: number;
 }
 
 export interface SharedPdf {
@@ -40,7 +41,7 @@ async function readPdfPages(bytes: Uint8Array): Promise<PdfPage[]> {
         height,
         text: text.replace(PAGE_NUMBER_PATTERN, '').replace(/\s+/g, ' ').trim(),
         textBoxes: items[index]!.filter(({ str }) => str.trim() && !PAGE_NUMBER_PATTERN.test(str)),
-        imageBoxes: (await extractImages(pdf, index + 1)).map(({ bounds }) => bounds),
+        imageCount: (await extractImages(pdf, index + 1)).length,
       };
     }),
   );

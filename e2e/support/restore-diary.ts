@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createBackupWriter, type DiaryTables } from '@psolace/core/backup';
 
+import { listPhotoPaths } from '@/services/backup/photo-transfer';
+
 import { createCredentials, submitCredentials, waitForToday } from './accounts';
 import { chooseExportFile } from './backup';
 import { pressControl } from './controls';
@@ -12,7 +14,8 @@ export async function restoreDiary(page: Page, tables: DiaryTables): Promise<voi
   const writer = createBackupWriter((bytes) => chunks.push(bytes));
   writer.addDocument({ exportedAt: new Date().toISOString(), tables }, '.');
   for (const photo of tables.photos) {
-    writer.addPhotoFile(photo.fileUri, await drawJpeg(page, photo));
+    const jpeg = await drawJpeg(page, photo);
+    for (const path of listPhotoPaths(photo)) writer.addPhotoFile(path, jpeg);
   }
   writer.finishArchive();
 

@@ -5,7 +5,7 @@ export interface PageLayout {
   margin: number;
 }
 
-const MARGIN = 40;
+const MARGIN = 36;
 const A4: PageLayout = { width: 595, height: 842, margin: MARGIN };
 const LETTER: PageLayout = { width: 612, height: 792, margin: MARGIN };
 

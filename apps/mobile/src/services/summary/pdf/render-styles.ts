@@ -43,7 +43,9 @@ const BLOCK_RULES = `
   section { margin-top: 20px; }
   .first-page section { margin-top: 11px; }
   table { width: 100%; border-collapse: collapse; }
+  h2 + table { margin-top: -18px; }
   th, td { padding: 3px 0 3px 12px; border-bottom: 1px solid ${border}; }
+  .first-page th, .first-page td { padding-top: 2px; padding-bottom: 2px; }
   th, td { text-align: right; vertical-align: top; }
   td, thead th { overflow-wrap: break-word; }
   tbody th { padding-left: 0; font-weight: 400; text-align: left; }
@@ -51,13 +53,13 @@ const BLOCK_RULES = `
   .figure-cells thead td { width: 34%; }
   .figure-cells .detail::before { content: '· '; }
   .text-cells .label { white-space: nowrap; }
-  .text-cells tbody th { min-width: 130px; }
+  .text-cells tbody th { min-width: 140px; }
   .text-cells .detail { display: block; font-size: 10px; }
   .photo-row { display: grid; grid-template-columns: 64px repeat(3, 1fr); gap: 10px; padding: 4px 0; }
   img { display: block; max-width: 100%; max-height: 230px; margin-bottom: 3px; border-radius: 6px; }
   figcaption { font-size: 10.5px; }
-  .note { padding: 5px 0 5px 96px; border-top: 1px solid ${border}; }
-  .note time { float: left; margin-left: -96px; }
+  .note { display: flex; padding: 5px 0; border-top: 1px solid ${border}; }
+  .note time { flex: 0 0 96px; }
   .note span { white-space: pre-line; }
 `;
 
