@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { createBackupWriter, type DiaryTables } from '@psolace/core/backup';
 
-import { listPhotoPaths } from '@/services/backup/photo-transfer';
-
 import { createCredentials, submitCredentials, waitForToday } from './accounts';
 import { chooseExportFile } from './backup';
 import { pressControl } from './controls';
 import { drawJpeg } from './photos';
+
+const PHOTO_VARIANTS = ['full', 'thumbnails'];
 
 /** Signs up and restores `tables` from an export file, with a drawn image for each photo. */
 export async function restoreDiary(page: Page, tables: DiaryTables): Promise<void> {
@@ -15,7 +15,7 @@ export async function restoreDiary(page: Page, tables: DiaryTables): Promise<voi
   writer.addDocument({ exportedAt: new Date().toISOString(), tables }, '.');
   for (const photo of tables.photos) {
     const jpeg = await drawJpeg(page, photo);
-    for (const path of listPhotoPaths(photo)) writer.addPhotoFile(path, jpeg);
+    for (const variant of PHOTO_VARIANTS) writer.addPhotoFile(`${variant}/${photo.fileUri}`, jpeg);
   }
   writer.finishArchive();
 

@@ -19,7 +19,6 @@ export function buildSummaryRecords(overrides: Partial<SummaryRecords> = {}): Su
     doses: [],
     treatments: [],
     programRuns: [],
-    entryDates: [],
     triggerPatterns: [],
     ...overrides,
   };

@@ -67,12 +67,14 @@ describe('buildDoctorSummary details', () => {
 });
 
 describe('buildDoctorSummary programs', () => {
-  const programRuns = [buildProgramRun({ startDate: '2027-01-06' })];
+  const programRuns = [
+    { ...buildProgramRun({ startDate: '2027-01-06' }), entryDates: ['2027-01-06'] },
+  ];
 
   it('calculates diary adherence over the whole run', () => {
     const range = { startDate: '2027-01-09', endDate: '2027-01-09' };
 
-    const { programs } = buildSummary({ range, programRuns, entryDates: ['2027-01-06'] });
+    const { programs } = buildSummary({ range, programRuns });
 
     expect(programs[0]?.adherence).toEqual({ loggedDayCount: 1, elapsedDayCount: 4, percent: 25 });
   });

@@ -15,7 +15,7 @@ export interface ProgramSummary extends Pick<ProgramRun, 'type' | 'status'> {
 
 /** Returns the runs that overlap the range, newest first. */
 export function summarizePrograms(
-  { range, programRuns, entryDates }: SummaryRecords,
+  { range, programRuns }: SummaryRecords,
   today: LocalDate,
 ): ProgramSummary[] {
   return programRuns.flatMap((run) => {
@@ -25,7 +25,7 @@ export function summarizePrograms(
       type: run.type,
       status: getRunStatus(run, today),
       elapsedRange,
-      adherence: calculateDiaryAdherence(run, entryDates, today),
+      adherence: calculateDiaryAdherence(run, run.entryDates, today),
     };
   });
 }

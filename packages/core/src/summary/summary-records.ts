@@ -18,10 +18,8 @@ export interface SummaryRecords {
   doses: Dose[];
   /** All treatments. */
   treatments: Treatment[];
-  /** All runs, newest first. */
-  programRuns: ProgramRun[];
-  /** All logged dates: diary adherence covers a whole run, whatever the range. */
-  entryDates: LocalDate[];
+  /** All runs, newest first, with all their logged dates: adherence covers a whole run. */
+  programRuns: (ProgramRun & { entryDates: LocalDate[] })[];
   /** The patterns in `entries`. */
   triggerPatterns: TriggerPattern[];
 }

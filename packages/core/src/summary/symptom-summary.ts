@@ -2,6 +2,7 @@ import type { DateRange, LocalDate } from '../dates';
 import {
   calculateSymptomScore,
   type DailyEntry,
+  getFlareReason,
   type HighImpactSite,
   type JointId,
   type Symptom,
@@ -14,7 +15,6 @@ import {
   extractSeries,
   findFlareEpisodes,
   type FlareEpisode,
-  listFlareDates,
   type Occurrence,
   type PeriodComparison,
   type Series,
@@ -86,14 +86,15 @@ function summarizeSites(entries: DailyEntry[]): SiteSummary | null {
 export function summarizeSymptoms(entries: DailyEntry[], range: DateRange): SymptomSummary | null {
   if (entries.length === 0) return null;
 
-  const swellingEntries = entries.filter((entry) => entry.jointSwelling);
+  const flareEntries = entries.filter((entry) => getFlareReason(entry) !== null);
+  const swellingEntries = flareEntries.filter((entry) => entry.jointSwelling);
   return {
     score: calculateStatistics(entries, 'symptomScore', range),
     ratings: SYMPTOMS.map((name) => calculateStatistics(entries, name, range)),
     skinSeries: extractSeries(entries, 'skinScore'),
     jointPainSeries: extractSeries(entries, 'jointPain'),
-    flareDates: listFlareDates(entries),
-    flareEpisodes: findFlareEpisodes(entries),
+    flareDates: flareEntries.map(({ date }) => date),
+    flareEpisodes: findFlareEpisodes(flareEntries),
     swellingDayCount: swellingEntries.length,
     swollenJoints: countOccurrences(swellingEntries.flatMap((entry) => entry.swollenJoints)),
     nailChangeDayCount: entries.filter((entry) => entry.nailChanges).length,

@@ -17,8 +17,3 @@ export async function findFirstRecordDate(database: Database): Promise<LocalDate
   }
   return firstDate;
 }
-
-export async function listAllEntryDates(database: Database): Promise<LocalDate[]> {
-  const rows = await database.select({ date: dailyEntries.date }).from(dailyEntries);
-  return rows.map(({ date }) => date);
-}

@@ -97,9 +97,9 @@ describe('describeSummary treatments', () => {
 
 describe('describeSummary findings', () => {
   it('labels adherence as diary adherence, with the days logged', () => {
-    const programRuns = [buildProgramRun({ type: 'my_psoriasis', startDate: '2027-01-06' })];
+    const run = buildProgramRun({ type: 'my_psoriasis', startDate: '2027-01-06' });
 
-    expect(getFirstPageText({ programRuns, entryDates: ['2027-01-06'] })).toContain(
+    expect(getFirstPageText({ programRuns: [{ ...run, entryDates: ['2027-01-06'] }] })).toContain(
       'My psoriasis, day 4 of 56: diary adherence 25% (1 of 4 days logged).',
     );
   });

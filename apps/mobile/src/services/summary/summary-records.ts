@@ -4,13 +4,13 @@ import type { SummaryRecords } from '@psolace/core/summary';
 import { findTriggerPatterns } from '@psolace/core/triggers';
 
 import type { Database } from '@/db/database';
-import { findFirstRecordDate, listAllEntryDates } from '@/db/repositories/diary-dates';
+import { findFirstRecordDate } from '@/db/repositories/diary-dates';
 import { listDlqiResponses } from '@/db/repositories/dlqi';
 import { listDoses } from '@/db/repositories/doses';
 import { listEntries } from '@/db/repositories/entries';
 import { listDiaryNotes } from '@/db/repositories/notes';
 import { listPhotos } from '@/db/repositories/photos';
-import { listProgramRuns } from '@/db/repositories/programs';
+import { listProgramRuns, listRunEntryDates } from '@/db/repositories/programs';
 import { listTreatments } from '@/db/repositories/treatments';
 
 export type SummaryPeriod = RangePreset | DateRange;
@@ -25,6 +25,7 @@ export async function loadSummaryRecords(
       ? getPresetRange(period, today, await findFirstRecordDate(database))
       : period;
   const entries = await listEntries(database, range);
+  const runs = await listProgramRuns(database);
   return {
     range,
     entries,
@@ -33,8 +34,9 @@ export async function loadSummaryRecords(
     photos: await listPhotos(database, range),
     doses: await listDoses(database, range),
     treatments: await listTreatments(database),
-    programRuns: await listProgramRuns(database),
-    entryDates: await listAllEntryDates(database),
+    programRuns: await Promise.all(
+      runs.map(async (run) => ({ ...run, entryDates: await listRunEntryDates(database, run) })),
+    ),
     triggerPatterns: findTriggerPatterns(entries),
   };
 }
