@@ -1,30 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { createCredentials, signUp, submitCredentials, waitForToday } from './support/accounts';
+import { createCredentials, submitCredentials } from './support/accounts';
 import { enterText, getControl, getVisibleText, pressControl } from './support/controls';
+import { reopenAfterDays, startMyPsoriasis } from './support/programs';
 import { expect, test } from './support/test';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
-
-/** Leaves the Programs screen open. */
-async function startMyPsoriasis(page: Page): Promise<void> {
-  await signUp(page);
-  await pressControl(page, /^No program running/);
-  await pressControl(page, 'Start My psoriasis');
-  await pressControl(page, 'Start today');
-  await expect(getVisibleText(page, 'week 1 of 8 · day 1')).toBeVisible();
-}
 
 async function saveAllClearEntry(page: Page): Promise<void> {
   await pressControl(page, 'All clear: skin');
   await pressControl(page, 'All clear: joints and nails');
   await pressControl(page, 'Save');
-}
-
-async function reopenAfterDays(page: Page, dayCount: number): Promise<void> {
-  await page.clock.setSystemTime(Date.now() + dayCount * MILLISECONDS_PER_DAY);
-  await page.goto('/');
-  await waitForToday(page);
 }
 
 test('acceptance 3: one program runs at a time', async ({ page }) => {

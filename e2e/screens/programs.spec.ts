@@ -1,6 +1,7 @@
 import { signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { enterText, getControl, getVisibleText, pressControl } from '../support/controls';
+import { reopenAfterDays, startMyPsoriasis } from '../support/programs';
 import { expect, test } from '../support/test';
 
 test('starting and ending a program', async ({ page }) => {
@@ -79,4 +80,15 @@ test('past programs', async ({ page }) => {
   await pressControl(page, 'Start My treatment');
   await expect(getVisibleText(page, 'Treatment to follow')).toBeVisible();
   await captureScreen(page, 'program-start');
+});
+
+test('the program card on Today', async ({ page }) => {
+  await startMyPsoriasis(page);
+  await pressControl(page, 'Back');
+  await expect(getVisibleText(page, 'Fill in your starting DLQI')).toBeVisible();
+  await captureScreen(page, 'today-program-started');
+
+  await reopenAfterDays(page, 57);
+  await expect(getVisibleText(page, 'My psoriasis completed')).toBeVisible();
+  await captureScreen(page, 'today-program-completed');
 });

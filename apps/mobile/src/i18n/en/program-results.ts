@@ -28,7 +28,7 @@ export const programResults = {
     },
     joints: {
       lower: 'joint pain eased',
-      steady: 'joints were steady',
+      steady: 'joint pain changed little',
       higher: 'joint pain got worse',
     },
     flareDays_zero: 'No flare days',
