@@ -56,7 +56,7 @@ export const programs = {
     baseline: 'Fill in your starting DLQI',
     midpoint: 'Fill in your halfway DLQI',
     final: 'Fill in your final DLQI',
-    explanation: '10 questions on how your skin affects your life',
+    explanation: 'How your skin affects your life',
   },
   start: {
     eyebrow: '8-week program',
