@@ -19,6 +19,9 @@ import { useToday } from '@/hooks/use-today';
 
 const CHART_QUERY_KEY = 'charts';
 
+/** The default comparison follows what the user answered in this many latest entries. */
+const RECENT_ENTRY_COUNT = 56;
+
 export interface OverviewData {
   preset: RangePreset;
   range: DateRange;
@@ -37,13 +40,18 @@ export function useOverview(selectedPreset: RangePreset | null): UseQueryResult<
       const firstDate = await findFirstEntryDate(database);
       const preset = selectedPreset ?? getDefaultPreset(today, firstDate);
       const range = getPresetRange(preset, today, firstDate);
+      const entries = await listSymptomEntries(database, range);
+      const recentRange = {
+        ...range,
+        startDate: entries.at(-RECENT_ENTRY_COUNT)?.date ?? range.startDate,
+      };
       return {
         preset,
         range,
-        entries: await listSymptomEntries(database, range),
+        entries,
         hasEarlierEntries: firstDate !== null && firstDate < range.startDate,
         treatments: await listTreatments(database),
-        defaultComparison: getDefaultComparison(await countAnswers(database, range)),
+        defaultComparison: getDefaultComparison(await countAnswers(database, recentRange)),
       };
     },
     { keepsPreviousData: true },
