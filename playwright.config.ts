@@ -34,6 +34,7 @@ export default defineConfig<DeviceOptions>({
     { name: 'screens-390', testDir: SCREEN_TESTS, use: { deviceScaleFactor: 2 } },
     { name: 'screens-320', testDir: SCREEN_TESTS, use: { viewport: { width: 320, height: 640 } } },
     { name: 'screens-large-text', testDir: SCREEN_TESTS, use: { textScale: 2 } },
+    { name: 'bench', testDir: 'bench/screens', timeout: 1_800_000 },
   ],
   webServer: [
     {
@@ -43,11 +44,11 @@ export default defineConfig<DeviceOptions>({
       reuseExistingServer: !process.env.CI,
     },
     {
-      command: `npm start --workspace dev -- --no-dev --port ${APP_PORT}`,
+      command: `npm run preview --workspace dev -- --port ${APP_PORT}`,
       url: APP_URL,
-      env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+      env: { EXPO_OFFLINE: '1' },
       reuseExistingServer: !process.env.CI,
-      timeout: 180_000,
+      timeout: 900_000,
     },
   ],
 });

@@ -9,6 +9,9 @@ import { Card } from './Card';
 import { Column } from './Column';
 import { Row } from './Row';
 
+/** The characters in title type that one row of tiles holds on the narrowest phone. */
+const ROW_CHARACTER_COUNT = 13;
+
 /** Two or three headline figures side by side. */
 export function StatTiles({
   stats,
@@ -17,11 +20,14 @@ export function StatTiles({
 }): ReactNode {
   const isLargeText = useIsLargeText();
   const Container = isLargeText ? Column : Row;
+  const hasLongValue = stats.some(({ value }) => value.length * stats.length > ROW_CHARACTER_COUNT);
   return (
     <Container gap="sm" align="stretch">
       {stats.map(({ value, label }) => (
         <Card key={label} accessible style={[styles.tile, !isLargeText && styles.equalWidth]}>
-          <AppText variant="title">{value}</AppText>
+          <AppText variant={hasLongValue ? 'heading' : 'title'} weight="bold">
+            {value}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {label}
           </AppText>
