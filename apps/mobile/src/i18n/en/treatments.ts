@@ -21,8 +21,8 @@ export const treatments = {
     rightAbdomen: 'Right abdomen',
     leftThigh: 'Left thigh',
     rightThigh: 'Right thigh',
-    leftUpperArm: 'Left upper arm',
-    rightUpperArm: 'Right upper arm',
+    leftUpperArm: 'Left arm',
+    rightUpperArm: 'Right arm',
   },
   events: {
     start: 'Started {{name}}',
