@@ -1,5 +1,5 @@
 import { type Page, test } from '@playwright/test';
-import { extractImages, extractText, extractTextItems, getDocumentProxy } from 'unpdf';
+import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 
 import { pressControl } from './controls';
 
@@ -32,15 +32,19 @@ const PAGE_NUMBER_PATTERN = /^\d+ \/ \d+$/m;
 async function readPdfPages(bytes: Uint8Array): Promise<PdfPage[]> {
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const { text: pageTexts } = await extractText(pdf);
-  const { items } = await extractTextItems(pdf);
   return Promise.all(
     pageTexts.map(async (text, index) => {
-      const { width, height } = (await pdf.getPage(index + 1)).getViewport({ scale: 1 });
+      const pdfPage = await pdf.getPage(index + 1);
+      const { width, height } = pdfPage.getViewport({ scale: 1 });
+      const { items } = await pdfPage.getTextContent();
       return {
         width,
         height,
         text: text.replace(PAGE_NUMBER_PATTERN, '').replace(/\s+/g, ' ').trim(),
-        textBoxes: items[index]!.filter(({ str }) => str.trim() && !PAGE_NUMBER_PATTERN.test(str)),
+        textBoxes: items
+          .filter((item) => 'str' in item)
+          .filter(({ str }) => str.trim() && !PAGE_NUMBER_PATTERN.test(str))
+          .map((item) => ({ ...item, x: item.transform[4], y: item.transform[5] })),
         imageCount: (await extractImages(pdf, index + 1)).length,
       };
     }),

@@ -18,14 +18,14 @@ export function PhotoChoiceScreen({ range }: { range: DateRange }): ReactNode {
   const { t } = useTranslation(['summary', 'common']);
   const photosQuery = usePhotosInRange(range);
   const optionsQuery = useSummaryOptions();
-  const updateMutation = useUpdateSummaryOptions();
+  const updateOptions = useUpdateSummaryOptions();
   const groups = photosQuery.data ?? [];
   const offeredIds = groups.flatMap((group) => group.photos.map(({ id }) => id));
   const chosenIds = optionsQuery.data?.photoIds.filter((id) => offeredIds.includes(id)) ?? [];
   const hasList = optionsQuery.isSuccess && groups.length > 0;
 
   function togglePhoto(photoId: string): void {
-    updateMutation.mutate(({ photoIds }) => ({
+    updateOptions(({ photoIds }) => ({
       photoIds: togglePhotoChoice(photoIds, photoId, offeredIds),
     }));
   }

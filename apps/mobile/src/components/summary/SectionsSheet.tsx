@@ -17,13 +17,11 @@ interface SectionsSheetProps {
 
 export function SectionsSheet({ sections, onClose }: SectionsSheetProps): ReactNode {
   const { t } = useTranslation(['summary', 'common']);
-  const updateMutation = useUpdateSummaryOptions();
+  // The sheet closes on a failure, because it would cover the snackbar that reports it.
+  const updateOptions = useUpdateSummaryOptions(onClose);
 
   function toggleSection(section: SummarySection): void {
-    // The sheet would cover the snackbar that reports a failure.
-    updateMutation.mutate((options) => ({ sections: toggleItem(options.sections, section) }), {
-      onError: onClose,
-    });
+    updateOptions((options) => ({ sections: toggleItem(options.sections, section) }));
   }
 
   return (

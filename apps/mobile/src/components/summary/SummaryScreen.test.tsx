@@ -7,6 +7,7 @@ import { buildBodyPoint, buildPhoto } from '@psolace/core/testing/photos';
 import { deviceStorage } from '@test/device-storage';
 import { enterText, pressControl } from '@test/interactions';
 import { flushUpdates, launchDiary, navigateTo, restartApp } from '@test/render-app';
+import { sqliteEngine } from '@test/sqlite-engine';
 import { act, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
@@ -68,6 +69,16 @@ describe('Doctor Summary', () => {
     await navigateTo('/summary');
 
     expect(screen.getByText('Left out: Notes, DLQI answers')).toBeOnTheScreen();
+  });
+
+  it('shows a section as included again when leaving it out could not be stored', async () => {
+    await launchDiary({ href: '/summary', insertData: insertTwoWeeks });
+    await pressControl(/^Sections/);
+    sqliteEngine.failurePattern = /insert into "preferences"/;
+
+    await pressControl('Notes', 'switch');
+
+    expect(screen.getByText('Left out: DLQI answers')).toBeOnTheScreen();
   });
 
   it('keeps an unsaved topic after Back', async () => {

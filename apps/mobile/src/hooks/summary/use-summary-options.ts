@@ -15,29 +15,45 @@ import {
   type DetailsFormData,
   loadDetailsFormData,
   loadSummaryOptions,
-  type OptionsUpdate,
   saveSummaryDetails,
-  updateSummaryOptions,
+  saveSummaryOptions,
 } from '@/services/summary/summary-options';
 import { showSnackbar } from '@/store/snackbar';
 
 const OPTIONS_QUERY_KEY = ['summaryOptions'];
 
+type OptionsUpdate = (options: SummaryOptions) => Partial<SummaryOptions>;
+
 export function useSummaryOptions(): UseQueryResult<SummaryOptions> {
   return useDiaryQuery(OPTIONS_QUERY_KEY, loadSummaryOptions);
 }
 
-/** Not a `useDiaryMutation`, which would read up to ten years of records again on every switch. */
-export function useUpdateSummaryOptions(): UseMutationResult<SummaryOptions, Error, OptionsUpdate> {
+/**
+ * Returns a function that changes the cached options at once and then stores them, so that a PDF
+ * shared during the write already omits what was switched off. It does not use `useDiaryMutation`,
+ * which would read up to ten years of records again.
+ */
+export function useUpdateSummaryOptions(onError?: () => void): (getChanges: OptionsUpdate) => void {
   const { t } = useTranslation();
   const { database } = useDiary();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (getChanges) => updateSummaryOptions(database, getChanges),
-    onSuccess: (options) =>
-      queryClient.setQueryData([...DIARY_QUERY_KEY, ...OPTIONS_QUERY_KEY], options),
-    onError: () => showSnackbar({ message: t('changeError') }),
+  const queryKey = [...DIARY_QUERY_KEY, ...OPTIONS_QUERY_KEY];
+  const saveMutation = useMutation({
+    mutationFn: (options: SummaryOptions) => saveSummaryOptions(database, options),
+    onError: async () => {
+      onError?.();
+      showSnackbar({ message: t('changeError') });
+      await queryClient.invalidateQueries({ queryKey });
+    },
   });
+
+  return (getChanges) => {
+    const updatedOptions = queryClient.setQueryData<SummaryOptions>(
+      queryKey,
+      (options) => options && { ...options, ...getChanges(options) },
+    );
+    if (updatedOptions) saveMutation.mutate(updatedOptions);
+  };
 }
 
 export function useDetailsFormData(): UseQueryResult<DetailsFormData> {

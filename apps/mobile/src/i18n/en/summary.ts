@@ -21,7 +21,7 @@ export const summary = {
   },
   details: {
     title: 'Things to discuss',
-    topicCount_zero: 'Add up to three, and your full name',
+    topicCount_zero: 'Up to three, and your name',
     topicCount_one: '{{count}} of 3 added',
     topicCount_other: '{{count}} of 3 added',
     intro: 'Visits are short. What you write here comes first in the summary.',

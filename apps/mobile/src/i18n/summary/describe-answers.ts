@@ -1,18 +1,27 @@
-import { MEASURE_RANGES } from '@psolace/core/entries';
 import type { DoctorSummary } from '@psolace/core/summary';
 import type { TriggerPattern } from '@psolace/core/triggers';
 
 import { i18n } from '@/i18n';
 import { describeTriggerPattern, getMedicineWarning } from '@/i18n/describe-trigger-pattern';
-import { formatNumber } from '@/i18n/format';
+import { formatNumber, formatScore } from '@/i18n/format';
 
-import type { SummaryBlock } from './summary-document';
+import type { SummaryBlock, TableRow } from './summary-document';
 
 type Answer = DoctorSummary['jointAnswers' | 'wellbeing' | 'lifestyle'][number];
 
-function describeResult({ name, sum, mean }: Answer): string {
-  if (name in MEASURE_RANGES) return formatNumber(mean);
-  return i18n.t('summaryDocument:answers.yesDays', { count: sum });
+function describeAnswer({ name, answeredDayCount, sum, mean }: Answer): TableRow {
+  const isYesNo =
+    name === 'smoked' || name === 'dactylitis' || name === 'heelPain' || name === 'lowBackPain';
+  const result = isYesNo
+    ? i18n.t('summaryDocument:answers.yesDays', { count: sum })
+    : formatScore(mean);
+  return {
+    header: {
+      text: i18n.t(`charts:series.${name}`),
+      detail: isYesNo ? null : i18n.t(`summaryDocument:answers.units.${name}`),
+    },
+    cells: [{ text: result }, { text: formatNumber(answeredDayCount) }],
+  };
 }
 
 export function describeAnswers(title: string, answers: Answer[]): SummaryBlock {
@@ -20,10 +29,7 @@ export function describeAnswers(title: string, answers: Answer[]): SummaryBlock 
     type: 'table',
     title,
     columns: [i18n.t('summaryDocument:answers.result'), i18n.t('summaryDocument:answers.dayCount')],
-    rows: answers.map((answer) => ({
-      header: { text: i18n.t(`summaryDocument:answers.labels.${answer.name}`) },
-      cells: [{ text: describeResult(answer) }, { text: formatNumber(answer.answeredDayCount) }],
-    })),
+    rows: answers.map(describeAnswer),
   };
 }
 

@@ -15,28 +15,12 @@ import {
 const PREFERENCE_KEY = 'summaryOptions';
 export const SUMMARY_DETAILS_DRAFT_KEY = 'summaryDetails';
 
-/** A function of the stored options, so that changes in quick succession build on each other. */
-export type OptionsUpdate = (options: SummaryOptions) => Partial<SummaryOptions>;
-
 export async function loadSummaryOptions(database: Database): Promise<SummaryOptions> {
   return parseSummaryOptions(await findPreference(database, PREFERENCE_KEY));
 }
 
-async function writeOptions(
-  transaction: Database,
-  getChanges: OptionsUpdate,
-): Promise<SummaryOptions> {
-  const options = await loadSummaryOptions(transaction);
-  const updatedOptions = { ...options, ...getChanges(options) };
-  await savePreference(transaction, PREFERENCE_KEY, updatedOptions);
-  return updatedOptions;
-}
-
-export function updateSummaryOptions(
-  database: Database,
-  getChanges: OptionsUpdate,
-): Promise<SummaryOptions> {
-  return database.transaction((transaction) => writeOptions(transaction, getChanges));
+export function saveSummaryOptions(database: Database, options: SummaryOptions): Promise<void> {
+  return savePreference(database, PREFERENCE_KEY, options);
 }
 
 export interface DetailsFormData {
@@ -57,7 +41,8 @@ export async function saveSummaryDetails(
   details: SummaryDetails,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
-    await writeOptions(transaction, () => details);
+    const options = await loadSummaryOptions(transaction);
+    await saveSummaryOptions(transaction, { ...options, ...details });
     await deleteDraft(transaction, SUMMARY_DETAILS_DRAFT_KEY);
   });
 }

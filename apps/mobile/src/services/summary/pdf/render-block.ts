@@ -34,9 +34,11 @@ function renderRow({ header, cells }: TableRow): Html {
 }
 
 function renderTables({ columns, rows, hasTextCells }: SummaryTable): Html[] {
+  const classNames = [hasTextCells ? 'text-cells' : 'figure-cells'];
+  if (rows.length > ROWS_PER_TABLE) classNames.push('split');
   return splitIntoChunks(rows, ROWS_PER_TABLE).map(
     (tableRows) =>
-      html`<table class="${hasTextCells ? 'text-cells' : 'figure-cells'}">
+      html`<table class="${classNames.join(' ')}">
         <thead>
           <tr>
             <td></td>

@@ -9,7 +9,7 @@ import { formatNumber } from '@/i18n/format';
 
 import { type Html, html } from './html';
 
-const CHART_SIZE = { width: 690, height: 185, fontSize: 10.5 };
+const CHART_SIZE = { width: 690, height: 176, fontSize: 10.5 };
 
 function renderLabel(text: string, { x, y, textAnchor }: TextPosition): Html {
   return html`<text x="${x}" y="${y}" text-anchor="${textAnchor}">${text}</text>`;

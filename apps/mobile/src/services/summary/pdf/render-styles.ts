@@ -22,7 +22,7 @@ const TEXT_RULES = `
 `;
 
 const FIRST_PAGE_RULES = `
-  .first-page { position: relative; padding-bottom: 42px; }
+  .first-page { position: relative; padding-bottom: 36px; line-height: 1.28; }
   header { display: flex; align-items: center; justify-content: space-between; gap: 16px; }
   header svg { flex: none; width: 42px; height: 42px; }
   .topics { margin-top: 10px; padding: 9px 14px; border-radius: 12px; background: ${primaryContainer}; }
@@ -41,16 +41,16 @@ const FIRST_PAGE_RULES = `
 const BLOCK_RULES = `
   .part { break-inside: avoid; }
   section { margin-top: 20px; }
-  .first-page section { margin-top: 11px; }
+  .first-page section { margin-top: 10px; }
   table { width: 100%; border-collapse: collapse; }
-  h2 + table { margin-top: -18px; }
+  h2 + table { margin-top: -19px; }
   th, td { padding: 3px 0 3px 12px; border-bottom: 1px solid ${border}; }
   .first-page th, .first-page td { padding-top: 2px; padding-bottom: 2px; }
   th, td { text-align: right; vertical-align: top; }
   td, thead th { overflow-wrap: break-word; }
   tbody th { padding-left: 0; font-weight: 400; text-align: left; }
-  .figure-cells { table-layout: fixed; }
-  .figure-cells thead td { width: 34%; }
+  .figure-cells, .split { table-layout: fixed; }
+  .figure-cells thead td, .split thead td { width: 34%; }
   .figure-cells .detail::before { content: '· '; }
   .text-cells .label { white-space: nowrap; }
   .text-cells tbody th { min-width: 140px; }
