@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import {
+  completeOnboarding,
   createCredentials,
   signIn,
   signUp,
   submitCredentials,
-  completeOnboarding,
 } from './support/accounts';
 import { enterText, getControl, getVisibleText, pressControl } from './support/controls';
 import { expect, test } from './support/test';

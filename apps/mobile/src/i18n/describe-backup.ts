@@ -31,9 +31,14 @@ export function describeExportError(error: Error): ErrorDescription {
 }
 
 export function describeRestoreError(error: Error): ErrorDescription {
-  const code = error instanceof BackupError || error instanceof ZipError ? error.code : 'unknown';
+  // The message of any other error can contain diary values.
+  const { code, message: detail } =
+    error instanceof BackupError || error instanceof ZipError
+      ? error
+      : { code: 'unknown' as const, message: '' };
   const reason = i18n.t(`backup:restore.errors.${code}.reason`, {
     archiveSize: describeFileSize(BACKUP_LIMITS.archiveByteCount),
+    detail,
     documentSize: describeFileSize(BACKUP_LIMITS.documentByteCount),
     photoSize: describeFileSize(BACKUP_LIMITS.photoByteCount),
     photoCount: formatNumber(BACKUP_LIMITS.photoCount),

@@ -57,13 +57,18 @@ function ReplacedDates({ entries }: { entries: DailyEntry[] }): ReactNode {
   const dates = entries.map((entry) => entry.date).sort();
   const unlistedCount = dates.length - MAX_LISTED_DATES;
   return (
-    <Row role="group" aria-label={t('restore.replacedDates')} wrap gap="xs">
-      {dates.slice(0, MAX_LISTED_DATES).map((date) => (
-        <Badge key={date} tone="neutral" label={formatDate(date, 'dayMonthYear')} />
-      ))}
-      {unlistedCount > 0 && (
-        <Badge tone="neutral" label={t('restore.moreDates', { count: unlistedCount })} />
-      )}
-    </Row>
+    <>
+      <AppText variant="secondary" color="textSecondary">
+        {t('restore.replacedDates')}
+      </AppText>
+      <Row wrap gap="xs">
+        {dates.slice(0, MAX_LISTED_DATES).map((date) => (
+          <Badge key={date} tone="neutral" label={formatDate(date, 'dayMonthYear')} />
+        ))}
+        {unlistedCount > 0 && (
+          <Badge tone="neutral" label={t('restore.moreDates', { count: unlistedCount })} />
+        )}
+      </Row>
+    </>
   );
 }

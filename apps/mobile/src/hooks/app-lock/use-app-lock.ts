@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState, type AppStateStatus, Keyboard, Platform } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { AppState, type AppStateStatus, Keyboard, Platform } from 'react-native';
 
 import { isSystemDialogOpen } from '@/adapters/system-dialog';
 import { useAdapters } from '@/hooks/use-adapters';

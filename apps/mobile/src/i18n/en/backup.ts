@@ -79,7 +79,7 @@ export const backup = {
     added: 'Will be added',
     replaced: 'Will be replaced',
     replacedHint: 'The export holds a later version of these than this phone does.',
-    replacedDates: 'Dates of the replaced entries',
+    replacedDates: 'The entries of these days will be replaced:',
     moreDates_one: 'and {{count}} more entry',
     moreDates_other: 'and {{count}} more entries',
     nothingReplaced: 'Nothing on this phone will be replaced or deleted.',
@@ -134,7 +134,7 @@ export const backup = {
       },
       invalidDocument: {
         title: 'The diary in this file cannot be read',
-        reason: 'Its diary.json was changed or damaged. Use the original export.',
+        reason: 'Its diary.json was changed or damaged ({{detail}}). Use the original export.',
       },
       missingPhoto: {
         title: 'A photo is missing from this file',

@@ -6,7 +6,7 @@ import {
   planRestore,
   type RestorePlan,
 } from '@psolace/core/backup';
-import { type LocalDate, toLocalDate } from '@psolace/core/dates';
+import type { LocalDate } from '@psolace/core/dates';
 import type { ByteSource } from '@psolace/core/zip';
 
 import type { FileSystem, PickedFile } from '@/adapters/file-system';
