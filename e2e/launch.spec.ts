@@ -6,7 +6,7 @@ const MODULE_MARKERS = {
   router: 'No filename found',
   chart: 'negative radius',
   camera: 'getUserMedia',
-  pdf: '@page',
+  pdf: 'break-inside',
   zip: 'invalid zip data',
   validation: 'Encountered Promise during synchronous parse',
 };
