@@ -19,7 +19,7 @@ export const DLQI_BAND_RANGES: Record<DlqiBand, { min: number; max: number }> = 
   extremelyLarge: { min: 21, max: DLQI_MAX_TOTAL },
 };
 
-export interface DlqiSubscaleScore {
+interface DlqiSubscaleScore {
   subscale: DlqiSubscale;
   score: number;
   maxScore: number;

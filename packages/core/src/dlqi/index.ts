@@ -1,13 +1,7 @@
 export { compareDlqiTotals, DLQI_MEANINGFUL_CHANGE, type DlqiChange } from './dlqi-change';
 export { buildDlqiHistory, type DlqiResult, toDlqiSeries } from './dlqi-history';
-export {
-  DLQI_ITEMS,
-  DLQI_MAX_TOTAL,
-  type DlqiAnswer,
-  type DlqiItem,
-  type DlqiItemId,
-} from './dlqi-items';
-export { type DlqiOption, getDlqiOption, listDlqiOptions } from './dlqi-options';
+export { DLQI_ITEMS, DLQI_MAX_TOTAL, type DlqiAnswer, type DlqiItem } from './dlqi-items';
+export { getDlqiOption, listDlqiOptions } from './dlqi-options';
 export { type DlqiResponse, dlqiResponseSchema } from './dlqi-response';
 export {
   calculateDlqiSubscales,
@@ -15,8 +9,6 @@ export {
   DLQI_BAND_RANGES,
   DLQI_BANDS,
   type DlqiBand,
-  type DlqiSubscaleScore,
-  getDlqiBand,
   scoreDlqiAnswers,
 } from './dlqi-score';
 export {
