@@ -31,7 +31,7 @@ export async function insertSampleNotes({
       ...createRecordFields(),
       createdAt: toInstant(date, '21:00').toISOString(),
       date,
-      text: TEXTS[index % TEXTS.length]!,
+      text: TEXTS[index % TEXTS.length] ?? '',
     };
   });
   await insertRows(database, notes, sampleNotes);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { TimeField } from '@/components/ui/TimeField';
 
 import { ReminderSwitch } from './ReminderSwitch';
@@ -27,6 +28,7 @@ export function ReminderField({ time, onChange }: ReminderFieldProps): ReactNode
         value={time !== null}
         onChange={(isOn) => onChange(isOn ? enabledTime : null)}
       >
+        <Divider />
         <TimeField
           label={t('diary.time')}
           hint={t('diary.privacyHint')}

@@ -1,8 +1,8 @@
 import { listDatesInRange } from '@psolace/core/dates';
 import { buildDose, buildIntervalSchedule, buildTreatment } from '@psolace/core/testing/treatments';
 import { setAppState } from '@test/app-state';
-import { enterText, pressControl, saveAllClearEntry } from '@test/interactions';
 import { createFakeReminders } from '@test/fakes/reminders';
+import { enterText, pressControl, saveAllClearEntry } from '@test/interactions';
 import { listFiringTimes, notificationCenter, tapNotification } from '@test/notification-center';
 import {
   flushUpdates,
