@@ -2,7 +2,7 @@ import { type DlqiAnswer, type DlqiResponse, scoreDlqiAnswers } from '../src/dlq
 import { buildStoredRecord } from './records';
 
 /** Spreads `total` evenly over the ten items, with the remainder on the first ones. */
-export function buildDlqiAnswers(total: number): DlqiAnswer[] {
+function buildDlqiAnswers(total: number): DlqiAnswer[] {
   return Array.from({ length: 10 }, (_, index) => Math.floor((total + 9 - index) / 10));
 }
 

@@ -24,7 +24,7 @@ export function DlqiHistoryRow({ result }: { result: DlqiResult }): ReactNode {
   return (
     <Touchable
       label={t('history.row', { date, total: result.total, band })}
-      onPress={() => router.push(`/dlqi/${result.id}`)}
+      onPress={() => router.navigate(`/dlqi/${result.id}`)}
     >
       <ListRow
         title={date}

@@ -26,7 +26,7 @@ export function NoteCard({ note, searchText }: NoteCardProps): ReactNode {
     <Touchable
       label={`${formatDate(note.date, 'longDayYear')}: ${note.text}`}
       accessibilityHint={t(isFromEntry ? 'opensEntry' : 'opensNote')}
-      onPress={() => router.push(isFromEntry ? `/entry/${note.date}` : `/notes/${note.id}`)}
+      onPress={() => router.navigate(isFromEntry ? `/entry/${note.date}` : `/notes/${note.id}`)}
     >
       <Card gap="xs">
         <Row justify="space-between" wrap>

@@ -2,9 +2,9 @@ import { buildDailyEntry } from '@psolace/core/testing/entries';
 import { buildNote } from '@psolace/core/testing/notes';
 import { pickDateOrTime } from '@test/date-time-picker';
 import { enterText, pressControl } from '@test/interactions';
-import { launchDiary, navigateTo, restartApp, TODAY } from '@test/render-app';
+import { flushUpdates, launchDiary, navigateTo, restartApp, TODAY } from '@test/render-app';
 import { sqliteEngine } from '@test/sqlite-engine';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Database } from '@/db/database';
 import { findNote, listDiaryNotes } from '@/db/repositories/notes';
@@ -139,6 +139,18 @@ describe('list', () => {
     await saveText('Ask about scalp');
 
     expect(screen.getByText(/^Ask about/)).toHaveTextContent('Ask about scalp');
+  });
+
+  it('opens one editor on a double tap', async () => {
+    await openNoteList();
+    const card = screen.getByRole('button', { name: /Ask about nails/ });
+
+    fireEvent.press(card);
+    fireEvent.press(card);
+    await flushUpdates();
+    await pressControl('Close');
+
+    expect(screen.getByRole('button', { name: 'Add note' })).toBeOnTheScreen();
   });
 
   it('drops a deleted note', async () => {

@@ -34,7 +34,7 @@ export default function DlqiScreen(): ReactNode {
           <Button
             variant={latestResult?.date === today ? 'secondary' : 'primary'}
             label={actionLabel}
-            onPress={() => router.push('/dlqi/questionnaire')}
+            onPress={() => router.navigate('/dlqi/questionnaire')}
           />
         )
       }

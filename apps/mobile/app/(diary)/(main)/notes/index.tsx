@@ -20,7 +20,7 @@ export default function NotesScreen(): ReactNode {
     onPress: () => {
       // A search would hide the new note.
       setSearchText('');
-      router.push('/notes/new');
+      router.navigate('/notes/new');
     },
   } as const;
 
