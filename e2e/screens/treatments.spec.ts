@@ -128,3 +128,34 @@ test('treatments with a history', async ({ page }) => {
   await pressControl(page, 'Twice a day', 'radio');
   await captureScreen(page, 'treatment-schedule-change');
 });
+
+test('editing and restarting a treatment', async ({ page }) => {
+  await signIn(page, 'eightWeeks');
+  await pressControl(page, /^Treatments,/);
+  await openTreatment(page, 'Injection pen');
+  await pressControl(page, 'Change schedule');
+  await enterText(page, 'Weeks between doses', '4');
+  await captureScreen(page, 'treatment-short-gap');
+
+  await pressControl(page, 'Save');
+  await captureScreen(page, 'treatment-short-gap-confirmation');
+
+  await pressControl(page, 'Save anyway');
+  await pressControl(page, 'Edit treatment');
+  await getControl(page, 'Tablet', 'radio').waitFor();
+  await captureScreen(page, 'treatment-edit');
+
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Back');
+  await openTreatment(page, 'Coal tar ointment');
+  await pressControl(page, 'Start again');
+  await getControl(page, 'Tablet', 'radio').waitFor();
+  await captureScreen(page, 'treatment-restart');
+
+  await pressControl(page, 'Close');
+  await openTreatment(page, 'Evening cream');
+  // The sample diary has too few side effects for the page to link to their list.
+  await page.goto(`${page.url()}/side-effects`);
+  await getVisibleText(page, 'Stinging').first().waitFor();
+  await captureScreen(page, 'treatment-side-effects');
+});

@@ -4,6 +4,7 @@ import {
   type DoseItem,
   getScheduleRevision,
   listSlotIndexes,
+  type ShortGap,
   type Treatment,
 } from '@psolace/core/treatments';
 
@@ -48,4 +49,15 @@ export function describePreviousSite(previousDose: Dose | null): string | undefi
   if (!previousDose?.injectionSite) return undefined;
   const site = i18n.t(`treatments:injectionSites.${previousDose.injectionSite}`).toLowerCase();
   return i18n.t('doses:site.previous', { site });
+}
+
+export function describeShortGap(
+  { previousDate, dueDate, dayCount }: ShortGap,
+  today: LocalDate,
+): string {
+  return i18n.t('schedules:shortGap.message', {
+    count: dayCount,
+    previousDate: formatDay(previousDate, today, 'longDay'),
+    dueDate: formatDay(dueDate, today, 'longDay'),
+  });
 }

@@ -4,6 +4,8 @@ import { getSlotKey, indexDosesBySlot } from './dose-slots';
 import { iterateDueDays } from './due-dates';
 import type { Treatment } from './treatment';
 
+export type CountedDose = Pick<Dose, 'treatmentId' | 'dueDate' | 'slotIndex' | 'status' | 'date'>;
+
 export interface DoseCounts {
   /** `takenCount` + `skippedCount` + `notRecordedCount`. */
   scheduledCount: number;
@@ -16,7 +18,7 @@ export interface DoseCounts {
 
 function countUnrecordedDoses(
   treatment: Treatment,
-  doses: readonly Dose[],
+  doses: readonly CountedDose[],
   range: DateRange,
   today: LocalDate,
 ): number {
@@ -38,7 +40,7 @@ function countUnrecordedDoses(
  */
 export function countDoses(
   treatment: Treatment,
-  doses: readonly Dose[],
+  doses: readonly CountedDose[],
   range: DateRange,
   today: LocalDate,
 ): DoseCounts {

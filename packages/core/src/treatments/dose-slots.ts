@@ -26,8 +26,11 @@ export function getSlotKey(dayNumber: number, slotIndex: SlotIndex): number {
   return dayNumber * MAX_DOSES_PER_DAY + slotIndex;
 }
 
-export function indexDosesBySlot(treatmentId: string, doses: readonly Dose[]): Map<number, Dose> {
-  const dosesBySlot = new Map<number, Dose>();
+export function indexDosesBySlot<Row extends Pick<Dose, 'treatmentId' | 'dueDate' | 'slotIndex'>>(
+  treatmentId: string,
+  doses: readonly Row[],
+): Map<number, Row> {
+  const dosesBySlot = new Map<number, Row>();
   for (const dose of doses) {
     if (dose.treatmentId === treatmentId && dose.dueDate !== null) {
       dosesBySlot.set(getSlotKey(toDayNumber(dose.dueDate), dose.slotIndex), dose);

@@ -1,5 +1,6 @@
 export { type Dose, doseSchema, type DoseValues, getTreatmentTaken } from './dose';
-export { countDoses, type DoseCounts } from './dose-counts';
+export { countDoses, type CountedDose, type DoseCounts } from './dose-counts';
+export { findLastDoseDate, findShortGap, isRecentDose, type ShortGap } from './dose-gaps';
 export { createUnscheduledItem, type DoseItem, getDoseItemKey, listDoseItems } from './dose-items';
 export {
   type DoseSlotMatch,
@@ -10,10 +11,10 @@ export {
 export { findNextUnrecordedDate, listDoseSlots, listUpcomingDoses } from './dose-slots';
 export { createDoseValues, type DoseAnswer } from './dose-values';
 export { listNextDueDates, listSlotIndexes } from './due-dates';
-export type { Schedule, ScheduleRevision } from './schedule';
+export type { AnchoredSchedule, Schedule, ScheduleRevision } from './schedule';
 export {
   appendScheduleRevision,
-  createScheduleRevision,
+  applyScheduleChange,
   getDefaultScheduleChange,
   getEarliestChangeDate,
 } from './schedule-change';
@@ -65,3 +66,4 @@ export {
   getTreatmentStatus,
   listTreatmentEvents,
 } from './treatment-period';
+export { findSuccessor, getDefaultRestart } from './treatment-restart';

@@ -13,8 +13,7 @@ import { listDoseSlots } from './dose-slots';
 import { listNextDueDates } from './due-dates';
 import type { Schedule } from './schedule';
 import {
-  appendScheduleRevision,
-  createScheduleRevision,
+  applyScheduleChange,
   getDefaultScheduleChange,
   getEarliestChangeDate,
 } from './schedule-change';
@@ -34,8 +33,7 @@ function changeSchedule(
   anchorDate: string,
   today: string,
 ): Treatment {
-  const revision = createScheduleRevision({ anchorDate, schedule }, today);
-  const scheduleRevisions = appendScheduleRevision(treatment.scheduleRevisions, revision);
+  const scheduleRevisions = applyScheduleChange(treatment, { anchorDate, schedule }, today);
   return { ...treatment, scheduleRevisions };
 }
 
@@ -80,6 +78,21 @@ describe('a schedule change', () => {
     const changed = changeSchedule(buildTreatment({ schedule }), schedule, '2027-01-21', TUESDAY);
 
     expect(listNextDueDates(changed, TUESDAY, 2)).toEqual(['2027-01-21', '2027-02-04']);
+  });
+
+  it('adds no revision when its initial values are saved', () => {
+    const treatment = buildTreatment({ schedule: TWO_PHASE_SCHEDULE });
+    const change = getDefaultScheduleChange(treatment, TUESDAY);
+
+    expect(applyScheduleChange(treatment, change, TUESDAY)).toBe(treatment.scheduleRevisions);
+  });
+
+  it('cancels a planned change when the current schedule is saved', () => {
+    const planned = changeSchedule(buildTreatment(), { type: 'asNeeded' }, '2027-02-01', TUESDAY);
+
+    const changed = changeSchedule(planned, buildDailySchedule(), TUESDAY, TUESDAY);
+
+    expect(listNextDueDates(changed, '2027-02-01', 1)).toEqual(['2027-02-01']);
   });
 
   it('replaces a change that has not applied yet', () => {

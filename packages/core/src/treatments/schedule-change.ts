@@ -1,9 +1,14 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getLaterDate, type LocalDate } from '../dates';
 import type { Dose } from './dose';
 import { findNextDueDate, findPreviousDueDate } from './due-dates';
-import type { Schedule, ScheduleRevision } from './schedule';
+import type { AnchoredSchedule, Schedule, ScheduleRevision } from './schedule';
+import { toScheduleDraft } from './schedule-draft';
 import type { Treatment } from './treatment';
-import { getScheduleRevision } from './treatment-period';
+import {
+  getLatestScheduleRevision,
+  getScheduleRevision,
+  getTreatmentEndDate,
+} from './treatment-period';
 
 /** Returns the first date that a new schedule can apply to: not past, and after every record. */
 export function getEarliestChangeDate(
@@ -50,7 +55,7 @@ export function getRemainingSchedule(
 export function getDefaultScheduleChange(
   treatment: Treatment,
   earliestChangeDate: LocalDate,
-): Pick<ScheduleRevision, 'anchorDate' | 'schedule'> {
+): AnchoredSchedule {
   const hasEarlierDose = findPreviousDueDate(treatment, earliestChangeDate) !== null;
   const nextDueDate = findNextDueDate(treatment, earliestChangeDate) ?? earliestChangeDate;
   const revision = getScheduleRevision(treatment, nextDueDate);
@@ -58,18 +63,6 @@ export function getDefaultScheduleChange(
     ? nextDueDate
     : getLaterDate(earliestChangeDate, revision.anchorDate);
   return { anchorDate, schedule: getRemainingSchedule(revision, anchorDate) };
-}
-
-/**
- * An interval's `anchorDate` is its next dose, so the old schedule ends at once. Before any other
- * schedule, the old one continues until `anchorDate`.
- */
-export function createScheduleRevision(
-  { anchorDate, schedule }: Pick<ScheduleRevision, 'anchorDate' | 'schedule'>,
-  earliestChangeDate: LocalDate,
-): ScheduleRevision {
-  const effectiveDate = schedule.type === 'interval' ? earliestChangeDate : anchorDate;
-  return { effectiveDate, anchorDate, schedule };
 }
 
 /** Appends `revision`, and drops the revisions that would not have applied before it. */
@@ -81,4 +74,36 @@ export function appendScheduleRevision(
     ({ effectiveDate }) => effectiveDate < revision.effectiveDate,
   );
   return firstRevision ? [firstRevision, ...laterRevisions, revision] : [revision];
+}
+
+function isCurrentSchedule(
+  treatment: Treatment,
+  { anchorDate, schedule }: AnchoredSchedule,
+  earliestChangeDate: LocalDate,
+): boolean {
+  const current = getDefaultScheduleChange(treatment, earliestChangeDate);
+  return (
+    anchorDate === current.anchorDate &&
+    anchorDate >= getLatestScheduleRevision(treatment).effectiveDate &&
+    anchorDate <= (getTreatmentEndDate(treatment) ?? anchorDate) &&
+    JSON.stringify(toScheduleDraft(schedule)) === JSON.stringify(toScheduleDraft(current.schedule))
+  );
+}
+
+/**
+ * Returns the revisions after `change`: the same array when it changes nothing. An interval's
+ * `anchorDate` is its next dose, so the old schedule ends at once. Before any other schedule, the
+ * old one continues until `anchorDate`.
+ */
+export function applyScheduleChange(
+  treatment: Treatment,
+  change: AnchoredSchedule,
+  earliestChangeDate: LocalDate,
+): Treatment['scheduleRevisions'] {
+  const { scheduleRevisions } = treatment;
+  if (isCurrentSchedule(treatment, change, earliestChangeDate)) return scheduleRevisions;
+
+  const { anchorDate, schedule } = change;
+  const effectiveDate = schedule.type === 'interval' ? earliestChangeDate : anchorDate;
+  return appendScheduleRevision(scheduleRevisions, { effectiveDate, anchorDate, schedule });
 }

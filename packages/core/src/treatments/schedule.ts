@@ -52,3 +52,5 @@ export const scheduleRevisionSchema = z.object({
   schedule: scheduleSchema,
 });
 export type ScheduleRevision = z.infer<typeof scheduleRevisionSchema>;
+
+export type AnchoredSchedule = Pick<ScheduleRevision, 'anchorDate' | 'schedule'>;

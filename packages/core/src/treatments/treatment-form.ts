@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { type LocalDate, localDateSchema } from '../dates';
 import { listSlotIndexes } from './due-dates';
-import type { ScheduleRevision } from './schedule';
+import type { AnchoredSchedule } from './schedule';
 import {
   EMPTY_SCHEDULE_DRAFT,
   type ScheduleDraft,
@@ -12,7 +12,6 @@ import {
 import { type Treatment, treatmentDetailsSchema, type TreatmentValues } from './treatment';
 
 type TreatmentDetails = z.infer<typeof treatmentDetailsSchema>;
-type AnchoredSchedule = Pick<ScheduleRevision, 'anchorDate' | 'schedule'>;
 
 export type TreatmentFormValues = TreatmentDetails & AnchoredSchedule;
 

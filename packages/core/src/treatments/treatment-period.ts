@@ -9,9 +9,9 @@ import {
 import type { ScheduleRevision } from './schedule';
 import type { Treatment, TreatmentTimeline } from './treatment';
 
-export type TreatmentStatus = 'planned' | 'current' | 'finished' | 'stopped';
+type TreatmentStatus = 'planned' | 'current' | 'finished' | 'stopped';
 
-export interface TreatmentEvent {
+interface TreatmentEvent {
   type: 'start' | 'stop';
   date: LocalDate;
   treatmentId: string;

@@ -1,4 +1,5 @@
 import { buildDlqiResponse } from '@psolace/core/testing/dlqi';
+import { buildDailyEntries } from '@psolace/core/testing/entries';
 import { buildProgramRun } from '@psolace/core/testing/programs';
 import {
   buildDailySchedule,
@@ -9,16 +10,17 @@ import {
 import type { Treatment } from '@psolace/core/treatments';
 import { enterText, pressControl } from '@test/interactions';
 import { listFiringTimes, notificationCenter } from '@test/notification-center';
-import { launchDiary, navigateTo, TODAY } from '@test/render-app';
+import { flushUpdates, launchDiary, navigateTo, TODAY } from '@test/render-app';
 import { sqliteEngine } from '@test/sqlite-engine';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Href } from 'expo-router';
 
 import type { Database } from '@/db/database';
-import { dlqiResponses, doses, drafts, programRuns, treatments } from '@/db/schema';
+import { dailyEntries, dlqiResponses, doses, drafts, programRuns, treatments } from '@/db/schema';
 
 const cream = buildTreatment({ name: 'Cream' });
 const mondayTablet = buildTreatment({ name: 'Tablet', schedule: buildWeeklySchedule([1]) });
+const saturdayTablet = buildTreatment({ name: 'Tablet', schedule: buildWeeklySchedule([6]) });
 
 function launchWithTreatment(
   treatment: Treatment,
@@ -52,15 +54,24 @@ describe('Today', () => {
   });
 
   it('does not offer a weekly dose that was taken a day early', async () => {
-    const tablet = buildTreatment({ name: 'Tablet', schedule: buildWeeklySchedule([6]) });
-    const earlyDose = buildDose(tablet, { dueDate: TODAY, date: '2027-01-08' });
+    const earlyDose = buildDose(saturdayTablet, { dueDate: TODAY, date: '2027-01-08' });
 
-    await launchWithTreatment(tablet, undefined, (database) =>
+    await launchWithTreatment(saturdayTablet, undefined, (database) =>
       database.insert(doses).values(earlyDose),
     );
 
     expect(screen.getByText(/^Taken on/)).toBeOnTheScreen();
     expect(screen.queryByText('Mark taken')).toBeNull();
+  });
+
+  it('shows a recent unscheduled dose beside the weekly dose that is due', async () => {
+    const dose = buildDose(saturdayTablet, { dueDate: null, date: '2027-01-07' });
+
+    await launchWithTreatment(saturdayTablet, undefined, (database) =>
+      database.insert(doses).values(dose),
+    );
+
+    expect(screen.getByText('Last taken 2 days ago')).toBeOnTheScreen();
   });
 
   it('reports a dose that could not be stored', async () => {
@@ -87,6 +98,21 @@ describe('Daily Entry', () => {
     await pressControl('Tablet: Taken', 'radio');
 
     expect(await database.select().from(doses)).toMatchObject([{ date: '2027-01-04', time: null }]);
+  });
+
+  it('dates a dose that was skipped in advance on the day it is taken', async () => {
+    const dose = buildDose(saturdayTablet, {
+      dueDate: TODAY,
+      date: '2027-01-08',
+      status: 'skipped',
+    });
+    const database = await launchWithTreatment(saturdayTablet, `/entry/${TODAY}`, (diary) =>
+      diary.insert(doses).values(dose),
+    );
+
+    await pressControl('Tablet: Taken', 'radio');
+
+    expect(await database.select().from(doses)).toMatchObject([{ date: TODAY }]);
   });
 
   it('removes the record when its answer is pressed again', async () => {
@@ -121,6 +147,22 @@ describe('the editor', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cream');
   });
 
+  it('changes the schedule from the new day when it stays open past midnight', async () => {
+    const database = await launchDiary({
+      href: `/treatments/${cream.id}/schedule`,
+      now: `${TODAY}T23:59`,
+      insertData: (diary) => diary.insert(treatments).values(cream),
+    });
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await flushUpdates();
+
+    await pressControl('Twice a day', 'radio');
+    await pressControl('Save');
+
+    const [treatment] = await database.select().from(treatments);
+    expect(treatment?.scheduleRevisions[1]?.effectiveDate).toBe('2027-01-10');
+  });
+
   it('leaves no draft after a save', async () => {
     const database = await launchDiary({ href: '/treatments/new' });
     await fillEditor();
@@ -143,7 +185,69 @@ describe('the editor', () => {
   });
 });
 
+describe('a new weekday three days after a late dose', () => {
+  let database: Database;
+
+  async function getRevisionCount() {
+    const [treatment] = await database.select().from(treatments);
+    return treatment?.scheduleRevisions.length;
+  }
+
+  beforeEach(async () => {
+    const lateDose = buildDose(mondayTablet, { dueDate: '2027-01-04', date: TODAY });
+    database = await launchWithTreatment(
+      mondayTablet,
+      `/treatments/${mondayTablet.id}/schedule`,
+      (diary) => diary.insert(doses).values(lateDose),
+    );
+    await pressControl('Monday', 'checkbox');
+    await pressControl('Tuesday', 'checkbox');
+  });
+
+  it('is pointed out in the preview', () => {
+    expect(screen.getByText(/Tuesday.*, only 3 days after the one on Saturday/)).toBeOnTheScreen();
+  });
+
+  it('is not saved without a confirmation', async () => {
+    await pressControl('Save');
+    await pressControl('Change the dates');
+
+    expect(await getRevisionCount()).toBe(1);
+  });
+
+  it('is saved after a confirmation', async () => {
+    await pressControl('Save');
+    await pressControl('Save anyway');
+
+    expect(await getRevisionCount()).toBe(2);
+  });
+});
+
 describe('the page of a treatment', () => {
+  it('opens the side effects that it has no room for', async () => {
+    const entries = buildDailyEntries(cream.startDate, 4, (index) => ({
+      sideEffects: `Note ${index}`,
+    }));
+    await launchWithTreatment(cream, `/treatments/${cream.id}`, (database) =>
+      database.insert(dailyEntries).values(entries),
+    );
+
+    await pressControl('All side effects');
+
+    expect(screen.getByText('Note 0')).toBeOnTheScreen();
+  });
+
+  it('offers no second restart', async () => {
+    const stopped = buildTreatment({ name: 'Cream', stopDate: '2027-01-04', stopReason: 'other' });
+
+    await launchWithTreatment(stopped, `/treatments/${stopped.id}`, (database) =>
+      database.insert(treatments).values(cream),
+    );
+
+    expect(screen.getByText('Started again')).toBeOnTheScreen();
+    expect(screen.queryByText('Start again')).toBeNull();
+  });
+
   it('dates each compared DLQI in days from the start', async () => {
     const responses = ['2027-01-01', TODAY].map((date) => buildDlqiResponse({ date }));
 

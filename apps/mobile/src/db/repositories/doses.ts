@@ -1,20 +1,29 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
-import type { Dose, DoseValues } from '@psolace/core/treatments';
-import { and, between, desc, eq, gte, lte, ne, or } from 'drizzle-orm';
+import type { CountedDose, Dose, DoseValues } from '@psolace/core/treatments';
+import { and, between, desc, eq, gte, lte, ne, or, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { createRecordFields } from '@/db/record-fields';
 import { doses } from '@/db/schema/treatments';
 
-/** Returns the doses of all treatments whose `date` or `dueDate` is in `range`, oldest first. */
+/**
+ * Returns the doses whose `date` or `dueDate` is in `range`, oldest first. Without `treatmentId`,
+ * those of all treatments.
+ */
 export async function listDoses(
   database: Database,
   { startDate, endDate }: DateRange,
+  treatmentId?: string,
 ): Promise<Dose[]> {
   return database
     .select()
     .from(doses)
-    .where(or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate)))
+    .where(
+      and(
+        or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate)),
+        treatmentId === undefined ? undefined : eq(doses.treatmentId, treatmentId),
+      ),
+    )
     .orderBy(doses.date, doses.time);
 }
 
@@ -23,13 +32,44 @@ export async function listDosesDueFrom(database: Database, date: LocalDate): Pro
   return database.select().from(doses).where(gte(doses.dueDate, date));
 }
 
-/** Returns every dose of one treatment, oldest first. */
-export async function listTreatmentDoses(database: Database, treatmentId: string): Promise<Dose[]> {
+/** Returns at most `maxCount` records of one treatment up to `endDate`, newest first. */
+export async function listLatestDoses(
+  database: Database,
+  treatmentId: string,
+  endDate: LocalDate,
+  maxCount: number,
+): Promise<Dose[]> {
   return database
     .select()
     .from(doses)
-    .where(eq(doses.treatmentId, treatmentId))
-    .orderBy(doses.date, doses.time);
+    .where(and(eq(doses.treatmentId, treatmentId), lte(doses.date, endDate)))
+    .orderBy(desc(doses.date))
+    .limit(maxCount);
+}
+
+/** Reads all records of one treatment as one JSON value, which avoids mapping thousands of rows. */
+export async function listCountedDoses(
+  database: Database,
+  treatmentId: string,
+): Promise<CountedDose[]> {
+  const tuple = sql`json_array(${doses.date}, ${doses.dueDate}, ${doses.slotIndex}, ${doses.status})`;
+  const [result] = await database
+    .select({ json: sql<string>`json_group_array(${tuple})` })
+    .from(doses)
+    .where(eq(doses.treatmentId, treatmentId));
+  const tuples = JSON.parse(result?.json ?? '[]') as [
+    LocalDate,
+    Dose['dueDate'],
+    Dose['slotIndex'],
+    Dose['status'],
+  ][];
+  return tuples.map((row) => ({
+    treatmentId,
+    date: row[0],
+    dueDate: row[1],
+    slotIndex: row[2],
+    status: row[3],
+  }));
 }
 
 /** Returns the last dose taken on or before `date`, other than `excludedId`. */

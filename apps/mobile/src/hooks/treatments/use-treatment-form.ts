@@ -28,7 +28,8 @@ type TreatmentForm = UseFormReturn<TreatmentDraft, unknown, TreatmentFormValues>
 
 export function useEditorData(target: EditorTarget): UseQueryResult<EditorData | null> {
   const today = useToday();
-  return useDiarySnapshot(['treatmentEditor', target], (database) =>
+  // With `today` in the key, a form left open overnight reloads its draft under the new limits.
+  return useDiarySnapshot(['treatmentEditor', target, today], (database) =>
     loadEditorData(database, target, today),
   );
 }

@@ -1,4 +1,4 @@
-import type { Treatment, TreatmentStop } from '@psolace/core/treatments';
+import type { DoseItem, Treatment, TreatmentStop } from '@psolace/core/treatments';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -8,13 +8,29 @@ import { useDiaryQuery } from '@/hooks/use-diary-query';
 import { useToday } from '@/hooks/use-today';
 import { navigateBack } from '@/services/navigation';
 import { deleteTreatmentAndDrafts } from '@/services/treatments/treatment-editor';
-import { loadTreatmentReport, type TreatmentReport } from '@/services/treatments/treatment-report';
+import {
+  listLatestDoseItems,
+  loadTreatmentReport,
+  type TreatmentReport,
+} from '@/services/treatments/treatment-report';
 import { showSnackbar } from '@/store/snackbar';
 
 export function useTreatmentReport(treatmentId: string): UseQueryResult<TreatmentReport | null> {
   const today = useToday();
   return useDiaryQuery(['treatmentReport', treatmentId, today], (database) =>
     loadTreatmentReport(database, treatmentId, today),
+  );
+}
+
+export function useLatestDoseItems(
+  treatment: Treatment,
+  maxCount: number,
+): UseQueryResult<DoseItem[]> {
+  const today = useToday();
+  return useDiaryQuery(
+    ['latestDoseItems', treatment, today, maxCount],
+    (database) => listLatestDoseItems(database, treatment, today, maxCount),
+    { keepsPreviousData: true },
   );
 }
 

@@ -14,6 +14,10 @@ export const doses = {
   dueOn: 'Due {{date}}',
   takenAt: 'Taken at {{time}}',
   takenOn: 'Taken on {{date}}',
+  recentDose_one: 'Last taken yesterday',
+  recentDose_other: 'Last taken {{count}} days ago',
+  askIfUnsure:
+    'If you are not sure when to take the next dose, ask your doctor, nurse or pharmacist.',
   asNeeded_zero: 'As needed',
   asNeeded_one: '{{count}} dose logged',
   asNeeded_other: '{{count}} doses logged',

@@ -61,6 +61,16 @@ export const schedules = {
     tooEarly: 'Choose {{date}} or later.',
   },
   changeNotice: 'Earlier days and recorded doses stay as they are.',
+  shortGap: {
+    title: 'Two doses close together',
+    message_zero: 'A dose would be due on {{dueDate}}, the same day as the previous one.',
+    message_one:
+      'A dose would be due on {{dueDate}}, only {{count}} day after the one on {{previousDate}}.',
+    message_other:
+      'A dose would be due on {{dueDate}}, only {{count}} days after the one on {{previousDate}}.',
+    confirm: 'Save anyway',
+    cancel: 'Change the dates',
+  },
   preview: {
     title: 'Next dates',
     today: 'Today',

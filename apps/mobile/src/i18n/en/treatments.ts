@@ -91,6 +91,7 @@ export const treatments = {
     scheduleHistory: 'Schedule changes',
     scheduleFrom: 'From {{date}}',
     manage: 'Manage',
+    successor: 'Started again',
   },
   comparison: {
     title: 'Before and since',

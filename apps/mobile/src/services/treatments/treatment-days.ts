@@ -21,8 +21,8 @@ export interface TreatmentDay {
   isInUse: boolean;
   isAsNeeded: boolean;
   items: DoseItem[];
-  /** The last injection before `date`. Null for other kinds of treatment. */
-  previousInjection: Dose | null;
+  /** The last dose taken before `date`. Read only for injections and due doses that are not daily. */
+  previousDose: Dose | null;
   /** The first unrecorded due date from today on. */
   nextDueDate: LocalDate | null;
 }
@@ -41,14 +41,19 @@ export async function listTreatmentDays(
   return Promise.all(
     treatments.map(async (treatment) => {
       const isInUse = getTreatmentPeriod(treatment, range) !== null;
+      const scheduleType = getScheduleRevision(treatment, date).schedule.type;
+      const items = listDoseItems(treatment, doses, range);
+      const needsPreviousDose =
+        treatment.kind === 'injection' ||
+        (scheduleType !== 'daily' && items.some((item) => item.dose === null));
       return {
         treatment,
         date,
         isInUse,
-        isAsNeeded: getScheduleRevision(treatment, date).schedule.type === 'asNeeded',
-        items: listDoseItems(treatment, doses, range),
-        previousInjection:
-          isInUse && treatment.kind === 'injection'
+        isAsNeeded: scheduleType === 'asNeeded',
+        items,
+        previousDose:
+          isInUse && needsPreviousDose
             ? await findLastTakenDose(database, treatment.id, addDays(date, -1))
             : null,
         nextDueDate: findNextUnrecordedDate(treatment, dosesDueFromToday, today),

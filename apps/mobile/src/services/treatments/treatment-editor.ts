@@ -1,15 +1,18 @@
 import type { LocalDate } from '@psolace/core/dates';
 import {
-  appendScheduleRevision,
+  type AnchoredSchedule,
+  applyScheduleChange,
   changeStartDate,
   createEmptyTreatmentDraft,
-  createScheduleRevision,
   createTreatmentValues,
-  type Dose,
+  findLastDoseDate,
+  findShortGap,
+  getDefaultRestart,
   getDefaultScheduleChange,
   getEarliestChangeDate,
   getLatestScheduleRevision,
   getMaxStartDate,
+  type ShortGap,
   toTreatmentDraft,
   type Treatment,
   type TreatmentDraft,
@@ -19,7 +22,7 @@ import {
 } from '@psolace/core/treatments';
 
 import type { Database } from '@/db/database';
-import { listTreatmentDoses } from '@/db/repositories/doses';
+import { findLastTakenDose, listDosesDueFrom, listLatestDoses } from '@/db/repositories/doses';
 import { deleteDraft, findDraft } from '@/db/repositories/key-value';
 import {
   deleteTreatment,
@@ -37,6 +40,8 @@ export type EditorTarget = { mode: 'add' } | { mode: StoredTreatmentMode; treatm
 interface EditorSetup {
   initialValues: TreatmentDraft;
   limits: TreatmentFormLimits;
+  /** The date that the first dose of the edited schedule must not follow too closely. */
+  lastDoseDate?: LocalDate | null;
   /** What saving updates. Without it, saving inserts a treatment. */
   stored?: { treatment: Treatment; hasDoses: boolean };
 }
@@ -50,32 +55,43 @@ export function getTreatmentDraftKey(target: EditorTarget): string {
   return target.mode === 'add' ? 'treatment:add' : `treatment:${target.mode}:${target.treatmentId}`;
 }
 
-function createEditorSetup(
+async function loadEditorSetup(
+  database: Database,
   mode: StoredTreatmentMode,
   treatment: Treatment,
-  doses: Dose[],
   today: LocalDate,
-): EditorSetup {
-  const stored = { treatment, hasDoses: doses.length > 0 };
-  const earliestDate = getEarliestChangeDate(treatment, doses, today);
-  if (mode === 'schedule') {
-    const change = getDefaultScheduleChange(treatment, earliestDate);
+): Promise<EditorSetup> {
+  const lastTakenDose = await findLastTakenDose(database, treatment.id, today);
+  const lastTakenDate = lastTakenDose?.date ?? null;
+  if (mode === 'restart') {
+    const restart = getDefaultRestart(treatment, lastTakenDose, today);
     return {
-      stored,
-      initialValues: toTreatmentDraft(treatment, change),
-      limits: { minAnchorDate: earliestDate },
+      initialValues: { ...toTreatmentDraft(treatment, restart), startDate: restart.anchorDate },
+      limits: {},
+      lastDoseDate: findLastDoseDate(treatment, today, lastTakenDate),
     };
   }
 
-  const values = toTreatmentDraft(treatment, getLatestScheduleRevision(treatment));
-  if (mode === 'restart') {
+  const latestDoses = [
+    ...(await listLatestDoses(database, treatment.id, today, 1)),
+    ...(await listDosesDueFrom(database, today)),
+  ].filter((dose) => dose.treatmentId === treatment.id);
+  const stored = { treatment, hasDoses: latestDoses.length > 0 };
+  if (mode === 'details') {
     return {
-      initialValues: { ...values, startDate: earliestDate, anchorDate: earliestDate },
-      limits: {},
+      stored,
+      initialValues: toTreatmentDraft(treatment, getLatestScheduleRevision(treatment)),
+      limits: { maxStartDate: getMaxStartDate(treatment, stored.hasDoses) },
     };
   }
-  const maxStartDate = getMaxStartDate(treatment, stored.hasDoses);
-  return { stored, initialValues: values, limits: { maxStartDate } };
+
+  const earliestDate = getEarliestChangeDate(treatment, latestDoses, today);
+  return {
+    stored,
+    initialValues: toTreatmentDraft(treatment, getDefaultScheduleChange(treatment, earliestDate)),
+    limits: { minAnchorDate: earliestDate },
+    lastDoseDate: lastTakenDate,
+  };
 }
 
 /** Returns null when `target` names an unknown treatment. */
@@ -89,17 +105,31 @@ export async function loadEditorData(
     return { target, draft, initialValues: createEmptyTreatmentDraft(today), limits: {} };
   }
   const treatment = await findTreatment(database, target.treatmentId);
-  const doses = await listTreatmentDoses(database, target.treatmentId);
-  return treatment && { target, draft, ...createEditorSetup(target.mode, treatment, doses, today) };
+  if (treatment === null) return null;
+  return { target, draft, ...(await loadEditorSetup(database, target.mode, treatment, today)) };
 }
 
 /** Returns the revisions that determine the due dates once the edited schedule is saved. */
 export function listRevisionsAfterSave(
   { stored, limits }: EditorData,
-  change: Pick<TreatmentFormValues, 'anchorDate' | 'schedule'>,
+  { anchorDate, schedule }: AnchoredSchedule,
 ): Treatment['scheduleRevisions'] {
-  const revision = createScheduleRevision(change, limits.minAnchorDate ?? change.anchorDate);
-  return stored ? appendScheduleRevision(stored.treatment.scheduleRevisions, revision) : [revision];
+  const change = { anchorDate, schedule };
+  if (!stored) return [{ ...change, effectiveDate: anchorDate }];
+  return applyScheduleChange(stored.treatment, change, limits.minAnchorDate ?? anchorDate);
+}
+
+/** Returns null when saving `change` keeps the stored schedule, or leaves a full gap. */
+export function findShortGapAfterSave(
+  editorData: EditorData,
+  change: AnchoredSchedule,
+  today: LocalDate,
+): ShortGap | null {
+  const { target, stored, lastDoseDate = null } = editorData;
+  if (target.mode === 'details') return null;
+  const scheduleRevisions = listRevisionsAfterSave(editorData, change);
+  if (scheduleRevisions === stored?.treatment.scheduleRevisions) return null;
+  return findShortGap({ scheduleRevisions, stopDate: null }, lastDoseDate, today);
 }
 
 function getTreatmentChanges(

@@ -1,12 +1,14 @@
+import { getTrailingRange, listDatesInRange } from '@psolace/core/dates';
 import { buildDailyEntry } from '@psolace/core/testing/entries';
-import { buildTreatment } from '@psolace/core/testing/treatments';
+import { buildDose, buildTreatment } from '@psolace/core/testing/treatments';
 import type { Treatment } from '@psolace/core/treatments';
+import { sqliteEngine } from '@test/sqlite-engine';
 import { openTestDatabase } from '@test/test-diary';
 
 import type { Database } from '@/db/database';
-import { dailyEntries, treatments } from '@/db/schema';
+import { dailyEntries, doses, treatments } from '@/db/schema';
 
-import { loadTreatmentReport } from './treatment-report';
+import { listLatestDoseItems, loadTreatmentReport } from './treatment-report';
 
 const TODAY = '2027-01-09';
 
@@ -43,5 +45,39 @@ describe('loadTreatmentReport', () => {
 
   it('has no history before the start date', async () => {
     expect(await loadHistory(buildTreatment({ startDate: '2027-01-10' }))).toBeNull();
+  });
+});
+
+describe('a year of daily doses', () => {
+  const range = getTrailingRange('2027-01-07', 365);
+  const treatment = buildTreatment({ startDate: range.startDate });
+
+  beforeEach(async () => {
+    await database.insert(treatments).values(treatment);
+    await database
+      .insert(doses)
+      .values(listDatesInRange(range).map((date) => buildDose(treatment, { date })));
+  });
+
+  it('is counted in full', async () => {
+    const report = await loadTreatmentReport(database, treatment.id, TODAY);
+
+    expect(report?.history?.doseCounts).toMatchObject({ takenCount: 365, notRecordedCount: 1 });
+  });
+
+  it('is reported without a query of more than five rows', async () => {
+    sqliteEngine.statements = [];
+
+    await loadTreatmentReport(database, treatment.id, TODAY);
+
+    expect(Math.max(...sqliteEngine.statements.map(({ rowCount }) => rowCount))).toBe(5);
+  });
+
+  it('is listed newest first, unrecorded doses included', async () => {
+    expect(await listLatestDoseItems(database, treatment, TODAY, 3)).toMatchObject([
+      { date: TODAY, dose: null },
+      { date: '2027-01-08', dose: null },
+      { date: '2027-01-07', dose: { status: 'taken' } },
+    ]);
   });
 });

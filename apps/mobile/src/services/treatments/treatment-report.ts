@@ -4,10 +4,10 @@ import {
   compareTreatmentSymptoms,
   countDoses,
   type DlqiComparison,
-  type Dose,
   type DoseCounts,
   type DoseItem,
   findNextUnrecordedDate,
+  findSuccessor,
   getBaselineRange,
   getTreatmentPeriod,
   listDoseItems,
@@ -17,18 +17,28 @@ import {
 
 import type { Database } from '@/db/database';
 import { listDlqiResponses } from '@/db/repositories/dlqi';
-import { listTreatmentDoses } from '@/db/repositories/doses';
+import {
+  findLastTakenDose,
+  listCountedDoses,
+  listDoses,
+  listDosesDueFrom,
+  listLatestDoses,
+} from '@/db/repositories/doses';
 import { listSymptomEntries } from '@/db/repositories/entry-series';
 import { listSideEffectNotes, type SideEffectNote } from '@/db/repositories/side-effects';
-import { findTreatment } from '@/db/repositories/treatments';
+import { listTreatments } from '@/db/repositories/treatments';
 import { refreshActiveRun } from '@/services/programs/program-runs';
+
+const RECENT_DOSE_COUNT = 4;
 
 export interface TreatmentHistory {
   /** The number of days that `doseCounts` covers. */
   countedDayCount: number;
   doseCounts: DoseCounts;
   /** Newest first. */
-  doseItems: DoseItem[];
+  recentDoseItems: DoseItem[];
+  hasOlderDoseItems: boolean;
+  lastTakenDate: LocalDate | null;
   sideEffectNotes: SideEffectNote[];
   symptomComparisons: SymptomComparison[];
   dlqiComparison: DlqiComparison | null;
@@ -38,14 +48,31 @@ export interface TreatmentReport {
   treatment: Treatment;
   nextDueDate: LocalDate | null;
   isInActiveRun: boolean;
+  /** The later period of the same medicine, once this one has been started again. */
+  successor: Treatment | null;
   /** Null until the treatment starts. */
   history: TreatmentHistory | null;
+}
+
+/** Returns the last `maxCount` rows of the dose history, newest first. */
+export async function listLatestDoseItems(
+  database: Database,
+  treatment: Treatment,
+  today: LocalDate,
+  maxCount: number,
+): Promise<DoseItem[]> {
+  const period = getTreatmentPeriod(treatment, { startDate: treatment.startDate, endDate: today });
+  if (period === null) return [];
+
+  const latestDoses = await listLatestDoses(database, treatment.id, period.endDate, maxCount);
+  const range = { ...period, startDate: latestDoses[maxCount - 1]?.date ?? period.startDate };
+  const doses = await listDoses(database, range, treatment.id);
+  return listDoseItems(treatment, doses, range).slice(-maxCount).reverse();
 }
 
 async function loadTreatmentHistory(
   database: Database,
   treatment: Treatment,
-  doses: Dose[],
   today: LocalDate,
 ): Promise<TreatmentHistory | null> {
   const period = getTreatmentPeriod(treatment, { startDate: treatment.startDate, endDate: today });
@@ -55,11 +82,19 @@ async function loadTreatmentHistory(
   const entries = await listSymptomEntries(database, comparedRange);
   const responses = await listDlqiResponses(database, comparedRange);
   const { anchorDate } = treatment.scheduleRevisions[0];
-  const firstCountedDate = getEarlierDate(anchorDate, doses[0]?.date ?? period.endDate);
+  const doses = await listCountedDoses(database, treatment.id);
+  const firstCountedDate = doses.reduce(
+    (firstDate, { date }) => getEarlierDate(firstDate, date),
+    getEarlierDate(anchorDate, period.endDate),
+  );
+  const doseItems = await listLatestDoseItems(database, treatment, today, RECENT_DOSE_COUNT + 1);
+  const lastTakenDose = await findLastTakenDose(database, treatment.id, today);
   return {
     countedDayCount: countDaysInRange({ ...period, startDate: firstCountedDate }),
     doseCounts: countDoses(treatment, doses, period, today),
-    doseItems: listDoseItems(treatment, doses, period).reverse(),
+    recentDoseItems: doseItems.slice(0, RECENT_DOSE_COUNT),
+    hasOlderDoseItems: doseItems.length > RECENT_DOSE_COUNT,
+    lastTakenDate: lastTakenDose?.date ?? null,
     sideEffectNotes: await listSideEffectNotes(database, period),
     symptomComparisons: compareTreatmentSymptoms(entries, period),
     dlqiComparison: compareTreatmentDlqi(responses, period),
@@ -72,15 +107,17 @@ export async function loadTreatmentReport(
   treatmentId: string,
   today: LocalDate,
 ): Promise<TreatmentReport | null> {
-  const treatment = await findTreatment(database, treatmentId);
-  if (treatment === null) return null;
+  const treatments = await listTreatments(database);
+  const treatment = treatments.find(({ id }) => id === treatmentId);
+  if (!treatment) return null;
 
-  const doses = await listTreatmentDoses(database, treatmentId);
+  const dosesDueFromToday = await listDosesDueFrom(database, today);
   const activeRun = await refreshActiveRun(database, today);
   return {
     treatment,
-    nextDueDate: findNextUnrecordedDate(treatment, doses, today),
+    nextDueDate: findNextUnrecordedDate(treatment, dosesDueFromToday, today),
     isInActiveRun: activeRun?.treatmentId === treatmentId,
-    history: await loadTreatmentHistory(database, treatment, doses, today),
+    successor: findSuccessor(treatment, treatments),
+    history: await loadTreatmentHistory(database, treatment, today),
   };
 }

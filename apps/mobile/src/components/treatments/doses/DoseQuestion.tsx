@@ -11,6 +11,7 @@ import { addSlotName, describeDoseItem } from '@/i18n/describe-dose';
 import type { TreatmentDay } from '@/services/treatments/treatment-days';
 
 import { InjectionSitePrompt } from './InjectionSitePrompt';
+import { RecentDoseNotice } from './RecentDoseNotice';
 
 /** Reads and writes the record of one dose. Pressing the chosen answer again removes it. */
 export function DoseQuestion({ day, item }: { day: TreatmentDay; item: DoseItem }): ReactNode {
@@ -24,7 +25,7 @@ export function DoseQuestion({ day, item }: { day: TreatmentDay; item: DoseItem 
 
   const toggleStatus = (status: DoseStatus): void => {
     if (item.dose?.status === status) deleteMutation.mutate(item.dose);
-    else saveMutation.mutate({ treatment, item, answer: { status } });
+    else saveMutation.mutate({ treatment, item, answer: { status, date } });
   };
 
   // A dose that was taken on a day without a due dose is shown, but never asked about.
@@ -42,6 +43,7 @@ export function DoseQuestion({ day, item }: { day: TreatmentDay; item: DoseItem 
         checkedValues={[item.dose?.status ?? null]}
         onPress={toggleStatus}
       />
+      <RecentDoseNotice day={day} item={item} />
       <InjectionSitePrompt day={day} item={item} />
     </Column>
   );

@@ -18,14 +18,14 @@ export function InjectionSitePrompt({
   item: DoseItem;
 }): ReactNode {
   const siteMutation = useUpsertDose();
-  const previousSiteText = describePreviousSite(day.previousInjection);
+  const previousSiteText = describePreviousSite(day.previousDose);
 
   if (day.treatment.kind !== 'injection') return null;
   if (dose?.status === 'taken' && dose.injectionSite === null) {
     return (
       <InjectionSiteField
         value={null}
-        previousDose={day.previousInjection}
+        previousDose={day.previousDose}
         onChange={(injectionSite) => siteMutation.mutate({ ...dose, injectionSite })}
       />
     );

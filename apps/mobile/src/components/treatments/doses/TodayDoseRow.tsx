@@ -12,6 +12,7 @@ import { DoseActionRow } from './DoseActionRow';
 import { DoseSheet } from './DoseSheet';
 import { DoseStatusIcon } from './DoseStatusIcon';
 import { InjectionSitePrompt } from './InjectionSitePrompt';
+import { RecentDoseNotice } from './RecentDoseNotice';
 
 export function TodayDoseRow({ day, item }: { day: TreatmentDay; item: DoseItem }): ReactNode {
   const { t } = useTranslation('doses');
@@ -42,6 +43,7 @@ export function TodayDoseRow({ day, item }: { day: TreatmentDay; item: DoseItem 
           )
         }
       />
+      <RecentDoseNotice day={day} item={item} />
       <InjectionSitePrompt day={day} item={item} />
       {isEditing && (
         <DoseSheet treatment={treatment} item={item} onClose={() => setIsEditing(false)} />

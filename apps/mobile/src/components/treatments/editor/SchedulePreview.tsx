@@ -7,11 +7,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useTreatmentFormContext } from '@/hooks/treatments/use-treatment-form';
 import { useToday } from '@/hooks/use-today';
+import { describeShortGap } from '@/i18n/describe-dose';
 import { formatDay } from '@/i18n/format';
-import { type EditorData, listRevisionsAfterSave } from '@/services/treatments/treatment-editor';
+import {
+  type EditorData,
+  findShortGapAfterSave,
+  listRevisionsAfterSave,
+} from '@/services/treatments/treatment-editor';
 
 const PREVIEW_DATE_COUNT = 6;
 
@@ -33,30 +39,40 @@ export function SchedulePreview({ schedule, editorData }: SchedulePreviewProps):
     PREVIEW_DATE_COUNT,
   );
   const endDate = getTreatmentEndDate(timeline);
+  const shortGap = findShortGapAfterSave(editorData, { anchorDate, schedule }, today);
 
   return (
-    <Card tone="primary" gap="sm">
-      <AppText role="heading" variant="label" color="textSecondary">
-        {t('preview.title')}
-      </AppText>
-      <Column role="list" aria-label={t('preview.title')} gap="sm">
-        {dueDates.map((date) => (
-          <Row key={date} role="listitem">
-            <Icon name={date === today ? 'today' : 'calendar-clear-outline'} size={18} />
-            <AppText weight="medium">
-              {date === today ? t('preview.today') : formatDay(date, today, 'longDay')}
-            </AppText>
-          </Row>
-        ))}
-      </Column>
-      {endDate !== null && (
-        <AppText weight="semiBold">
-          {t('preview.lastDay', { date: formatDay(endDate, today, 'longDay') })}
-        </AppText>
+    <>
+      {shortGap && (
+        <Notice
+          tone="error"
+          title={t('shortGap.title')}
+          message={describeShortGap(shortGap, today)}
+        />
       )}
-      <AppText variant="secondary" color="textSecondary">
-        {t(dueDates.length > 0 ? 'preview.check' : 'preview.none')}
-      </AppText>
-    </Card>
+      <Card tone="primary" gap="sm">
+        <AppText role="heading" variant="label" color="textSecondary">
+          {t('preview.title')}
+        </AppText>
+        <Column role="list" aria-label={t('preview.title')} gap="sm">
+          {dueDates.map((date) => (
+            <Row key={date} role="listitem">
+              <Icon name={date === today ? 'today' : 'calendar-clear-outline'} size={18} />
+              <AppText weight="medium">
+                {date === today ? t('preview.today') : formatDay(date, today, 'longDay')}
+              </AppText>
+            </Row>
+          ))}
+        </Column>
+        {endDate !== null && (
+          <AppText weight="semiBold">
+            {t('preview.lastDay', { date: formatDay(endDate, today, 'longDay') })}
+          </AppText>
+        )}
+        <AppText variant="secondary" color="textSecondary">
+          {t(dueDates.length > 0 ? 'preview.check' : 'preview.none')}
+        </AppText>
+      </Card>
+    </>
   );
 }

@@ -13,8 +13,6 @@ import { DoseCountTiles } from '../DoseCountTiles';
 import { DoseHistoryRow } from '../doses/DoseHistoryRow';
 import { DoseSheet } from '../doses/DoseSheet';
 
-const RECENT_DOSE_COUNT = 4;
-
 interface DosesSectionProps {
   treatment: Treatment;
   history: TreatmentHistory;
@@ -22,7 +20,7 @@ interface DosesSectionProps {
 
 export function DosesSection({ treatment, history }: DosesSectionProps): ReactNode {
   const { t } = useTranslation('doses');
-  const { countedDayCount, doseCounts, doseItems } = history;
+  const { countedDayCount, doseCounts, recentDoseItems, hasOlderDoseItems } = history;
   const [editedItem, setEditedItem] = useState<DoseItem | null>(null);
 
   return (
@@ -31,10 +29,10 @@ export function DosesSection({ treatment, history }: DosesSectionProps): ReactNo
         <DoseCountTiles counts={doseCounts} />
       )}
       <ListCard>
-        {doseItems.length === 0 && (
+        {recentDoseItems.length === 0 && (
           <ListRow title={t('history.emptyTitle')} subtitle={t('history.emptyMessage')} />
         )}
-        {doseItems.slice(0, RECENT_DOSE_COUNT).map((item) => (
+        {recentDoseItems.map((item) => (
           <DoseHistoryRow
             key={getDoseItemKey(item)}
             treatment={treatment}
@@ -42,7 +40,7 @@ export function DosesSection({ treatment, history }: DosesSectionProps): ReactNo
             onPress={setEditedItem}
           />
         ))}
-        {doseItems.length > RECENT_DOSE_COUNT && (
+        {hasOlderDoseItems && (
           <Button
             compact
             variant="text"

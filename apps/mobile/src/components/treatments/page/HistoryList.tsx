@@ -8,7 +8,7 @@ import { spacing } from '@/constants/layout';
 
 type HistoryListProps<Item> = Pick<
   FlashListProps<Item>,
-  'data' | 'keyExtractor' | 'ListEmptyComponent'
+  'data' | 'keyExtractor' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached'
 > & { renderRow: (item: Item) => ReactNode };
 
 /** A virtualized list of cards, for a history that can span years. */

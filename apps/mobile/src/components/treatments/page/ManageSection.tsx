@@ -7,6 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-today';
+import { formatDate } from '@/i18n/format';
 import type { TreatmentReport } from '@/services/treatments/treatment-report';
 
 import { DeleteTreatmentSheet } from './DeleteTreatmentSheet';
@@ -18,7 +19,6 @@ export function ManageSection({ report }: { report: TreatmentReport }): ReactNod
   const status = getTreatmentStatus(treatment, useToday());
   const [openSheet, setOpenSheet] = useState<'stop' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const lastTakenItem = history?.doseItems.find(({ dose }) => dose?.status === 'taken');
 
   return (
     <Section title={t('page.manage')}>
@@ -30,12 +30,7 @@ export function ManageSection({ report }: { report: TreatmentReport }): ReactNod
             onPress={() => router.push(`/treatments/${treatment.id}/schedule`)}
           />
         ) : (
-          <ListRow
-            icon="refresh-outline"
-            title={t('editor.titles.restart')}
-            // Replaced, so that saving returns to the list, where the new treatment is.
-            onPress={() => router.replace(`/treatments/${treatment.id}/restart`)}
-          />
+          <RestartRow report={report} />
         )}
         {status === 'current' && (
           <ListRow
@@ -54,7 +49,7 @@ export function ManageSection({ report }: { report: TreatmentReport }): ReactNod
       <StopTreatmentSheet
         visible={openSheet === 'stop'}
         treatment={treatment}
-        minDate={lastTakenItem?.date ?? treatment.startDate}
+        minDate={history?.lastTakenDate ?? treatment.startDate}
         onClose={closeSheet}
       />
       {openSheet === 'delete' && (
@@ -65,5 +60,28 @@ export function ManageSection({ report }: { report: TreatmentReport }): ReactNod
         />
       )}
     </Section>
+  );
+}
+
+/** Only the latest period can be restarted, so that one medicine never gets two schedules. */
+function RestartRow({ report: { treatment, successor } }: { report: TreatmentReport }): ReactNode {
+  const { t } = useTranslation('treatments');
+  if (successor) {
+    return (
+      <ListRow
+        icon="refresh-outline"
+        title={t('page.successor')}
+        subtitle={t('page.scheduleFrom', { date: formatDate(successor.startDate, 'dayMonthYear') })}
+        onPress={() => router.replace(`/treatments/${successor.id}`)}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="refresh-outline"
+      title={t('editor.titles.restart')}
+      // Replaced, so that saving returns to the list, where the new treatment is.
+      onPress={() => router.replace(`/treatments/${treatment.id}/restart`)}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
@@ -21,7 +21,10 @@ export function TreatmentReportLoader({
   children,
 }: TreatmentReportLoaderProps): ReactNode {
   const query = useTreatmentReport(String(useLocalSearchParams().id));
-  if (query.isSuccess) return query.data ? children(query.data) : <NotFoundScreen />;
+  const isFocused = useIsFocused();
+  if (query.isSuccess && query.data) return children(query.data);
+  // The page of a deleted treatment is still visible, without focus, during its exit transition.
+  if (query.isSuccess && isFocused) return <NotFoundScreen />;
   return (
     <Screen title={title}>
       <QueryView query={query} skeletonHeights={skeletonHeights} />

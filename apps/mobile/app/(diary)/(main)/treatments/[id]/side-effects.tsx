@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HistoryList } from '@/components/treatments/page/HistoryList';
 import { SideEffectRow } from '@/components/treatments/page/SideEffectRow';
 import { TreatmentReportLoader } from '@/components/treatments/page/TreatmentReportLoader';
+import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 
@@ -19,6 +20,13 @@ export default function SideEffectsScreen(): ReactNode {
             data={history?.sideEffectNotes}
             keyExtractor={(note) => note.date}
             renderRow={(note) => <SideEffectRow note={note} />}
+            ListFooterComponent={
+              history?.sideEffectNotes.length ? (
+                <AppText variant="caption" color="textSecondary">
+                  {t('sideEffects.source')}
+                </AppText>
+              ) : null
+            }
             ListEmptyComponent={
               <EmptyState
                 icon="chatbox-ellipses-outline"
