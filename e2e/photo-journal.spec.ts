@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { signIn } from './support/accounts';
 import { enterText, getControl, getVisibleText, pressControl } from './support/controls';
-import { dragCropHandle, drawJpeg, pickGalleryFile, takePhoto, tapFigure } from './support/photos';
+import {
+  dragCropHandle,
+  drawJpeg,
+  pickGalleryFile,
+  pinchViewport,
+  takePhoto,
+  tapFigure,
+} from './support/photos';
 import { expect, test } from './support/test';
 
 /** An APP1 segment whose only tags are Orientation 6 (rotate 90°) and a GPS latitude reference. */
@@ -113,17 +120,46 @@ test('dragging a crop handle crops the stored photo', async ({ page }) => {
   expect(image!.width / 1000).toBeCloseTo(0.5, 1);
 });
 
-test('the viewer zooms in', async ({ page }) => {
-  await signIn(page, 'oneWeek');
-  await pressControl(page, 'Photos', 'tab');
-  await getControl(page, /^Photo,/)
-    .first()
-    .click();
-  const image = getControl(page, /^Photo,/, 'img').locator('img');
+test.describe('the viewer', () => {
+  // With reduced motion, Reanimated would skip the zoom animation.
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-  await pressControl(page, 'Zoom in');
+  test.beforeEach(async ({ page }) => {
+    await signIn(page, 'oneWeek');
+    await pressControl(page, 'Photos', 'tab');
+    await getControl(page, /^Photo,/)
+      .first()
+      .click();
+    await expect.poll(() => measureScale(page)).toBe(1);
+  });
 
-  await expect
-    .poll(async () => (await image.boundingBox())?.width)
-    .toBe(2 * page.viewportSize()!.width);
+  function getViewport(page: Page) {
+    return getControl(page, /^Photo,/, 'img');
+  }
+
+  async function measureScale(page: Page) {
+    const { width } = (await getViewport(page).locator('img').boundingBox())!;
+    return width / page.viewportSize()!.width;
+  }
+
+  test('zooms in on a press of Zoom in', async ({ page }) => {
+    await pressControl(page, 'Zoom in');
+
+    await expect.poll(() => measureScale(page)).toBe(2);
+  });
+
+  test('zooms in on a pinch', async ({ page }) => {
+    await pinchViewport(page, 4);
+
+    await expect.poll(() => measureScale(page)).toBeGreaterThan(2);
+  });
+
+  test('toggles the zoom on a double tap', async ({ page }) => {
+    await getViewport(page).dblclick();
+    await expect.poll(() => measureScale(page)).toBe(3);
+
+    await getViewport(page).dblclick();
+
+    await expect.poll(() => measureScale(page)).toBe(1);
+  });
 });

@@ -16,7 +16,13 @@ const LONG_LABEL = 'The stubborn patch just below my left elbow, outer side';
 
 async function captureWithText(page: Page, text: string | RegExp, name: string) {
   await expect(getVisibleText(page, text).first()).toBeVisible();
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  // expo-image loads lazily, so an image outside the viewport's width never completes.
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      const { left, right } = image.getBoundingClientRect();
+      return image.complete || right <= 0 || left >= innerWidth;
+    }),
+  );
   await captureScreen(page, `photos-${name}`);
 }
 
@@ -28,6 +34,9 @@ test('Photo journal with photos', async ({ page, context }) => {
 
   await pressControl(page, 'Left elbow, 4 photos');
   await captureWithText(page, /^Skin score/, 'timeline');
+  await pressControl(page, 'Delete spot');
+  await captureWithText(page, 'Delete this spot?', 'delete-spot');
+  await pressControl(page, 'Cancel');
   await pressControl(page, 'Compare');
   await captureWithText(page, / apart$/, 'compare');
   await getControl(page, /^Photo,/)
@@ -53,6 +62,8 @@ test('Photo journal with photos', async ({ page, context }) => {
   await pressControl(page, 'List of spots');
   await captureWithText(page, 'Your spots', 'site-list');
   await pressControl(page, /^Left groin,/);
+  await pressControl(page, 'Left groin, 2 photos');
+  await captureWithText(page, /^This spot is private/, 'timeline-private');
   await pressControl(page, 'Compare');
   await captureWithText(page, /^This spot is private/, 'compare-private');
 });
@@ -93,4 +104,9 @@ test('Photo journal with 1,000 photos', async ({ page }) => {
   await signIn(page, 'tenYears');
   await pressControl(page, 'Photos', 'tab');
   await captureWithText(page, '20:14', 'journal-ten-years');
+
+  await pressControl(page, 'Compare');
+  await page.getByRole('radiogroup', { name: 'Right photo' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('radio', { name: /^Right photo/, checked: true })).toBeInViewport();
+  await captureWithText(page, / apart$/, 'compare-ten-years');
 });

@@ -48,17 +48,31 @@ export async function pickGalleryFile(page: Page, bytes: Uint8Array): Promise<vo
   ).setFiles({ name: 'photo', mimeType: 'image/jpeg', buffer: Buffer.from(bytes) });
 }
 
-/** Drags the top-left crop handle by `share` of the way to the opposite corner. */
-export async function dragCropHandle(page: Page, share: number): Promise<void> {
+/** Drags the top-left crop handle by `fraction` of the way to the opposite corner. */
+export async function dragCropHandle(page: Page, fraction: number): Promise<void> {
   const handle = page.getByTestId('crop-top-left');
   await handle.hover();
   const start = (await handle.boundingBox())!;
   const end = (await page.getByTestId('crop-bottom-right').boundingBox())!;
   await page.mouse.down();
   await page.mouse.move(
-    start.x + start.width / 2 + share * (end.x - start.x),
-    start.y + start.height / 2 + share * (end.y - start.y),
+    start.x + start.width / 2 + fraction * (end.x - start.x),
+    start.y + start.height / 2 + fraction * (end.y - start.y),
     { steps: 25 },
   );
   await page.mouse.up();
+}
+
+/** Moves two touch points apart, about the viewport's centre, to `factor` times their distance. */
+export async function pinchViewport(page: Page, factor: number): Promise<void> {
+  const { width, height } = page.viewportSize()!;
+  const startOffset = 40;
+  const session = await page.context().newCDPSession(page);
+  for (let offset = startOffset; offset <= startOffset * factor; offset += 4) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: offset === startOffset ? 'touchStart' : 'touchMove',
+      touchPoints: [-offset, offset].map((x, id) => ({ id, x: width / 2 + x, y: height / 2 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -15,7 +15,7 @@ export interface PhotoRequest extends PhotoTarget {
 }
 
 /**
- * The input of the Add photo screen, which clears it on mount. It is not passed as route
+ * The input of the Add photo screen, which clears it on unmount. It is not passed as route
  * parameters: the screen deletes `pendingImage.uri`, so a link must not be able to set it.
  */
 export const usePhotoRequestStore = create<{ request: PhotoRequest | null }>(() => ({

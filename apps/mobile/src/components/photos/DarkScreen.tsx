@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps, ReactNode } from 'react';
 
@@ -6,9 +7,10 @@ import { ThemeContext, themes } from '@/hooks/use-theme';
 
 /** A screen that a picture fills. It is dark in both themes, and does not scroll. */
 export function DarkScreen(screenProps: ComponentProps<typeof Screen>): ReactNode {
+  const isFocused = useIsFocused();
   return (
     <ThemeContext value={themes.dark}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Screen {...screenProps} scrollable={false} />
     </ThemeContext>
   );

@@ -129,6 +129,16 @@ describe('Compare', () => {
     expect(screen.getByText('8 weeks apart')).toBeOnTheScreen();
   });
 
+  it.each(['Left photo', 'Right photo'])('lists the options of "%s" oldest first', (title) => {
+    const options = screen.getAllByRole('radio', { name: new RegExp(`^${title}`) });
+
+    expect(options.map((option) => option.props.accessibilityLabel)).toEqual(
+      [oldestPhoto, middlePhoto, newestPhoto].map(
+        (photo) => `${title}, ${formatPhotoDateTime(photo)}`,
+      ),
+    );
+  });
+
   it("shows the skin score of a photo's date, without joint pain", () => {
     expect(screen.getByText('Skin score 3.5')).toBeOnTheScreen();
   });
@@ -151,6 +161,20 @@ describe('Compare', () => {
 });
 
 describe('viewer', () => {
+  it('shows the loading state, not "not found", for a photo added since its last visit', async () => {
+    await openJournal(elbow, [oldestPhoto]);
+    await openViewer(oldestPhoto);
+    for (const name of ['Close', 'Add photo', 'Take photo', 'Use photo', 'Save photo']) {
+      await pressControl(name);
+    }
+
+    fireEvent.press(screen.getByRole('button', { name: /^Photo, .*2027/ }));
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    await flushUpdates();
+    expect(screen.getByText(/2 of 2$/)).toBeOnTheScreen();
+  });
+
   it('stores an edited date', async () => {
     const database = await openJournal(elbow, [newestPhoto]);
     await openViewer(newestPhoto);

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { type Timeline, useTimeline } from '@/hooks/photos/use-body-points';
 
 interface TimelineLoaderProps {
@@ -17,11 +18,16 @@ export function TimelineLoader({ skeletonHeights, children }: TimelineLoaderProp
   const { t } = useTranslation('photos');
   const { bodyPointId } = useLocalSearchParams<{ bodyPointId: string }>();
   const query = useTimeline(bodyPointId);
+  // Data that was cached before the last write can lack the photo that the route refers to.
+  const [wasStaleOnMount] = useState(query.isStale);
+  const isLoading = wasStaleOnMount && !query.isFetchedAfterMount;
 
-  if (query.isSuccess) return query.data ? children(query.data) : <NotFoundScreen />;
+  if (query.isSuccess && !isLoading) return query.data ? children(query.data) : <NotFoundScreen />;
   return (
     <Screen title={t('title')}>
-      <QueryView query={query} skeletonHeights={skeletonHeights} />
+      <QueryView query={query} skeletonHeights={skeletonHeights}>
+        {() => <Skeleton heights={skeletonHeights} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -2,6 +2,8 @@ import type { BodyPoint } from '@psolace/core/photos';
 import type { CameraType } from 'expo-camera';
 import { useState } from 'react';
 
+import { usePhotoCover } from './use-photo-cover';
+
 const NEXT_TIMER_SECONDS = { 0: 3, 3: 10, 10: 0 } as const;
 
 export interface CameraSettings {
@@ -19,8 +21,10 @@ export interface CameraSettings {
 export function useCameraSettings(bodyPoint: BodyPoint): CameraSettings {
   const [facing, setFacing] = useState<CameraType>('back');
   const [timerSeconds, setTimerSeconds] = useState<keyof typeof NEXT_TIMER_SECONDS>(0);
-  const [isOverlayOn, setIsOverlayOn] = useState(!bodyPoint.isPrivate);
   const [isLightOn, setIsLightOn] = useState(false);
+  const [isOverlayEnabled, setIsOverlayEnabled] = useState(true);
+  const { isCovered, revealPhotos } = usePhotoCover(bodyPoint);
+  const isOverlayOn = isOverlayEnabled && !isCovered;
   return {
     facing,
     timerSeconds,
@@ -29,7 +33,10 @@ export function useCameraSettings(bodyPoint: BodyPoint): CameraSettings {
     isLightOn: isLightOn && facing === 'back',
     toggleFacing: () => setFacing(facing === 'back' ? 'front' : 'back'),
     cycleTimer: () => setTimerSeconds(NEXT_TIMER_SECONDS[timerSeconds]),
-    toggleOverlay: () => setIsOverlayOn(!isOverlayOn),
+    toggleOverlay: () => {
+      revealPhotos();
+      setIsOverlayEnabled(!isOverlayOn);
+    },
     toggleLight: () => setIsLightOn(!isLightOn),
   };
 }

@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+
+import { useOnScreenHidden } from './use-on-screen-hidden';
 
 const MILLISECONDS_PER_SECOND = 1000;
 
@@ -13,6 +15,9 @@ interface Countdown {
 export function useCountdown(onElapsed: () => void): Countdown {
   const [remainingSeconds, setRemainingSeconds] = useState(0);
   const handleElapsed = useEffectEvent(onElapsed);
+  const cancelCountdown = useCallback(() => setRemainingSeconds(0), []);
+  // Timers pause in the background, so the countdown would otherwise elapse on return.
+  useOnScreenHidden(cancelCountdown);
 
   useEffect(() => {
     if (remainingSeconds === 0) return;
@@ -26,6 +31,6 @@ export function useCountdown(onElapsed: () => void): Countdown {
   return {
     remainingSeconds,
     startCountdown: (seconds) => (seconds === 0 ? onElapsed() : setRemainingSeconds(seconds)),
-    cancelCountdown: () => setRemainingSeconds(0),
+    cancelCountdown,
   };
 }

@@ -1,25 +1,30 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { SourceImage } from '@/adapters/image-picker';
 import { useAdapters } from '@/hooks/use-adapters';
 import { pickGalleryImage } from '@/services/photos/gallery-pick';
-import { type LoadedImage, loadImage, UnreadableImageError } from '@/services/photos/load-image';
+import {
+  deleteSourceImage,
+  type LoadedImage,
+  loadImage,
+  UnreadableImageError,
+} from '@/services/photos/load-image';
 import type { PhotoRequest } from '@/store/photo-request';
 
 import { usePhotoStorage } from './use-photo-storage';
 
-interface ImageLoader {
+interface ImageRequest {
   origin: 'camera' | 'gallery';
   /** Resolves to null on cancel. */
-  getSourceImage: () => Promise<SourceImage | null>;
+  sourcePromise: Promise<SourceImage | null>;
 }
 
 export interface ImageSource {
   image: LoadedImage | null;
   isLoading: boolean;
-  failure: ImageLoader['origin'] | 'unreadable' | null;
-  loadFromCamera: (takePicture: () => Promise<{ uri: string }>) => void;
+  failure: ImageRequest['origin'] | 'unreadable' | null;
+  loadFromCamera: (picturePromise: Promise<{ uri: string }>) => void;
   loadFromGallery: () => void;
   discardImage: () => void;
 }
@@ -28,36 +33,40 @@ export interface ImageSource {
 export function useImageSource({ pendingImage, ...target }: PhotoRequest): ImageSource {
   const { imagePicker } = useAdapters();
   const storage = usePhotoStorage();
+  const [request, setRequest] = useState<ImageRequest | undefined>(
+    () => pendingImage && { origin: 'gallery', sourcePromise: Promise.resolve(pendingImage) },
+  );
   const { data, error, variables, isPending, mutate, reset } = useMutation({
-    mutationFn: async ({ getSourceImage }: ImageLoader) => {
-      const sourceImage = await getSourceImage();
+    mutationFn: async ({ sourcePromise }: ImageRequest) => {
+      const sourceImage = await sourcePromise;
       return sourceImage && loadImage(storage, sourceImage);
     },
   });
 
   useEffect(() => {
-    if (pendingImage) mutate({ origin: 'gallery', getSourceImage: async () => pendingImage });
-  }, [pendingImage, mutate]);
-
-  const imageUri = data?.uri;
-  useEffect(() => {
-    if (imageUri) return () => void storage.fileSystem.deleteFile(imageUri);
-  }, [imageUri, storage.fileSystem]);
+    if (!request) return;
+    mutate(request);
+    // The screen can close before `sourcePromise` resolves.
+    return () => void deleteSourceImage(storage.fileSystem, request.sourcePromise);
+  }, [request, mutate, storage.fileSystem]);
 
   return {
     image: data ?? null,
     isLoading: isPending,
     failure: error && (error instanceof UnreadableImageError ? 'unreadable' : variables.origin),
-    loadFromCamera: (takePicture) =>
-      mutate({
+    loadFromCamera: (picturePromise) =>
+      setRequest({
         origin: 'camera',
-        getSourceImage: async () => ({ uri: (await takePicture()).uri, exifDateTime: null }),
+        sourcePromise: picturePromise.then(({ uri }) => ({ uri, exifDateTime: null })),
       }),
     loadFromGallery: () =>
-      mutate({
+      setRequest({
         origin: 'gallery',
-        getSourceImage: () => pickGalleryImage(storage.database, imagePicker, target),
+        sourcePromise: pickGalleryImage(storage.database, imagePicker, target),
       }),
-    discardImage: reset,
+    discardImage: () => {
+      setRequest(undefined);
+      reset();
+    },
   };
 }

@@ -23,15 +23,15 @@ export function useNewPhotoForm(
 ): NewPhotoForm {
   const photoForm = usePhotoForm({ ...image.captureTime, caption: null });
   const pointForm = useBodyPointForm(bodyPoint);
-  const isPointDirty = pointForm.formState.isDirty;
+  const { isDirty: isPointDirty, isSubmitting } = pointForm.formState;
   const { mutate, isPending, isSuccess, isError } = useSavePhoto();
 
   return {
     photoControl: photoForm.control,
     pointControl: pointForm.control,
     isDirty: photoForm.isDirty || isPointDirty,
-    // The screen stays visible while it closes, and a second press would store a duplicate.
-    isSaving: isPending || isSuccess,
+    // A second press during validation or the closing transition would store a duplicate.
+    isSaving: isSubmitting || isPending || isSuccess,
     hasSaveError: isError,
     submitForm: pointForm.handleSubmit((pointDetails) =>
       photoForm.submitForm((details) =>

@@ -1,7 +1,7 @@
 import type { BodyPoint } from '@psolace/core/photos';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { useOnScreenHidden } from './use-on-screen-hidden';
 
 export interface PhotoCover {
   isCovered: boolean;
@@ -11,16 +11,7 @@ export interface PhotoCover {
 /** Covers a private point's photos until they are tapped, and again after the screen is left. */
 export function usePhotoCover(bodyPoint: BodyPoint, isInitiallyRevealed = false): PhotoCover {
   const [isRevealed, setIsRevealed] = useState(isInitiallyRevealed);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = AppState.addEventListener('change', () => setIsRevealed(false));
-      return () => {
-        subscription.remove();
-        setIsRevealed(false);
-      };
-    }, []),
-  );
+  useOnScreenHidden(useCallback(() => setIsRevealed(false), []));
 
   return { isCovered: bodyPoint.isPrivate && !isRevealed, revealPhotos: () => setIsRevealed(true) };
 }

@@ -12,14 +12,14 @@ interface PhotoPair {
 }
 
 /**
- * Two different photos of `photos`, which is sorted newest first: initially the oldest and the
+ * Two different photos of `photos`, which is sorted oldest first: initially the oldest and the
  * newest. Returns null for fewer than two photos.
  */
 export function usePhotoPair(photos: ScoredPhoto[]): PhotoPair | null {
   const [[leftId, rightId], setIds] = useState<string[]>([]);
-  const left =
-    photos.find(({ id }) => id === leftId) ?? photos.findLast(({ id }) => id !== rightId);
-  const right = photos.find(({ id }) => id === rightId) ?? photos.find((photo) => photo !== left);
+  const left = photos.find(({ id }) => id === leftId) ?? photos.find(({ id }) => id !== rightId);
+  const right =
+    photos.find(({ id }) => id === rightId) ?? photos.findLast((photo) => photo !== left);
   if (!left || !right) return null;
 
   return {

@@ -3,7 +3,7 @@ export const photos = {
   spotCount_one: '{{count}} spot',
   spotCount_other: '{{count}} spots',
   photoCount_one: '{{count}} photo',
-  photoCount_other: '{{count}} photos',
+  photoCount_other: '{{count, number}} photos',
   addPhoto: 'Add photo',
   unnamedSpot: 'Unnamed spot',
   revealHint: 'This spot is private. Its photos stay covered until you tap one.',
@@ -111,7 +111,7 @@ export const photos = {
     errors: {
       camera: 'The photo could not be taken. Check that your phone has free space, then try again.',
       gallery:
-        'Your gallery could not hand over that photo. Choose another, or check in your phone’s settings that Psolace may use your photos.',
+        'That photo could not be opened. Choose another, or check in your phone’s settings that Psolace may use your photos.',
       unreadable: 'This image could not be read. Choose another, or take a new photo.',
     },
   },
@@ -151,7 +151,7 @@ export const photos = {
     deleteTitle: 'Delete this photo?',
     deleteMessage: 'It is removed from this phone. This cannot be undone.',
     deleteLastMessage:
-      'This is the last photo of this spot, and deleting it cannot be undone. Remove the spot from the figure too?',
+      'This is the last photo of this spot. Delete the spot too? This cannot be undone.',
     deleteWithSpot: 'Delete photo and spot',
     deleteKeepingSpot: 'Delete photo, keep spot',
     deleted: 'Photo deleted',

@@ -1,5 +1,6 @@
 import { type CaptureTime, getCaptureTime } from '@psolace/core/photos';
 
+import type { FileSystem } from '@/adapters/file-system';
 import type { ImageFile } from '@/adapters/image-manipulator';
 import type { SourceImage } from '@/adapters/image-picker';
 
@@ -24,4 +25,13 @@ export async function loadImage(
     await fileSystem.deleteFile(uri);
     throw new UnreadableImageError('The file at uri could not be decoded as an image', { cause });
   }
+}
+
+/** Deletes the cache file of `sourcePromise`. A rejected or cancelled request has none. */
+export async function deleteSourceImage(
+  fileSystem: FileSystem,
+  sourcePromise: Promise<SourceImage | null>,
+): Promise<void> {
+  const sourceImage = await sourcePromise.catch(() => null);
+  if (sourceImage) await fileSystem.deleteFile(sourceImage.uri);
 }

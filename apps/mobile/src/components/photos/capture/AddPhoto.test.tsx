@@ -6,8 +6,9 @@ import { deviceStorage } from '@test/device-storage';
 import { enterText, pressControl } from '@test/interactions';
 import { listImageFiles, storePhotos } from '@test/photo-fixtures';
 import { tapFigure } from '@test/photo-interactions';
-import { flushUpdates, launchDiary, restartApp } from '@test/render-app';
-import { act, screen } from '@testing-library/react-native';
+import { flushUpdates, launchDiary, navigateTo, restartApp } from '@test/render-app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
@@ -86,6 +87,24 @@ describe('saving', () => {
     expect(listImageFiles().filter((path) => path.startsWith('Caches/'))).toEqual([]);
   });
 
+  it('deletes the cache file of a photo that is captured after the camera closes', async () => {
+    await openCameraForNewPoint();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
+    await pressControl('Close');
+
+    expect(listImageFiles()).toEqual([]);
+  });
+
+  it('stores one photo for a double press of Save photo', async () => {
+    const database = await openDetailsStep();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save photo' }));
+    await pressControl('Save photo');
+
+    expect(await database.select().from(photos)).toHaveLength(1);
+  });
+
   it('stores no point when the camera is closed', async () => {
     const database = await openCameraForNewPoint();
 
@@ -152,6 +171,25 @@ describe('camera', () => {
     expect(listImageFiles()).toEqual([]);
   });
 
+  it('stops the self-timer when the app leaves the foreground', async () => {
+    await openCameraForNewPoint();
+    await pressControl('Timer off');
+    await pressControl('Take photo');
+
+    await setAppState('background');
+    await advanceSeconds(4);
+
+    expect(listImageFiles()).toEqual([]);
+  });
+
+  it('unmounts the preview under another screen', async () => {
+    await openCameraForNewPoint();
+
+    await navigateTo('/help');
+
+    expect(screen.queryByTestId('camera-preview-back', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('keeps the front lens for a retake', async () => {
     await openCameraForNewPoint();
     await pressControl('Flip to the front camera');
@@ -177,6 +215,15 @@ describe('camera', () => {
     await pressControl('Last photo', 'switch');
 
     expect(screen.getByTestId('camera-overlay')).toBeOnTheScreen();
+  });
+
+  it("hides a private point's overlay when the app leaves the foreground", async () => {
+    await openCameraForStoredPoint({ isPrivate: true });
+    await pressControl('Last photo', 'switch');
+
+    await setAppState('inactive');
+
+    expect(screen.queryByTestId('camera-overlay')).toBeNull();
   });
 
   it('starts on Retry after a mount error', async () => {
@@ -211,6 +258,16 @@ describe('with the camera permission denied', () => {
     await acceptAndSavePhoto();
 
     expect(screen.getByText('1 spot · 1 photo')).toBeOnTheScreen();
+  });
+
+  it('does not request the permission again for a retake', async () => {
+    deviceMedia.galleryImage = GALLERY_IMAGE;
+    await pressControl('Choose from gallery');
+    const requestPermission = jest.spyOn(Camera, 'requestCameraPermissionsAsync');
+
+    await pressControl('Retake');
+
+    expect(requestPermission).not.toHaveBeenCalled();
   });
 
   it('starts the camera on return from the settings with the permission granted', async () => {

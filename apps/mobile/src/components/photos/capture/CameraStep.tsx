@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen, SCREEN_PADDING } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useCameraPermission } from '@/hooks/photos/use-camera-permission';
 import { useAdapters } from '@/hooks/use-adapters';
 import { describeBodyPoint } from '@/i18n/describe-photo';
 
@@ -16,10 +16,21 @@ import { DarkScreen } from '../DarkScreen';
 import { type CameraProps, LiveCamera } from './LiveCamera';
 import { SourceFailureNotice } from './SourceFailureNotice';
 
-export function CameraStep({ bodyPoint, settings, source }: CameraProps): ReactNode {
+interface CameraStepProps extends CameraProps {
+  /** Undefined until the permission request is answered. */
+  isPermitted: boolean | undefined;
+}
+
+export function CameraStep({
+  bodyPoint,
+  settings,
+  source,
+  isPermitted,
+}: CameraStepProps): ReactNode {
   const { t } = useTranslation(['photos', 'common']);
   const { linking } = useAdapters();
-  const isPermitted = useCameraPermission();
+  // A mounted preview keeps the camera and its torch on under a screen that a reminder opened.
+  const isFocused = useIsFocused();
   const [hasMountError, setHasMountError] = useState(false);
   const header: ScreenHeaderProps = {
     navigation: 'close',
@@ -32,7 +43,7 @@ export function CameraStep({ bodyPoint, settings, source }: CameraProps): ReactN
       <DarkScreen {...header}>
         <Column fill gap="sm" style={SCREEN_PADDING}>
           <SourceFailureNotice failure={source.failure} />
-          {isPermitted ? (
+          {isPermitted && isFocused ? (
             <LiveCamera
               bodyPoint={bodyPoint}
               settings={settings}

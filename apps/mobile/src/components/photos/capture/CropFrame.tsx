@@ -43,8 +43,8 @@ export function CropFrame({ size, region, onChange }: CropFrameProps): ReactNode
   const regionPath = `M${left} ${top}h${width}v${height}h${-width}Z`;
   const gridPath = [1 / 3, 2 / 3]
     .map(
-      (share) =>
-        `M${left + share * width} ${top}v${height}M${left} ${top + share * height}h${width}`,
+      (fraction) =>
+        `M${left + fraction * width} ${top}v${height}M${left} ${top + fraction * height}h${width}`,
     )
     .join('');
 

@@ -33,9 +33,9 @@ interface CropStepProps {
 
 export function CropStep({ image, edit, onChange, onRetake, onAccept }: CropStepProps): ReactNode {
   const { t } = useTranslation('photos');
-  const [stageSize, handleLayout] = useLayoutSize();
+  const [viewportSize, handleLayout] = useLayoutSize();
   const rotatedSize = rotateSize(image, edit.rotationDegrees);
-  const displaySize = fitSize(rotatedSize, stageSize);
+  const displaySize = fitSize(rotatedSize, viewportSize);
 
   return (
     <DarkScreen
@@ -50,8 +50,8 @@ export function CropStep({ image, edit, onChange, onRetake, onAccept }: CropStep
       }
     >
       <View style={styles.editor}>
-        <View style={styles.stage} onLayout={handleLayout} />
-        <View style={styles.canvas}>
+        <View style={styles.viewport} onLayout={handleLayout} />
+        <View style={styles.imageContainer}>
           <EditedImage
             uri={image.uri}
             edit={{ ...edit, cropRegion: IDENTITY_IMAGE_EDIT.cropRegion }}
@@ -94,7 +94,7 @@ export function CropStep({ image, edit, onChange, onRetake, onAccept }: CropStep
 const styles = StyleSheet.create({
   editor: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   // The inset keeps the handles clear of the system's edge gestures.
-  stage: { position: 'absolute', inset: spacing.xxxl },
-  canvas: { position: 'absolute', padding: CROP_FRAME_MARGIN },
+  viewport: { position: 'absolute', inset: spacing.xxxl },
+  imageContainer: { position: 'absolute', padding: CROP_FRAME_MARGIN },
   toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -37,7 +37,7 @@ export function LiveCamera({
   const overlayPhoto = isOverlayOn ? previousPhoto : undefined;
   const { remainingSeconds, startCountdown, cancelCountdown } = useCountdown(() => {
     const preview = previewRef.current;
-    if (preview) source.loadFromCamera(() => preview.takePictureAsync());
+    if (preview) source.loadFromCamera(preview.takePictureAsync());
   });
   const isCountingDown = remainingSeconds > 0;
   const isBusy = isCountingDown || source.isLoading;

@@ -29,12 +29,12 @@ export function Viewfinder({
   children,
 }: ViewfinderProps): ReactNode {
   const styles = useStyles(createStyles);
-  const [stageSize, handleLayout] = useLayoutSize();
+  const [viewportSize, handleLayout] = useLayoutSize();
   const countdownText = remainingSeconds > 0 ? String(remainingSeconds) : undefined;
   useAnnouncement(countdownText);
   return (
-    <View style={styles.stage} onLayout={handleLayout}>
-      <View style={[styles.frame, fitSize(FRAME_PROPORTIONS, stageSize)]}>
+    <View style={styles.viewport} onLayout={handleLayout}>
+      <View style={[styles.frame, fitSize(FRAME_PROPORTIONS, viewportSize)]}>
         {children}
         {overlayPhoto && (
           <View testID="camera-overlay" style={[styles.overlay, isMirrored && styles.mirrored]}>
@@ -54,7 +54,7 @@ export function Viewfinder({
 function createStyles({ colors }: Theme) {
   const centered = { alignItems: 'center', justifyContent: 'center' } as const;
   return StyleSheet.create({
-    stage: { ...centered, flex: 1, marginTop: spacing.xs },
+    viewport: { ...centered, flex: 1, marginTop: spacing.xs },
     frame: {
       ...centered,
       position: 'absolute',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +24,8 @@ const PANE_MIN_ASPECT_RATIO = 9 / 16;
 export function ComparisonScreen({ bodyPoint, photos }: Timeline): ReactNode {
   const { t } = useTranslation('photos');
   const cover = usePhotoCover(bodyPoint);
-  const pair = usePhotoPair(photos);
+  const chronologicalPhotos = useMemo(() => photos.toReversed(), [photos]);
+  const pair = usePhotoPair(chronologicalPhotos);
   const header = { eyebrow: t('compare.title'), title: describeBodyPoint(bodyPoint) };
 
   if (!pair) {
@@ -62,14 +63,14 @@ export function ComparisonScreen({ bodyPoint, photos }: Timeline): ReactNode {
       </Card>
       <PhotoStrip
         title={t('compare.leftPhoto')}
-        photos={photos.toReversed()}
+        photos={chronologicalPhotos}
         selectedPhoto={left}
         cover={cover}
         onSelect={pair.selectLeft}
       />
       <PhotoStrip
         title={t('compare.rightPhoto')}
-        photos={photos}
+        photos={chronologicalPhotos}
         selectedPhoto={right}
         cover={cover}
         onSelect={pair.selectRight}

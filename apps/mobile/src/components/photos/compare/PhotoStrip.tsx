@@ -1,32 +1,34 @@
 import type { Photo } from '@psolace/core/photos';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/layout';
 import type { PhotoCover } from '@/hooks/photos/use-photo-cover';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { type Theme, useStyles } from '@/hooks/use-theme';
-import { useToday } from '@/hooks/use-today';
 import { formatPhotoDateTime } from '@/i18n/describe-photo';
-import { formatDay } from '@/i18n/format';
+import { formatDate } from '@/i18n/format';
 
 import { PhotoThumbnail } from '../PhotoThumbnail';
 
 const THUMBNAIL_SIZE = 68;
+const ITEM_MIN_WIDTH = 84;
+/** The width of the longest day and month, with margins, at a font scale of 1. */
+const DATE_WIDTH = 54;
 
 interface PhotoStripProps {
   title: string;
+  /** Oldest first. */
   photos: Photo[];
   selectedPhoto: Photo;
   cover: PhotoCover;
   onSelect: (photo: Photo) => void;
 }
 
-/** A horizontal list of thumbnails, of which one is selected. */
+/** A horizontal list of thumbnails, which starts scrolled to `selectedPhoto`. */
 export function PhotoStrip({
   title,
   photos,
@@ -35,8 +37,10 @@ export function PhotoStrip({
   onSelect,
 }: PhotoStripProps): ReactNode {
   const styles = useStyles(createStyles);
-  const today = useToday();
-  const isLargeText = useIsLargeText();
+  const listRef = useRef<FlashListRef<Photo>>(null);
+  const { fontScale } = useWindowDimensions();
+  // `scrollToItem` estimates the offset of an unmeasured item, which is exact only for equal widths.
+  const itemWidth = Math.max(ITEM_MIN_WIDTH, Math.ceil(DATE_WIDTH * fontScale));
 
   function renderPhoto({ item: photo }: { item: Photo }): ReactElement {
     const isSelected = photo.id === selectedPhoto.id;
@@ -49,13 +53,18 @@ export function PhotoStrip({
           cover.revealPhotos();
           onSelect(photo);
         }}
-        style={[styles.item, isLargeText && styles.largeTextItem]}
+        style={[styles.item, { width: itemWidth }]}
       >
         <View style={[styles.outline, isSelected && styles.selectedOutline]}>
           <PhotoThumbnail photo={photo} isCovered={cover.isCovered} style={styles.thumbnail} />
         </View>
-        <AppText variant="caption" weight="medium" color={isSelected ? 'primary' : 'textSecondary'}>
-          {formatDay(photo.date, today)}
+        <AppText
+          variant="caption"
+          weight="medium"
+          color={isSelected ? 'primary' : 'textSecondary'}
+          align="center"
+        >
+          {`${formatDate(photo.date, 'dayMonth')}\n${photo.date.slice(0, 4)}`}
         </AppText>
       </Touchable>
     );
@@ -65,12 +74,13 @@ export function PhotoStrip({
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={styles.strip}>
         <FlashList
+          ref={listRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           data={photos}
           keyExtractor={(photo) => photo.id}
           renderItem={renderPhoto}
-          contentContainerStyle={styles.content}
+          onLoad={() => listRef.current?.scrollToItem({ item: selectedPhoto, viewPosition: 0.5 })}
         />
       </View>
     </Section>
@@ -79,10 +89,8 @@ export function PhotoStrip({
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    strip: { marginHorizontal: -spacing.lg },
-    content: { paddingHorizontal: spacing.md },
-    item: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
-    largeTextItem: { marginRight: spacing.md },
+    strip: { marginHorizontal: -spacing.xs },
+    item: { alignItems: 'center', gap: spacing.xs },
     outline: { padding: 2, borderRadius: radii.card, borderWidth: 2, borderColor: 'transparent' },
     selectedOutline: { borderColor: colors.primary },
     thumbnail: { width: THUMBNAIL_SIZE },

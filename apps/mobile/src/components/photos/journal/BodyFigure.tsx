@@ -20,7 +20,7 @@ import { BodyPointDot } from './BodyPointDot';
 
 /** The distance, in points, after which a touch counts as a scroll. */
 const TAP_MAX_DISTANCE = 12;
-/** Stiff fingers press slowly. */
+/** The default of 500 ms would reject the slow taps of users with arthritis. */
 const TAP_MAX_DURATION_MS = 5000;
 /** More numbered dots than this would overlap and hide the figure. */
 const MAX_NUMBERED_DOT_COUNT = 12;

@@ -33,7 +33,7 @@ export function StoredPointCard({ bodyPoint }: { bodyPoint: BodyPointSummary }):
         onPress={() => openTimeline(bodyPoint.id)}
         style={styles.header}
       >
-        <Row wrap gap="xs" justify="space-between">
+        <Row wrap gap="xs" justify="space-between" style={styles.headerRow}>
           <Row>
             <AppText variant="heading">{label}</AppText>
             {bodyPoint.isPrivate && <Icon name="lock-closed" size={16} color="textSecondary" />}
@@ -85,6 +85,7 @@ function RecentPhotos({ bodyPoint }: { bodyPoint: BodyPointSummary }): ReactNode
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
   header: { justifyContent: 'center' },
+  headerRow: { columnGap: spacing.lg },
   photos: { marginBottom: spacing.xs },
   photo: { flex: 1, gap: spacing.xs },
 });

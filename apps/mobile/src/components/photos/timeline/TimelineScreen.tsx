@@ -26,8 +26,8 @@ export function TimelineScreen({ bodyPoint, photos }: Timeline): ReactNode {
 
   return (
     <Screen
-      scrollable={false}
-      eyebrow={`${t(`sides.${bodyPoint.side}`)} · ${t('photoCount', { count: photos.length })}`}
+      scrollable={photos.length === 0}
+      eyebrow={t('photoCount', { count: photos.length })}
       title={describeBodyPoint(bodyPoint)}
       headerAction={
         <Row>
