@@ -10,10 +10,10 @@ import {
   type LocalAuthenticationResult,
   SecurityLevel,
 } from 'expo-local-authentication';
-import type { Href } from 'expo-router';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
+import { type AuthenticationResult, expoDeviceLock } from '@/adapters/device-lock';
 import { runSystemDialog } from '@/adapters/system-dialog';
 import { SYSTEM_DIALOG_TIMEOUT_MS } from '@/hooks/app-lock/use-app-lock';
 import { getDeviceSettingKey } from '@/services/device-settings';
@@ -23,15 +23,22 @@ const DIALOG_APP_STATE = Platform.OS === 'ios' ? 'inactive' : 'background';
 
 const authenticateMock = jest.mocked(authenticateAsync);
 
-async function launchWithLock(href?: Href): Promise<void> {
+async function launchWithLock(options?: Parameters<typeof launchDiary>[0]): Promise<void> {
   deviceValues.set(getDeviceSettingKey(TEST_USER.id, 'appLock'), 'true');
-  await launchDiary({ href });
+  await launchDiary(options);
 }
 
 function removeDevicePasscode(): void {
   const error = Platform.OS === 'ios' ? 'passcode_not_set' : 'not_enrolled';
   authenticateMock.mockResolvedValueOnce({ success: false, error });
   jest.mocked(getEnrolledLevelAsync).mockResolvedValueOnce(SecurityLevel.NONE);
+}
+
+/** Keeps the next prompt open, and returns the function that resolves it. */
+function deferPrompt(): (result: LocalAuthenticationResult) => void {
+  let resolvePrompt!: (result: LocalAuthenticationResult) => void;
+  authenticateMock.mockReturnValueOnce(new Promise((resolve) => (resolvePrompt = resolve)));
+  return resolvePrompt;
 }
 
 async function returnToApp(): Promise<void> {
@@ -74,7 +81,7 @@ describe('the app lock', () => {
   });
 
   it('keeps unsaved input through a lock', async () => {
-    await launchWithLock('/settings/profile');
+    await launchWithLock({ href: '/settings/profile' });
     await enterText('Display name', 'Samira');
 
     await setAppState('background');
@@ -84,8 +91,7 @@ describe('the app lock', () => {
   });
 
   it('does not prompt again after its own prompt has changed the app state', async () => {
-    let resolvePrompt!: (result: LocalAuthenticationResult) => void;
-    authenticateMock.mockReturnValueOnce(new Promise((resolve) => (resolvePrompt = resolve)));
+    const resolvePrompt = deferPrompt();
     await launchWithLock();
 
     await setAppState(DIALOG_APP_STATE);
@@ -94,6 +100,20 @@ describe('the app lock', () => {
     await returnToApp();
 
     expect(authenticateMock).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays locked when a successful authentication is reported after the user has left', async () => {
+    let resolveAuthentication!: (result: AuthenticationResult) => void;
+    const authenticateUser = () =>
+      new Promise<AuthenticationResult>((resolve) => (resolveAuthentication = resolve));
+    await launchWithLock({ adapters: { deviceLock: { ...expoDeviceLock, authenticateUser } } });
+
+    await setAppState('background');
+    resolveAuthentication('authenticated');
+    await flushUpdates();
+    await returnToApp();
+
+    expectLocked();
   });
 
   it('stays open through a picker, a permission prompt or the share sheet', async () => {
@@ -164,7 +184,7 @@ describe('the app lock setting', () => {
   });
 
   it('stays on when the prompt to turn it off is cancelled', async () => {
-    await launchWithLock('/settings');
+    await launchWithLock({ href: '/settings' });
     authenticateMock.mockResolvedValueOnce(CANCELLED);
 
     await pressControl(/^App lock/, 'switch');

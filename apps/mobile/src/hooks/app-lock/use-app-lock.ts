@@ -21,6 +21,7 @@ export function useAppLock(isEnabled: boolean): { state: LockState; unlockApp: (
   const dialogDeadline = useRef(Infinity);
 
   function unlockApp(): void {
+    isPromptDue.current = false;
     if (isPromptOpen.current) return;
     isPromptOpen.current = true;
     void deviceLock
@@ -28,6 +29,8 @@ export function useAppLock(isEnabled: boolean): { state: LockState; unlockApp: (
       .catch(() => 'rejected')
       .then((result) => {
         isPromptOpen.current = false;
+        // The app locked again before `result` arrived.
+        if (isPromptDue.current) return;
         // Removing the phone's passcode requires that passcode, and must not lock the diary for good.
         if (result !== 'rejected') setState('unlocked');
       });
@@ -48,7 +51,6 @@ export function useAppLock(isEnabled: boolean): { state: LockState; unlockApp: (
 
   function promptIfDue(): void {
     if (isPromptDue.current) unlockApp();
-    isPromptDue.current = false;
   }
 
   function handleBackground(): void {

@@ -1,6 +1,6 @@
 export const appLock = {
   title: 'App lock',
-  subtitle: 'Open Psolace with your face, fingerprint or passcode',
+  subtitle: 'Face, fingerprint or passcode',
   noDeviceLock: 'Set a passcode in your phone’s settings first. The app lock uses the same one.',
   prompts: {
     unlock: 'Unlock Psolace',
