@@ -28,7 +28,7 @@ export async function readBlob(uri: string): Promise<Blob> {
   return response.blob();
 }
 
-export async function writeBlob(uri: string, blob: Blob): Promise<void> {
+async function writeBlob(uri: string, blob: Blob): Promise<void> {
   await (await openFileCache()).put(uri, new Response(blob));
 }
 

@@ -1,4 +1,5 @@
-// fflate reads an archive either whole in memory or by scanning for signatures, which also occur
+// fflate has no random-access reader. Its `unzipSync` needs the whole archive in memory, and its
+// streaming `Unzip` finds the end of a streamed entry by scanning for signatures, which also occur
 // inside JPEG data. This module reads the central directory instead (PKWARE APPNOTE, section 4.3).
 import { strFromU8 } from 'fflate';
 

@@ -24,6 +24,7 @@ async function findDataOffset(source: ByteSource, entry: ZipEntry): Promise<numb
   return entry.headerOffset + LOCAL_HEADER_LENGTH + nameLength + extraFieldLength;
 }
 
+/** `inflateSync` either has no output limit or, given `out`, truncates without an error. */
 async function inflateEntry(
   source: ByteSource,
   entry: ZipEntry,
@@ -55,6 +56,7 @@ export async function readZipEntry(source: ByteSource, entry: ZipEntry): Promise
   const bytes = entry.isDeflated
     ? await inflateEntry(source, entry, dataOffset)
     : await source.readRange(dataOffset, entry.byteCount);
+  // fflate verifies no checksum and does not export its CRC-32.
   if (CRC32.buf(bytes) !== entry.checksum) {
     throw new ZipError('corrupt', `"${entry.path}" does not match its CRC-32`);
   }

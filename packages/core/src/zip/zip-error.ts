@@ -1,4 +1,4 @@
-export type ZipErrorCode = 'notZip' | 'truncated' | 'corrupt' | 'unsafePath' | 'unsupportedZip';
+type ZipErrorCode = 'notZip' | 'truncated' | 'corrupt' | 'unsafePath' | 'unsupportedZip';
 
 export class ZipError extends Error {
   constructor(
