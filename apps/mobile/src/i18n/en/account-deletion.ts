@@ -1,6 +1,9 @@
 export const accountDeletion = {
   title: 'Delete account',
-  intro: 'Deleting {{email}} cannot be undone. It removes:',
+  intros: {
+    account: 'Deleting {{email}} cannot be undone. It removes:',
+    diary: 'Erasing the diary of {{email}} cannot be undone. It removes:',
+  },
   server: { title: 'From our server', text: 'Your account, community profile and tips' },
   phone: {
     title: 'From this phone',

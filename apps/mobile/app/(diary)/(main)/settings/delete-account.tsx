@@ -52,9 +52,11 @@ export default function DeleteAccountScreen(): ReactNode {
           }}
         />
       )}
-      <AppText color="textSecondary">{t('intro', { email: user.email })}</AppText>
+      <AppText color="textSecondary">{t(`intros.${scope}`, { email: user.email })}</AppText>
       <ListCard>
-        <ListRow icon="server-outline" title={t('server.title')} subtitle={t('server.text')} />
+        {scope === 'account' && (
+          <ListRow icon="server-outline" title={t('server.title')} subtitle={t('server.text')} />
+        )}
         <ListRow
           icon="phone-portrait-outline"
           title={t('phone.title')}
