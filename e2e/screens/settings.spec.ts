@@ -7,10 +7,9 @@ import { enterText, getControl, getVisibleText, pressControl } from '../support/
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/test';
 
-/** Returns the export as if every record had been edited later on another phone. */
-function postdateRecords(archive: Uint8Array): Uint8Array {
+function replaceInDocument(archive: Uint8Array, pattern: RegExp, replacement: string): Uint8Array {
   const files = unzipSync(archive);
-  const json = strFromU8(files['diary.json']!).replaceAll('"updatedAt":"20', '"updatedAt":"21');
+  const json = strFromU8(files['diary.json']!).replace(pattern, replacement);
   return zipSync({ ...files, 'diary.json': strToU8(json) });
 }
 
@@ -78,6 +77,7 @@ test('Export and restore', async ({ page }) => {
   await expect(getVisibleText(page, 'In the file')).toBeVisible();
   await captureScreen(page, 'export');
   const archive = await downloadExport(page);
+  await expect(getControl(page, 'Done')).toBeVisible();
   await captureScreen(page, 'export-ready');
   await pressControl(page, 'Done');
 
@@ -93,7 +93,8 @@ test('Export and restore', async ({ page }) => {
   await chooseExportFile(page, archive);
   await expect(getVisibleText(page, 'Nothing to restore')).toBeVisible();
   await captureScreen(page, 'restore-up-to-date');
-  await chooseExportFile(page, postdateRecords(archive));
+  // As if every record had been edited later on another phone.
+  await chooseExportFile(page, replaceInDocument(archive, /"updatedAt":"20/g, '"updatedAt":"21'));
   await expect(getVisibleText(page, 'Will be replaced')).toBeVisible();
   await captureScreen(page, 'restore-preview-replacements');
   await pressControl(page, 'Back');
@@ -103,7 +104,10 @@ test('Export and restore', async ({ page }) => {
   await expect(getControl(page, 'Create account')).toBeVisible();
   await submitCredentials(page, 'Create account', createCredentials());
   await pressControl(page, /^Restore from an export/);
-  await chooseExportFile(page, archive);
+  await chooseExportFile(
+    page,
+    replaceInDocument(archive, /"reminderTime":null/, '"reminderTime":"20:00"'),
+  );
   await expect(getVisibleText(page, 'Will be added')).toBeVisible();
   await captureScreen(page, 'restore-preview');
   await pressControl(page, 'Restore');

@@ -1,8 +1,8 @@
 import { countChangedRows } from '@psolace/core/backup';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RestoredScreen } from '@/components/backup/RestoredScreen';
 import { RestoreIntroScreen } from '@/components/backup/RestoreIntroScreen';
 import { RestorePreview } from '@/components/backup/RestorePreview';
 import { TransferScreen } from '@/components/backup/TransferScreen';
@@ -28,19 +28,7 @@ export default function RestoreScreen(): ReactNode {
   if (!stagedRestore || error) {
     return <RestoreIntroScreen error={error} onChooseFile={staging.startTransfer} />;
   }
-  if (commitStatus === 'success') {
-    return (
-      <Screen
-        footer={<Button label={t('restored.action')} onPress={() => router.dismissTo('/')} />}
-      >
-        <EmptyState
-          icon="checkmark-circle-outline"
-          title={t('restored.title')}
-          message={t('restored.message')}
-        />
-      </Screen>
-    );
-  }
+  if (commitStatus === 'success') return <RestoredScreen tables={stagedRestore.document.tables} />;
 
   const { plan } = stagedRestore;
   if (!countChangedRows(plan, 'addedRows') && !countChangedRows(plan, 'replacementRows')) {

@@ -132,6 +132,8 @@ export class File extends FileSystemNode {
   async move(destination: File, { overwrite = false } = {}): Promise<void> {
     assertFreeSpace();
     if (destination.exists && !overwrite) throw new Error(`File ${destination.uri} already exists`);
+    // Both platforms delete the destination before they look for the source.
+    fs.rmSync(destination.localPath, { force: true });
     fs.renameSync(this.localPath, destination.localPath);
     this.uri = destination.uri;
   }

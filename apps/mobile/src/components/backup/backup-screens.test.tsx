@@ -1,10 +1,12 @@
-import { buildPopulatedDiaryTables } from '@psolace/core/testing/backup';
+import { buildDiaryTables, buildPopulatedDiaryTables } from '@psolace/core/testing/backup';
 import { buildDailyEntry } from '@psolace/core/testing/entries';
+import { buildProfile } from '@psolace/core/testing/profile';
 import { deviceStorage } from '@test/device-storage';
 import { createArchive, listCacheFiles, readDiarySnapshot } from '@test/diary-storage';
 import { pressControl } from '@test/interactions';
-import { launchDiary, restartApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { listFiringTimes } from '@test/notification-center';
+import { flushUpdates, launchDiary, restartApp } from '@test/render-app';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { strToU8, zipSync } from 'fflate';
 
@@ -84,6 +86,35 @@ describe('restore', () => {
     await pressControl('Choose export file');
 
     expect(screen.getByText(/^Psolace restores up to 4 GB/)).toBeOnTheScreen();
+  });
+
+  it('opens one picker on a double tap', async () => {
+    const pickFile = jest.fn(() => new Promise<null>(() => {}));
+    await launchDiary({
+      href: '/restore',
+      adapters: { fileSystem: { ...expoFileSystem, pickFile } },
+    });
+    const button = screen.getByRole('button', { name: 'Choose export file' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushUpdates();
+
+    expect(pickFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('schedules the restored reminder on a new phone once notifications are allowed', async () => {
+    jest.useFakeTimers({ advanceTimers: true });
+    const profiles = [buildProfile({ reminderTime: '20:00' })];
+    deviceStorage.pickedFileBytes = await createArchive(buildDiaryTables({ profiles }));
+    await launchDiary({ href: '/restore', profile: null });
+    await pressControl('Choose export file');
+    await pressControl('Restore');
+
+    await pressControl('Turn on reminders');
+    await pressControl('Go to Today');
+
+    expect(listFiringTimes()).toContain('2027-01-10 20:00');
   });
 
   it('shows no error after a cancelled picker', async () => {

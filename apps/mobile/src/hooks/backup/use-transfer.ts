@@ -26,12 +26,11 @@ export function useTransfer<Result>(
   const { fileSystem } = useAdapters();
   const { database, userId } = useDiary();
   const [progress, setProgress] = useState<TransferProgress | null>(null);
+  // Set while a transfer runs. `isPending` follows a render later, too late for a double tap.
   const abortController = useRef<AbortController>(null);
 
   const mutation = useMutation({
-    async mutationFn() {
-      abortController.current = new AbortController();
-      const { signal } = abortController.current;
+    async mutationFn(signal: AbortSignal) {
       try {
         return await runTransfer(
           { database, fileSystem, userId },
@@ -40,10 +39,18 @@ export function useTransfer<Result>(
       } catch (error) {
         if (signal.aborted) return null;
         throw error;
+      } finally {
+        abortController.current = null;
       }
     },
     onMutate: () => setProgress(null),
   });
+
+  function startTransfer(): void {
+    if (abortController.current) return;
+    abortController.current = new AbortController();
+    mutation.mutate(abortController.current.signal);
+  }
 
   useEffect(() => () => abortController.current?.abort(), []);
 
@@ -52,7 +59,7 @@ export function useTransfer<Result>(
     progress,
     result: mutation.data ?? null,
     error: mutation.error,
-    startTransfer: mutation.mutate,
+    startTransfer,
     cancelTransfer: () => abortController.current?.abort(),
   };
 }

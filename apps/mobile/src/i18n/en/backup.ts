@@ -33,8 +33,8 @@ export const backup = {
       'Keep it as a backup or restore it on a new phone. Entries, doses and DLQI results also open in a spreadsheet.',
     contents: 'In the file',
     omitPrivate: 'Leave out private photos',
-    omitPrivateHint_one: '{{count}} photo, which this file then cannot restore',
-    omitPrivateHint_other: '{{count}} photos, which this file then cannot restore',
+    omitPrivateHint_one: '{{count}} photo would not be backed up',
+    omitPrivateHint_other: '{{count}} photos would not be backed up',
     unencrypted: {
       title: 'The file is not encrypted',
       message:
@@ -49,7 +49,7 @@ export const backup = {
     missingPhotos_other:
       '{{count}} photos are no longer on this phone, so they are not in the file.',
     share: 'Save or share',
-    shareError: 'The file could not be handed over. Please try again.',
+    shareError: 'The file could not be shared. Please try again.',
     errorTitle: 'The export could not be created',
     errors: {
       tooLarge:
@@ -95,6 +95,11 @@ export const backup = {
       title: 'Your diary is restored',
       message: 'You can pick up where you left off.',
       action: 'Go to Today',
+    },
+    reminders: {
+      title: 'Your reminders are off',
+      message: 'They start again once you allow notifications on this phone.',
+      action: 'Turn on reminders',
     },
     unchanged: '{{reason}} Nothing on this phone has changed.',
     errors: {

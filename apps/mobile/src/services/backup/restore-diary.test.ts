@@ -24,7 +24,7 @@ import { openDiaryDatabase } from '@/db/open-diary-database';
 import { readDiaryTables } from '@/db/repositories/diary-tables';
 import { findActiveProgramRun } from '@/db/repositories/programs';
 
-import { stageRestore } from './restore-diary';
+import { commitRestore, stageRestore } from './restore-diary';
 
 const backupTables = buildPopulatedDiaryTables();
 const localPoint = buildBodyPoint();
@@ -121,6 +121,17 @@ describe('commitRestore', () => {
     const expected = await readDiarySnapshot(storage);
 
     await restoreArchive(storage, archive);
+
+    expect(await readDiarySnapshot(storage)).toEqual(expected);
+  });
+
+  it('keeps every photo when one staged restore is committed twice', async () => {
+    const storage = await openDiaryStorage();
+    const stagedRestore = await stageArchive(storage, archive);
+    await commitRestore(storage, stagedRestore, '2027-01-09');
+    const expected = await readDiarySnapshot(storage);
+
+    await commitRestore(storage, stagedRestore, '2027-01-09');
 
     expect(await readDiarySnapshot(storage)).toEqual(expected);
   });

@@ -11,6 +11,7 @@ import type { ByteSource } from '@psolace/core/zip';
 
 import type { FileSystem, PickedFile } from '@/adapters/file-system';
 import { readDiaryTables, writeDiaryChanges } from '@/db/repositories/diary-tables';
+import { listPhotoFileUris } from '@/db/repositories/photos';
 import { photoFileMutex } from '@/services/photos/photo-file-mutex';
 import { getPhotoDirectoryUri } from '@/services/photos/photo-paths';
 import { getTemporaryFileUri } from '@/services/storage-locations';
@@ -87,14 +88,19 @@ export async function stageRestore(
  */
 export async function commitRestore(
   storage: DiaryStorage,
-  { document, plan }: StagedRestore,
+  { document }: StagedRestore,
   today: LocalDate,
 ): Promise<void> {
   const { database, fileSystem, userId } = storage;
   const movedUris: string[] = [];
   try {
     await photoFileMutex.runExclusive(async () => {
-      for (const path of plan.changes.photos.addedRows.flatMap(listPhotoPaths)) {
+      // A move deletes its destination even when it fails, so it must never target a stored photo.
+      const storedFileUris = new Set(await listPhotoFileUris(database));
+      const newPhotos = document.tables.photos.filter(
+        ({ fileUri }) => !storedFileUris.has(fileUri),
+      );
+      for (const path of newPhotos.flatMap(listPhotoPaths)) {
         const uri = `${getPhotoDirectoryUri(fileSystem, userId)}/${path}`;
         await fileSystem.moveFile(`${getStagingUri(fileSystem)}/${path}`, uri);
         movedUris.push(uri);
