@@ -56,6 +56,16 @@ describe('findTriggerPatterns with a trigger', () => {
     expect(findTriggerPatterns(entries)[0]?.effectSize).toBeCloseTo(3, 0);
   });
 
+  it('returns an effect that ends after one day', () => {
+    const getStress = (dayIndex: number): number => (7 * dayIndex ** 2 + 3 * dayIndex) % 11;
+    const entries = buildDailyEntries('2026-01-01', 60, (dayIndex) => ({
+      stress: getStress(dayIndex),
+      ...buildSymptomRatings(dayIndex < 2 ? 5 : getStress(dayIndex - 2)),
+    }));
+
+    expect(findTriggerPatterns(entries)).toMatchObject([{ factor: 'stress', lagDays: 2 }]);
+  });
+
   it('returns a negative effect when less sleep raises the score', () => {
     const entries = simulateDiary({ triggers: [buildFieldTrigger('sleepHours', 1, -1)] });
 

@@ -31,22 +31,26 @@ function compareEvidence(first: Finding, second: Finding): number {
   return first.pValue / first.weight - second.pValue / second.weight;
 }
 
-function findBestLag(
-  hypotheses: Hypothesis[],
-  model: SymptomModel,
-  testSlope: SlopeTest,
-): Finding | undefined {
-  const findings = hypotheses.map((hypothesis) => ({
-    ...hypothesis,
-    ...testSlope(model.buildExposure(hypothesis.series, hypothesis.lagDays)),
-  }));
-  return findings.sort(compareEvidence)[0];
-}
-
 /** The weighted Bonferroni correction: the thresholds of all hypotheses sum to the level. */
 function isSignificant(finding: Finding, totalWeight: number): boolean {
   const weight = finding.weight * getDirectionShare(finding.series.id, finding.direction);
   return finding.pValue < (SIGNIFICANCE_LEVEL * weight) / totalWeight;
+}
+
+/** Filters before it sorts: the fall after a one-day rise can have the smaller p-value. */
+function findBestLag(findings: Finding[], totalWeight: number): Finding | undefined {
+  return findings.filter((finding) => isSignificant(finding, totalWeight)).sort(compareEvidence)[0];
+}
+
+function testHypothesis(
+  hypothesis: Hypothesis,
+  model: SymptomModel,
+  testSlope: SlopeTest,
+): Finding {
+  return {
+    ...hypothesis,
+    ...testSlope(model.buildExposure(hypothesis.series, hypothesis.lagDays)),
+  };
 }
 
 /** Tests `finding` again with `confirmedFindings` among the controls. */
@@ -61,7 +65,7 @@ function retestFinding(
     model.buildExposure(series, lagDays + 1),
   ]);
   const testSlope = createSlopeTest(model.scores, [...model.calendarControls, ...exposures]);
-  return { ...finding, ...testSlope(model.buildExposure(finding.series, finding.lagDays)) };
+  return testHypothesis(finding, model, testSlope);
 }
 
 /** Drops a factor that only follows a stronger one, as sleep quality follows sleep hours. */
@@ -104,8 +108,10 @@ export function findTriggerPatterns(entries: readonly DailyEntry[]): TriggerPatt
   const totalWeight = sum(hypothesesByFactor.flat().map(({ weight }) => weight));
 
   const findings = hypothesesByFactor
-    .flatMap((hypotheses) => findBestLag(hypotheses, model, testSlope) ?? [])
-    .filter((finding) => isSignificant(finding, totalWeight))
+    .map((hypotheses) =>
+      hypotheses.map((hypothesis) => testHypothesis(hypothesis, model, testSlope)),
+    )
+    .flatMap((factorFindings) => findBestLag(factorFindings, totalWeight) ?? [])
     .sort(compareEvidence);
   return removeRedundantFindings(findings, model, totalWeight).flatMap(
     (finding) => estimatePattern(finding, model) ?? [],

@@ -1,7 +1,7 @@
 import { cholesky, dot, sumsqrd, transpose, triaLowSolve, triaUpSolve } from 'jstat';
 
 /** Regressions of any values on the same controls. */
-export interface LeastSquares {
+interface LeastSquares {
   calculateResiduals: (values: number[]) => number[];
   /** The residuals' sum of squares, at half the cost of the residuals. */
   calculateResidualSquares: (values: number[]) => number;
