@@ -26,6 +26,13 @@ test('Overview without entries', async ({ page }) => {
   await captureScreen(page, 'calendar-empty');
 });
 
+test('A pattern that is no longer found', async ({ page }) => {
+  await signIn(page, 'empty');
+  await page.goto('/trigger?source=field&factor=stress');
+  await expect(getVisibleText(page, 'This pattern no longer stands out')).toBeVisible();
+  await captureScreen(page, 'trigger-missing');
+});
+
 test('Overview after one week', async ({ page }) => {
   await openOverview(page, 'oneWeek');
   await waitForTriggerSearch(page);
@@ -39,13 +46,14 @@ test('Overview after eight weeks', async ({ page }) => {
 
   await pressControl(page, /^Show a chart of/);
   await captureScreen(page, 'overview-answer-picker');
-  await pressControl(page, 'Affected area', 'radio');
+  await pressControl(page, 'Treatment taken', 'radio');
 
   await pressControl(page, /^Delay/);
   await captureScreen(page, 'overview-delay-picker');
   await pressControl(page, '2 days later', 'radio');
 
   await pressControl(page, /^Lifestyle or wellbeing/);
+  await captureScreen(page, 'overview-factor-picker');
   await pressControl(page, 'Smoking', 'radio');
   await getControl(page, /^Chart.*Joint pain/, 'img').tap({ position: { x: 50, y: 80 } });
   await expect(getControl(page, 'Open entry')).toBeVisible();

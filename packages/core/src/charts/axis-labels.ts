@@ -6,7 +6,7 @@ import { type ChartLayout, scaleDate, scaleValue, type TextPosition } from './ch
 const THREE_DATE_LABELS_WIDTH_EM = 16;
 
 /** The distance from the vertical centre of a digit to its baseline, in font sizes. */
-export const BASELINE_OFFSET_EM = 0.35;
+const BASELINE_OFFSET_EM = 0.35;
 
 export interface ValueLabel extends TextPosition {
   value: number;

@@ -30,11 +30,10 @@ export interface ChartEvent {
   label: string;
 }
 
-/** A labelled horizontal stripe between two values of the axis. */
+/** A horizontal stripe between two values of the axis. */
 export interface ChartBand {
   min: number;
   max: number;
-  label: string;
 }
 
 /** What a chart shows. Points, flare dates and events outside `range` are not drawn. */

@@ -93,7 +93,7 @@ describe('bars', () => {
 
 describe('bands', () => {
   it('covers the upper half of the plot for the upper half of the axis', () => {
-    const { bands, layout } = buildGeometry({ bands: [{ min: 5, max: 10, label: 'High' }] });
+    const { bands, layout } = buildGeometry({ bands: [{ min: 5, max: 10 }] });
     const { left, right, top, bottom } = layout.plot;
 
     expect(bands[0]?.rectangle).toEqual({

@@ -1,26 +1,13 @@
-import {
-  BASELINE_OFFSET_EM,
-  type DateLabel,
-  listDateLabels,
-  listValueLabels,
-  type ValueLabel,
-} from './axis-labels';
+import { type DateLabel, listDateLabels, listValueLabels, type ValueLabel } from './axis-labels';
 import { buildBarPath, buildFlarePath } from './bucket-marks';
 import type { ChartBand, ChartData, ChartLine, ValueAxis } from './chart-data';
-import {
-  type ChartLayout,
-  type ChartSize,
-  createChartLayout,
-  scaleValue,
-  type TextPosition,
-} from './chart-layout';
+import { type ChartLayout, type ChartSize, createChartLayout, scaleValue } from './chart-layout';
 import { buildEventGeometry, type TextLabel } from './event-geometry';
 import { buildLineGeometry, type LineGeometry } from './line-geometry';
 import { createHorizontalRulePath } from './shapes';
 
 interface BandGeometry {
   rectangle: { x: number; y: number; width: number; height: number };
-  labelPosition: TextPosition;
 }
 
 /**
@@ -47,16 +34,11 @@ export interface ChartGeometry<
 }
 
 function buildBandGeometry(band: ChartBand, axis: ValueAxis, layout: ChartLayout): BandGeometry {
-  const { plot, fontSize } = layout;
+  const { plot } = layout;
   const top = scaleValue(layout, axis, band.max);
   const height = scaleValue(layout, axis, band.min) - top;
   return {
     rectangle: { x: plot.left, y: top, width: plot.right - plot.left, height },
-    labelPosition: {
-      x: plot.left + fontSize / 2,
-      y: top + height / 2 + fontSize * BASELINE_OFFSET_EM,
-      textAnchor: 'start',
-    },
   };
 }
 

@@ -12,7 +12,7 @@ export interface ChartSize {
   fontSize: number;
 }
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   right: number;
   top: number;

@@ -4,7 +4,7 @@ import { buildSeries, repeatValue } from '../../test/statistics';
 import type { DateRange, LocalDate } from '../dates';
 import type { ChartLine } from './chart-data';
 import { createChartLayout, scaleDate } from './chart-layout';
-import { findAdjacentDates, findDateAtPosition } from './date-selection';
+import { findDateAtPosition } from './date-selection';
 import { SYMPTOM_AXIS } from './value-axis';
 
 const TEN_DAYS = { startDate: '2027-01-01', endDate: '2027-01-10' };
@@ -45,16 +45,5 @@ describe('findDateAtPosition', () => {
     const earlierSeries = buildSeries('2026-12-01', repeatValue(5, 31));
 
     expect(selectDate({ series: earlierSeries }, TEN_DAYS, '2027-01-01')).toBeNull();
-  });
-});
-
-describe('findAdjacentDates', () => {
-  it('skips days without a value', () => {
-    const series = buildSeries('2027-01-01', [1, null, 3, null, 5]);
-
-    expect(findAdjacentDates(series, '2027-01-03')).toEqual({
-      previousDate: '2027-01-01',
-      nextDate: '2027-01-05',
-    });
   });
 });

@@ -1,23 +1,12 @@
 import { addDays, isDateInRange, type LocalDate } from '../dates';
-import { findPeak, type Series, sliceSeries } from '../statistics';
+import { findAdjacentDates, findPeak, findValue, type Series, sliceSeries } from '../statistics';
 import type { ChartLine } from './chart-data';
 import { type ChartLayout, scaleDate } from './chart-layout';
-
-/** Returns the dates of `series` directly before and after `date`. */
-export function findAdjacentDates(
-  series: Series,
-  date: LocalDate,
-): { previousDate: LocalDate | null; nextDate: LocalDate | null } {
-  return {
-    previousDate: series.findLast((point) => point.date < date)?.date ?? null,
-    nextDate: series.find((point) => point.date > date)?.date ?? null,
-  };
-}
 
 function findNearestDate(series: Series, layout: ChartLayout, x: number): LocalDate | null {
   const { range, plot, dayWidth } = layout;
   const date = addDays(range.startDate, Math.floor((x - plot.left) / dayWidth));
-  if (series.some((point) => point.date === date)) return date;
+  if (findValue(series, date) !== null) return date;
 
   const { previousDate, nextDate } = findAdjacentDates(series, date);
   if (previousDate === null || nextDate === null) return previousDate ?? nextDate;

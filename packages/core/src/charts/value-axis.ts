@@ -1,5 +1,5 @@
 import { MEASURE_RANGES, SYMPTOM_RANGE } from '../entries';
-import { findPeak, type Series, type SeriesName } from '../statistics';
+import { type ChartSeriesName, findPeak, type Series } from '../statistics';
 import type { ValueAxis } from './chart-data';
 
 function createAxis({ min, max }: { min: number; max: number }): ValueAxis {
@@ -17,7 +17,7 @@ function fitAxis(series: Series): ValueAxis {
 }
 
 /** Ratings keep their whole scale. Amounts, whose limits are far above usual values, are fitted. */
-export function getSeriesAxis(name: SeriesName, series: Series): ValueAxis {
+export function getSeriesAxis(name: ChartSeriesName, series: Series): ValueAxis {
   switch (name) {
     case 'mood':
     case 'stress':
@@ -28,6 +28,10 @@ export function getSeriesAxis(name: SeriesName, series: Series): ValueAxis {
     case 'alcoholUnits':
     case 'exerciseMinutes':
     case 'bodySurfaceAreaPercent':
+    case 'head':
+    case 'arms':
+    case 'trunk':
+    case 'legs':
     case 'highImpactSites':
     case 'morningStiffnessMinutes':
       return fitAxis(series);
@@ -35,6 +39,7 @@ export function getSeriesAxis(name: SeriesName, series: Series): ValueAxis {
     case 'dactylitis':
     case 'heelPain':
     case 'lowBackPain':
+    case 'treatmentTaken':
       return YES_NO_AXIS;
     default:
       return SYMPTOM_AXIS;

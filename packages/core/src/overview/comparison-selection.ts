@@ -1,17 +1,20 @@
+import { addDays, type DateRange } from '../dates';
 import {
-  type AnswerSeriesName,
+  type FactorSeriesName,
   MIN_CORRELATION_PAIR_COUNT,
   type SymptomSeriesName,
 } from '../statistics';
 
 export const COMPARISON_LAG_DAYS = [0, 1, 2, 3, 7, 14, 28];
 
-/** An optional field of an entry, or one of its tags. A tag can be spelled like a field name. */
+/** An answer or a tag. A tag can be spelled like a field name. */
 export type FactorSelection =
-  { source: 'field'; factor: AnswerSeriesName } | { source: 'tag'; factor: string };
+  { source: 'field'; factor: FactorSeriesName } | { source: 'tag'; factor: string };
+
+export type LaggedFactor = FactorSelection & { lagDays: number };
 
 /** `symptom` is compared with the value that the factor had `lagDays` days earlier. */
-export type ComparisonSelection = FactorSelection & { symptom: SymptomSeriesName; lagDays: number };
+export type ComparisonSelection = LaggedFactor & { symptom: SymptomSeriesName };
 
 /** In order of preference. */
 const DEFAULT_FACTORS = [
@@ -35,4 +38,9 @@ export function getDefaultComparison(answerCounts: AnswerCounts): ComparisonSele
       : candidate,
   );
   return { source: 'field', factor, symptom: 'symptomScore', lagDays: 0 };
+}
+
+/** Returns the dates whose factor values are paired with the symptoms in `range`. */
+export function getFactorRange({ startDate, endDate }: DateRange, lagDays: number): DateRange {
+  return { startDate: addDays(startDate, -lagDays), endDate: addDays(endDate, -lagDays) };
 }

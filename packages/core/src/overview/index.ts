@@ -4,6 +4,8 @@ export {
   type ComparisonSelection,
   type FactorSelection,
   getDefaultComparison,
+  getFactorRange,
+  type LaggedFactor,
 } from './comparison-selection';
 export {
   getDefaultPreset,

@@ -1,4 +1,3 @@
-import type { LocalDate } from '../dates';
 import type { Series } from './series';
 
 export const MIN_CORRELATION_PAIR_COUNT = 7;
@@ -45,16 +44,19 @@ export function calculatePearsonCorrelation(
 
 /** Correlates the two series over the dates that both have. */
 export function correlateSeries(xSeries: Series, ySeries: Series): Correlation {
-  const xValuesByDate = new Map<LocalDate, number>();
-  for (const point of xSeries) xValuesByDate.set(point.date, point.value);
-
   const xValues: number[] = [];
   const yValues: number[] = [];
-  for (const point of ySeries) {
-    const xValue = xValuesByDate.get(point.date);
-    if (xValue === undefined) continue;
-    xValues.push(xValue);
-    yValues.push(point.value);
+  // Both series are sorted by date, so one merge pass pairs them.
+  let xIndex = 0;
+  let xPoint = xSeries[0];
+  for (const { date, value } of ySeries) {
+    while (xPoint && xPoint.date < date) {
+      xIndex += 1;
+      xPoint = xSeries[xIndex];
+    }
+    if (xPoint?.date !== date) continue;
+    xValues.push(xPoint.value);
+    yValues.push(value);
   }
 
   const pairCount = xValues.length;

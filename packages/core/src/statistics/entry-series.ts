@@ -1,4 +1,5 @@
 import {
+  BODY_REGIONS,
   calculateSkinScore,
   calculateSymptomScore,
   type DailyEntry,
@@ -12,22 +13,29 @@ export const WELLBEING_SERIES_NAMES = ['mood', 'stress', 'sleepHours', 'sleepQua
 export const LIFESTYLE_SERIES_NAMES = ['alcoholUnits', 'exerciseMinutes', 'smoked'] as const;
 export const PROGRAM_SERIES_NAMES = [
   'bodySurfaceAreaPercent',
+  ...BODY_REGIONS,
   'highImpactSites',
   'morningStiffnessMinutes',
   'fatigue',
   'dactylitis',
   'heelPain',
   'lowBackPain',
+  'treatmentTaken',
 ] as const;
 
 export type SymptomSeriesName = (typeof SYMPTOM_SERIES_NAMES)[number];
 
-/** The optional entry fields that form a series. */
-export type AnswerSeriesName = (
+/** The answers that can be charted. A body region stands for its handprint count. */
+export type FactorSeriesName = (
   typeof WELLBEING_SERIES_NAMES | typeof LIFESTYLE_SERIES_NAMES | typeof PROGRAM_SERIES_NAMES
 )[number];
 
+/** The answers that are optional fields of an entry. */
+export type AnswerSeriesName = Extract<FactorSeriesName, keyof DailyEntry>;
+
 export type SeriesName = SymptomSeriesName | AnswerSeriesName;
+
+export type ChartSeriesName = SymptomSeriesName | FactorSeriesName;
 
 /** The entry fields that the symptom series and the flare rule read. */
 export type SymptomEntry = Pick<DailyEntry, 'date' | Symptom | 'jointSwelling'>;

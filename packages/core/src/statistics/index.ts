@@ -7,7 +7,9 @@ export {
 export { countOccurrences, type Occurrence } from './count-occurrences';
 export {
   type AnswerSeriesName,
+  type ChartSeriesName,
   extractSeries,
+  type FactorSeriesName,
   LIFESTYLE_SERIES_NAMES,
   PROGRAM_SERIES_NAMES,
   type SeriesName,
@@ -29,6 +31,7 @@ export {
 export {
   calculateMean,
   countYesDays,
+  findAdjacentDates,
   findPeak,
   findValue,
   type Series,

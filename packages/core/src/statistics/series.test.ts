@@ -6,6 +6,7 @@ import { addDays, isDateInRange } from '../dates';
 import {
   calculateMean,
   countYesDays,
+  findAdjacentDates,
   findPeak,
   findValue,
   shiftSeries,
@@ -81,5 +82,16 @@ describe('findPeak', () => {
 
   it('returns null for an empty series', () => {
     expect(findPeak([])).toBeNull();
+  });
+});
+
+describe('findAdjacentDates', () => {
+  it('skips days without a value', () => {
+    const series = buildSeries('2027-01-01', [1, null, 3, null, 5]);
+
+    expect(findAdjacentDates(series, '2027-01-03')).toEqual({
+      previousDate: '2027-01-01',
+      nextDate: '2027-01-05',
+    });
   });
 });

@@ -8,24 +8,35 @@ export interface SeriesPoint {
 /** Oldest first. A day without a value has no point. */
 export type Series = readonly SeriesPoint[];
 
-/** A binary search for the first point that satisfies `predicate`, which all later points must. */
-function findFirstIndex(series: Series, predicate: (date: LocalDate) => boolean): number {
+/** A binary search for the number of points before `date`, or on it too if `isInclusive`. */
+function countPointsBefore(series: Series, date: LocalDate, isInclusive: boolean): number {
   let low = 0;
   let high = series.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    const point = series[middle];
-    if (point && predicate(point.date)) high = middle;
-    else low = middle + 1;
+    const middleDate = series[middle]?.date ?? date;
+    if (isInclusive ? middleDate <= date : middleDate < date) low = middle + 1;
+    else high = middle;
   }
   return low;
 }
 
 export function sliceSeries(series: Series, { startDate, endDate }: DateRange): Series {
   return series.slice(
-    findFirstIndex(series, (date) => date >= startDate),
-    findFirstIndex(series, (date) => date > endDate),
+    countPointsBefore(series, startDate, false),
+    countPointsBefore(series, endDate, true),
   );
+}
+
+/** Returns the dates of `series` directly before and after `date`. */
+export function findAdjacentDates(
+  series: Series,
+  date: LocalDate,
+): { previousDate: LocalDate | null; nextDate: LocalDate | null } {
+  return {
+    previousDate: series[countPointsBefore(series, date, false) - 1]?.date ?? null,
+    nextDate: series[countPointsBefore(series, date, true)]?.date ?? null,
+  };
 }
 
 /** Moves each point `dayCount` days later. */
@@ -36,7 +47,7 @@ export function shiftSeries(series: Series, dayCount: number): Series {
 
 /** Returns the value on `date`; of several, the last. */
 export function findValue(series: Series, date: LocalDate): number | null {
-  return series.findLast((point) => point.date === date)?.value ?? null;
+  return sliceSeries(series, { startDate: date, endDate: date }).at(-1)?.value ?? null;
 }
 
 /** Counts the days on which a yes/no series is yes. */

@@ -1,6 +1,6 @@
 import type { CalendarUnit } from '@psolace/core/calendar';
 import type { LocalDate } from '@psolace/core/dates';
-import { listFlareDates } from '@psolace/core/statistics';
+import { extractSeries, listFlareDates } from '@psolace/core/statistics';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -40,10 +40,9 @@ export default function CalendarScreen(): ReactNode {
         value={selectedUnit}
         onChange={setSelectedUnit}
       />
-      <QueryView query={query} skeletonHeights={[76, 380, 110]}>
+      <QueryView query={query} skeletonHeights={[380, 110, 76]}>
         {({ unit, range, entries }) => (
           <>
-            <EntryStatTiles entries={entries} flareDayCount={listFlareDates(entries).length} />
             <Card gap="sm" style={styles.card}>
               <CalendarPager unit={unit} range={range} onChangeDate={setDate} />
               {unit === 'month' ? (
@@ -56,6 +55,10 @@ export default function CalendarScreen(): ReactNode {
               </AppText>
             </Card>
             <CalendarLegend />
+            <EntryStatTiles
+              scores={extractSeries(entries, 'symptomScore')}
+              flareDayCount={listFlareDates(entries).length}
+            />
           </>
         )}
       </QueryView>

@@ -1,6 +1,7 @@
 import { buildChartGeometry, findDateAtPosition } from '@psolace/core/charts';
 import { isDateInRange, type LocalDate } from '@psolace/core/dates';
 import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
@@ -38,6 +39,7 @@ export function Chart({
   textVariant = 'caption',
   opensEntries = false,
 }: ChartProps): ReactNode {
+  const { t } = useTranslation('charts');
   const { fontScale } = useWindowDimensions();
   const baseFontSize = textVariants[textVariant].fontSize;
   const fontSize = Math.min(baseFontSize * fontScale, MAX_LABEL_FONT_SIZE);
@@ -64,7 +66,7 @@ export function Chart({
           accessible
           role="img"
           aria-label={description}
-          accessibilityActions={[{ name: 'activate' }]}
+          accessibilityActions={[{ name: 'activate', label: t('selection.show') }]}
           onAccessibilityAction={() => selectPosition(width)}
           collapsable={false}
           style={{ height }}

@@ -40,11 +40,6 @@ export const ChartLabels = memo(function ChartLabels({
           {formatAxisDate(date, range)}
         </Text>
       ))}
-      {geometry.bands.map(({ min, label, labelPosition }) => (
-        <Text key={min} {...labelPosition} fill={colors.text}>
-          {label}
-        </Text>
-      ))}
       {geometry.eventLabels.map(({ text, ...position }, index) => (
         <G key={index}>
           {/* The outline keeps the label legible where the rule of another event crosses it. */}

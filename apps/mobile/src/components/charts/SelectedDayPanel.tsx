@@ -1,6 +1,5 @@
-import { findAdjacentDates } from '@psolace/core/charts';
 import type { LocalDate } from '@psolace/core/dates';
-import { findValue, sliceSeries } from '@psolace/core/statistics';
+import { findAdjacentDates, findValue, sliceSeries } from '@psolace/core/statistics';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

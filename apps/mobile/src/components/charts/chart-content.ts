@@ -1,5 +1,6 @@
 import type { ChartBand, ChartBars, ChartData, ChartLine, ValueAxis } from '@psolace/core/charts';
-import type { Series, SeriesName } from '@psolace/core/statistics';
+import { BODY_REGIONS } from '@psolace/core/entries';
+import type { ChartSeriesName, Series } from '@psolace/core/statistics';
 
 import type { LineVariant } from '@/constants/chart-styles';
 import { i18n } from '@/i18n';
@@ -28,23 +29,45 @@ export interface PlottedSeries extends Pick<StyledLine, 'series' | 'label' | 'is
   axis: ValueAxis;
 }
 
-export function getSeriesLabel(name: SeriesName): string {
+const SERIES_UNITS: Partial<
+  Record<ChartSeriesName, 'units' | 'minutes' | 'bodyPercent' | 'handprints'>
+> = {
+  alcoholUnits: 'units',
+  exerciseMinutes: 'minutes',
+  morningStiffnessMinutes: 'minutes',
+  bodySurfaceAreaPercent: 'bodyPercent',
+  head: 'handprints',
+  arms: 'handprints',
+  trunk: 'handprints',
+  legs: 'handprints',
+};
+
+/** The answers that a program asks for once a week. */
+const WEEKLY_SERIES_NAMES: readonly ChartSeriesName[] = [
+  'bodySurfaceAreaPercent',
+  'highImpactSites',
+  ...BODY_REGIONS,
+];
+
+export function getSeriesLabel(name: ChartSeriesName): string {
   return i18n.t(`charts:series.${name}`);
 }
 
+/** Returns the label of a series with its unit, where it has one. */
+export function getLegendLabel(name: ChartSeriesName): string {
+  const label = getSeriesLabel(name);
+  const unit = SERIES_UNITS[name];
+  return unit ? i18n.t(`charts:labelWithUnit.${unit}`, { label }) : label;
+}
+
 /** Returns the line of an entry series, with the label and stroke that it has in every chart. */
-export function createSeriesLine(name: SeriesName, series: Series): StyledLine {
-  const hasUnit =
-    name === 'alcoholUnits' ||
-    name === 'exerciseMinutes' ||
-    name === 'bodySurfaceAreaPercent' ||
-    name === 'morningStiffnessMinutes';
+export function createSeriesLine(name: ChartSeriesName, series: Series): StyledLine {
   return {
     series,
-    label: hasUnit ? i18n.t(`charts:seriesWithUnit.${name}`) : getSeriesLabel(name),
+    label: getLegendLabel(name),
     variant: name === 'jointPain' ? 'joint' : 'primary',
     isScore: name === 'symptomScore' || name === 'skinScore',
-    isSparse: name === 'bodySurfaceAreaPercent' || name === 'highImpactSites',
+    isSparse: WEEKLY_SERIES_NAMES.includes(name),
   };
 }
 

@@ -50,7 +50,6 @@ export function DlqiTrendCard({ history }: { history: DlqiResult[] }): ReactNode
       // Stripes meet between whole scores, so that no point lies on a boundary.
       min: Math.max(AXIS.min, DLQI_BAND_RANGES[band].min - 0.5),
       max: Math.min(AXIS.max, DLQI_BAND_RANGES[band].max + 0.5),
-      label: '',
       color: colors.severity[BAND_SEVERITY_LEVELS[band]],
     })),
   };

@@ -1,6 +1,6 @@
 import { getSeriesAxis } from '@psolace/core/charts';
 import { compareCourseEnds } from '@psolace/core/overview';
-import { type AnswerSeriesName, calculateMean, countYesDays } from '@psolace/core/statistics';
+import { type FactorSeriesName, calculateMean, countYesDays } from '@psolace/core/statistics';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +25,7 @@ import { InlineSelect } from './InlineSelect';
 import { ReadErrorNotice } from './ReadErrorNotice';
 
 function describeAnswers(
-  name: AnswerSeriesName,
+  name: FactorSeriesName,
   { lines: [{ series }], axis, range }: ChartContent,
 ): string {
   const mean = calculateMean(series);
@@ -46,23 +46,23 @@ function describeAnswers(
 /** The course of one wellbeing, lifestyle or program answer, which the user chooses. */
 export function AnswerCard({ timeline: { range, flareDates } }: { timeline: Timeline }): ReactNode {
   const { t } = useTranslation(['overview', 'common']);
-  const [name, setName] = useState<AnswerSeriesName>('mood');
-  const query = useFactorSeries({ source: 'field', factor: name }, range);
+  const [name, setName] = useState<FactorSeriesName>('mood');
+  const query = useFactorSeries({ source: 'field', factor: name, lagDays: 0 }, range);
+  const chartedName = query.data?.selection.factor ?? name;
   const content = useMemo<ChartContent>(() => {
-    const series = query.data ?? [];
-    const line = createSeriesLine(name, series);
+    const series = query.data?.series ?? [];
     return {
-      range,
+      range: query.data?.range ?? range,
       flareDates,
-      axis: getSeriesAxis(name, series),
-      lines: [{ ...line, variant: 'lifestyle' }],
+      axis: getSeriesAxis(chartedName, series),
+      lines: [{ ...createSeriesLine(chartedName, series), variant: 'lifestyle' }],
     };
-  }, [name, query.data, range, flareDates]);
+  }, [chartedName, query.data, range, flareDates]);
 
   return (
     <Card style={{ paddingTop: spacing.xs }}>
       <Column align="flex-start">
-        <InlineSelect<AnswerSeriesName>
+        <InlineSelect<FactorSeriesName>
           label={t('answers.picker')}
           valueText={getSeriesLabel(name)}
           onChange={setName}
@@ -77,7 +77,7 @@ export function AnswerCard({ timeline: { range, flareDates } }: { timeline: Time
         </InlineSelect>
         {!query.isError && (
           <AppText variant="secondary" color="textSecondary">
-            {query.isPending ? t('common:loading') : describeAnswers(name, content)}
+            {query.isPending ? t('common:loading') : describeAnswers(chartedName, content)}
           </AppText>
         )}
       </Column>

@@ -1,4 +1,4 @@
-import { addDays } from '@psolace/core/dates';
+import { SYMPTOM_AXIS } from '@psolace/core/charts';
 import type { ComparisonSelection } from '@psolace/core/overview';
 import {
   correlateSeries,
@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chart } from '@/components/charts/Chart';
+import { createSeriesLine } from '@/components/charts/chart-content';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -20,10 +21,10 @@ import { spacing } from '@/constants/layout';
 import { useFactorSeries } from '@/hooks/overview/use-chart-queries';
 import { formatNumber } from '@/i18n/format';
 
-import { createComparisonMarks } from './comparison-marks';
 import { FactorPicker, LagPicker, SymptomPicker } from './ComparisonPickers';
 import { CorrelationBadge } from './CorrelationBadge';
 import type { Timeline } from './CourseCard';
+import { createFactorBars } from './factor-bars';
 import { ReadErrorNotice } from './ReadErrorNotice';
 
 interface ComparisonCardProps {
@@ -41,30 +42,29 @@ export function ComparisonCard({
   const { t } = useTranslation(['overview', 'common']);
   const [userSelection, setUserSelection] = useState<ComparisonSelection | null>(null);
   const selection = userSelection ?? defaultSelection;
-  const factorRange = {
-    startDate: addDays(range.startDate, -selection.lagDays),
-    endDate: addDays(range.endDate, -selection.lagDays),
-  };
-  const query = useFactorSeries(selection, factorRange);
+  const query = useFactorSeries(selection, range);
+  const { symptom } = selection;
+  const symptomSeries = useMemo(() => extractSeries(entries, symptom), [entries, symptom]);
 
   const { content, correlation } = useMemo(() => {
-    const factorSeries = shiftSeries(query.data ?? [], selection.lagDays);
-    const symptomSeries = extractSeries(entries, selection.symptom);
+    const factor = query.data ?? { selection, range, series: [] };
     return {
       content: {
-        range,
+        range: factor.range,
         flareDates,
-        ...createComparisonMarks(selection, factorSeries, symptomSeries),
+        axis: SYMPTOM_AXIS,
+        lines: [createSeriesLine(selection.symptom, symptomSeries)] as const,
+        bars: createFactorBars(factor.selection, factor.series),
       },
-      correlation: query.data && correlateSeries(factorSeries, symptomSeries),
+      correlation: query.data && correlateSeries(factor.series, symptomSeries),
     };
-  }, [query.data, selection, entries, range, flareDates]);
+  }, [query.data, selection, symptomSeries, range, flareDates]);
 
   return (
     <Card role="group" aria-label={t('comparison.title')} gap="sm" style={styles.card}>
       <Column>
         <Row wrap style={{ rowGap: 0 }}>
-          <FactorPicker selection={selection} onChange={setUserSelection} range={factorRange} />
+          <FactorPicker selection={selection} onChange={setUserSelection} range={range} />
           <AppText color="textSecondary">{t('comparison.and')}</AppText>
           <SymptomPicker selection={selection} onChange={setUserSelection} />
         </Row>

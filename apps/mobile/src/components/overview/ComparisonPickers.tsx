@@ -3,6 +3,7 @@ import {
   COMPARISON_LAG_DAYS,
   type ComparisonSelection,
   type FactorSelection,
+  getFactorRange,
 } from '@psolace/core/overview';
 import { SYMPTOM_SERIES_NAMES, type SymptomSeriesName } from '@psolace/core/statistics';
 import { type ReactNode, useState } from 'react';
@@ -42,7 +43,7 @@ export function FactorPicker({
             onChange={(name) => selectFactor({ source: 'field', factor: name })}
           />
           <TagOptions
-            range={range}
+            range={getFactorRange(range, selection.lagDays)}
             value={source === 'tag' ? factor : null}
             onChange={(tag) => selectFactor({ source: 'tag', factor: tag })}
           />

@@ -1,4 +1,4 @@
-import { calculateMean, extractSeries, type SymptomEntry } from '@psolace/core/statistics';
+import { calculateMean, type Series } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,13 +6,14 @@ import { StatTiles } from '@/components/ui/StatTiles';
 import { formatNumber, formatScore } from '@/i18n/format';
 
 interface EntryStatTilesProps {
-  entries: SymptomEntry[];
+  /** The symptom score of each logged day. */
+  scores: Series;
   flareDayCount: number;
 }
 
-export function EntryStatTiles({ entries, flareDayCount }: EntryStatTilesProps): ReactNode {
+export function EntryStatTiles({ scores, flareDayCount }: EntryStatTilesProps): ReactNode {
   const { t } = useTranslation('overview');
-  const meanScore = calculateMean(extractSeries(entries, 'symptomScore'));
+  const meanScore = calculateMean(scores);
   return (
     <StatTiles
       stats={[
@@ -25,8 +26,8 @@ export function EntryStatTiles({ entries, flareDayCount }: EntryStatTilesProps):
           label: t('stats.flareDays', { count: flareDayCount }),
         },
         {
-          value: formatNumber(entries.length),
-          label: t('stats.daysLogged', { count: entries.length }),
+          value: formatNumber(scores.length),
+          label: t('stats.daysLogged', { count: scores.length }),
         },
       ]}
     />

@@ -1,6 +1,6 @@
 import type { DateRange } from '@psolace/core/dates';
 import {
-  type AnswerSeriesName,
+  type FactorSeriesName,
   LIFESTYLE_SERIES_NAMES,
   PROGRAM_SERIES_NAMES,
   WELLBEING_SERIES_NAMES,
@@ -23,8 +23,8 @@ const ANSWER_GROUPS = {
 
 interface AnswerOptionsProps {
   groups: readonly (keyof typeof ANSWER_GROUPS)[];
-  value: AnswerSeriesName | null;
-  onChange: (name: AnswerSeriesName) => void;
+  value: FactorSeriesName | null;
+  onChange: (name: FactorSeriesName) => void;
 }
 
 export function AnswerOptions({ groups, value, onChange }: AnswerOptionsProps): ReactNode {

@@ -82,6 +82,16 @@ describe('charts', () => {
     expect(screen.getByText('Average 7.5, from 2 days')).toBeOnTheScreen();
   });
 
+  it('charts the handprints of one body region', async () => {
+    await openOverview(
+      buildRecentEntries(3, () => ({ handprints: { head: 0, arms: 1, trunk: 0, legs: 4.5 } })),
+    );
+
+    await chooseOption(/^Show a chart of/, 'Area on legs');
+
+    expect(getChart(/Area on legs \(handprints\): average 4.5/)).toBeOnTheScreen();
+  });
+
   it('marks the start of a treatment', async () => {
     await launchDiary({
       href: '/overview',

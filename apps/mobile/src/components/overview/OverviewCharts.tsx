@@ -39,7 +39,7 @@ export const OverviewCharts = memo(function OverviewCharts({
 
   return (
     <>
-      <EntryStatTiles entries={entries} flareDayCount={flareDates.length} />
+      <EntryStatTiles scores={score.series} flareDayCount={flareDates.length} />
       <CourseCard title={describeCourse(score)} timeline={timeline} course={score}>
         <AppText variant="caption" color="textSecondary">
           {t('scoreExplanation', { threshold: FLARE_SCORE_THRESHOLD })}

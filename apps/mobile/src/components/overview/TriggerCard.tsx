@@ -38,7 +38,7 @@ function SearchResult(): ReactNode {
   const { t } = useTranslation('triggers');
   const query = useTriggerSearch();
   if (query.isError) return <ReadErrorNotice onRetry={query.refetch} />;
-  if (query.isPending)
+  if (query.isPending) {
     return (
       <ListRow
         icon="search-outline"
@@ -46,6 +46,7 @@ function SearchResult(): ReactNode {
         subtitle={t('searching.message')}
       />
     );
+  }
 
   const { patterns, answeredDayCount: dayCount } = query.data;
   if (patterns.length === 0) {

@@ -1,10 +1,10 @@
 import { countDaysInRange, DAYS_PER_WEEK } from '@psolace/core/dates';
 import type { SymptomCourse } from '@psolace/core/overview';
 import {
+  type ChartSeriesName,
   COMPARISON_PERIOD_DAYS,
   getTrend,
   type PeriodComparison,
-  type SeriesName,
 } from '@psolace/core/statistics';
 
 import { getSeriesLabel } from '@/components/charts/chart-content';
@@ -57,7 +57,7 @@ export function describeSkinAndJoints(skin: SymptomCourse, joints: SymptomCourse
 
 /** Returns the figures behind a title, or null when `courses` have no comparison. */
 export function describePeriodMeans(
-  courses: readonly { name: SeriesName; comparison: PeriodComparison | null }[],
+  courses: readonly { name: ChartSeriesName; comparison: PeriodComparison | null }[],
 ): string | null {
   const count = courses.length;
   const changes = courses.flatMap(({ name, comparison }) => {

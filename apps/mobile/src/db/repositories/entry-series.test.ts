@@ -2,9 +2,10 @@ import type { DailyEntry } from '@psolace/core/entries';
 import type { FactorSelection } from '@psolace/core/overview';
 import { buildDailyEntries, buildSymptomRatings } from '@psolace/core/testing/entries';
 import { buildSeries } from '@psolace/core/testing/statistics';
+import { buildDose, buildTreatment } from '@psolace/core/testing/treatments';
 import { openTestDatabase } from '@test/test-diary';
 
-import { dailyEntries } from '@/db/schema';
+import { dailyEntries, doses, treatments } from '@/db/schema';
 
 import { getFactorSeries, listSymptomEntries } from './entry-series';
 
@@ -61,6 +62,44 @@ describe('getFactorSeries', () => {
     ]);
 
     expect(series).toEqual(buildSeries(RANGE.startDate, [2]));
+  });
+
+  it('distinguishes an empty multiple choice from an unanswered one', async () => {
+    const days = [[], null].map((highImpactSites) => ({ highImpactSites }));
+
+    const series = await readSeries({ source: 'field', factor: 'highImpactSites' }, days);
+
+    expect(series).toEqual(buildSeries(RANGE.startDate, [0]));
+  });
+
+  it('returns the handprints of one body region', async () => {
+    const series = await readSeries({ source: 'field', factor: 'arms' }, [
+      { handprints: null },
+      { handprints: { head: 1, arms: 2.5, trunk: 0, legs: 4 } },
+    ]);
+
+    expect(series).toEqual(buildSeries(RANGE.startDate, [null, 2.5]));
+  });
+
+  it('derives treatmentTaken from the doses of each date', async () => {
+    const database = await openTestDatabase();
+    const treatment = buildTreatment({ startDate: RANGE.startDate });
+    await database.insert(treatments).values(treatment);
+    await database
+      .insert(doses)
+      .values([
+        buildDose(treatment, { date: '2027-01-03', status: 'skipped' }),
+        buildDose(treatment, { date: '2027-01-01', status: 'skipped' }),
+        buildDose(treatment, { date: '2027-01-01', status: 'taken', slotIndex: 1 }),
+      ]);
+
+    const series = await getFactorSeries(
+      database,
+      { source: 'field', factor: 'treatmentTaken' },
+      RANGE,
+    );
+
+    expect(series).toEqual(buildSeries(RANGE.startDate, [1, null, 0]));
   });
 
   it('matches a tag as a whole, not as a substring', async () => {

@@ -1,38 +1,34 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
-import type { DailyEntry } from '@psolace/core/entries';
 import type { AnswerCounts, FactorSelection } from '@psolace/core/overview';
-import {
-  type AnswerSeriesName,
-  type Series,
-  type SymptomEntry,
-  toSeriesValue,
-} from '@psolace/core/statistics';
-import { between, count, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { FactorSeriesName, Series, SeriesPoint, SymptomEntry } from '@psolace/core/statistics';
+import { and, between, count, eq, isNotNull, type SQL, sql, type Subquery } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { dailyEntries } from '@/db/schema/entries';
+import { doses } from '@/db/schema/treatments';
+
+type SymptomTuple = [LocalDate, number, number, number, number, number, 0 | 1];
+
+/** A `SeriesPoint` from the `date` and `value` columns of a subquery. */
+const SERIES_POINT_JSON = sql`json_object('date', date, 'value', value)`;
 
 function buildRangeCondition({ startDate, endDate }: DateRange): SQL {
   return between(dailyEntries.date, startDate, endDate);
 }
 
 /**
- * Returns the date and `columns` of each entry in `range`, oldest first. The rows travel as one JSON
- * value: for ten years, that is several times faster than transferring and mapping each cell.
+ * Returns `rowJson` for each of `rows`, in their order. The rows travel as one JSON value: for ten
+ * years, that is several times faster than transferring and mapping each cell.
  */
-async function selectTuples<Values extends unknown[]>(
+async function selectJsonRows<Row>(
   database: Database,
-  columns: { [Index in keyof Values]: SQLWrapper },
-  range: DateRange,
-): Promise<[LocalDate, ...Values][]> {
-  const tuple = sql`json_array(${sql.join([dailyEntries.date, ...columns], sql`, `)})`;
+  rows: Subquery,
+  rowJson: SQL,
+): Promise<Row[]> {
   const [result] = await database
-    .select({ json: sql<string>`json_group_array(${tuple})` })
-    .from(dailyEntries)
-    .where(buildRangeCondition(range));
-  const tuples = JSON.parse(result?.json ?? '[]') as [LocalDate, ...Values][];
-  // An ORDER BY inside the aggregate would double the time of the query.
-  return tuples.sort((first, second) => (first[0] < second[0] ? -1 : 1));
+    .select({ json: sql<string>`json_group_array(${rowJson})` })
+    .from(rows);
+  return JSON.parse(result?.json ?? '[]') as Row[];
 }
 
 /** Returns the symptom columns of the entries in `range`, oldest first. */
@@ -40,11 +36,17 @@ export async function listSymptomEntries(
   database: Database,
   range: DateRange,
 ): Promise<SymptomEntry[]> {
-  const { redness, scaling, itching, skinPain, jointPain, jointSwelling } = dailyEntries;
-  const tuples = await selectTuples<[number, number, number, number, number, 0 | 1]>(
+  const { date, redness, scaling, itching, skinPain, jointPain, jointSwelling } = dailyEntries;
+  const rows = database
+    .select({ date, redness, scaling, itching, skinPain, jointPain, jointSwelling })
+    .from(dailyEntries)
+    .where(buildRangeCondition(range))
+    .orderBy(date)
+    .as('entries');
+  const tuples = await selectJsonRows<SymptomTuple>(
     database,
-    [redness, scaling, itching, skinPain, jointPain, jointSwelling],
-    range,
+    rows,
+    sql`json_array(date, redness, scaling, itching, skin_pain, joint_pain, joint_swelling)`,
   );
   return tuples.map((tuple) => ({
     date: tuple[0],
@@ -74,24 +76,46 @@ export async function countAnswers(database: Database, range: DateRange): Promis
   return answerCounts as AnswerCounts;
 }
 
-async function getAnswerSeries(
-  database: Database,
-  name: AnswerSeriesName,
-  range: DateRange,
-): Promise<Series> {
-  // SQLite stores yes and no as 1 and 0, and a multiple choice as a JSON array.
-  const column = sql`json(${dailyEntries[name]})`;
-  const tuples = await selectTuples<[DailyEntry[AnswerSeriesName]]>(database, [column], range);
-  return tuples.flatMap(([date, answer]) => {
-    const value = toSeriesValue(answer);
-    return value === null ? [] : { date, value };
-  });
+/** Returns `value` for each entry in `range` where it is not NULL. */
+function getEntrySeries(database: Database, value: SQL, range: DateRange): Promise<Series> {
+  const points = database
+    .select({ date: dailyEntries.date, value: value.as('value') })
+    .from(dailyEntries)
+    .where(and(buildRangeCondition(range), isNotNull(value)))
+    .orderBy(dailyEntries.date)
+    .as('points');
+  return selectJsonRows<SeriesPoint>(database, points, SERIES_POINT_JSON);
 }
 
-async function getTagSeries(database: Database, tag: string, range: DateRange): Promise<Series> {
-  const column = sql`json(${dailyEntries.triggerTags})`;
-  const tuples = await selectTuples<[string[]]>(database, [column], range);
-  return tuples.map(([date, tags]) => ({ date, value: Number(tags.includes(tag)) }));
+/** Returns `getTreatmentTaken` for each date in `range` that has a recorded dose. */
+function getTreatmentTakenSeries(database: Database, range: DateRange): Promise<Series> {
+  const points = database
+    .select({ date: doses.date, value: sql`max(${eq(doses.status, 'taken')})`.as('value') })
+    .from(doses)
+    .where(between(doses.date, range.startDate, range.endDate))
+    .groupBy(doses.date)
+    .orderBy(doses.date)
+    .as('points');
+  return selectJsonRows<SeriesPoint>(database, points, SERIES_POINT_JSON);
+}
+
+function buildAnswerValue(name: Exclude<FactorSeriesName, 'treatmentTaken'>): SQL {
+  switch (name) {
+    case 'head':
+    case 'arms':
+    case 'trunk':
+    case 'legs':
+      return sql`json_extract(${dailyEntries.handprints}, ${`$.${name}`})`;
+    case 'highImpactSites':
+      return sql`json_array_length(${dailyEntries.highImpactSites})`;
+    default:
+      // SQLite stores yes and no as 1 and 0.
+      return sql`${dailyEntries[name]}`;
+  }
+}
+
+function buildTagValue(tag: string): SQL {
+  return sql`exists (select 1 from json_each(${dailyEntries.triggerTags}) where atom = ${tag})`;
 }
 
 /** A tag's series is 1 on the days that have the tag and 0 on the other logged days. */
@@ -100,7 +124,7 @@ export function getFactorSeries(
   { source, factor }: FactorSelection,
   range: DateRange,
 ): Promise<Series> {
-  return source === 'tag'
-    ? getTagSeries(database, factor, range)
-    : getAnswerSeries(database, factor, range);
+  if (source === 'tag') return getEntrySeries(database, buildTagValue(factor), range);
+  if (factor === 'treatmentTaken') return getTreatmentTakenSeries(database, range);
+  return getEntrySeries(database, buildAnswerValue(factor), range);
 }

@@ -1,13 +1,14 @@
 import type { DateRange } from '@psolace/core/dates';
 import {
   type ComparisonSelection,
-  type FactorSelection,
   getDefaultComparison,
   getDefaultPreset,
+  getFactorRange,
   getPresetRange,
+  type LaggedFactor,
   type RangePreset,
 } from '@psolace/core/overview';
-import type { Series, SymptomEntry } from '@psolace/core/statistics';
+import { type Series, shiftSeries, type SymptomEntry } from '@psolace/core/statistics';
 import type { Treatment } from '@psolace/core/treatments';
 import { useIsFetching, type UseQueryResult } from '@tanstack/react-query';
 
@@ -58,12 +59,22 @@ export function useOverview(selectedPreset: RangePreset | null): UseQueryResult<
   );
 }
 
-export function useFactorSeries(
-  selection: FactorSelection,
+/**
+ * Reads the series of `selection` for `range`, with each value moved `lagDays` later. The result
+ * repeats both parameters, because it stays on screen while the next one loads.
+ */
+export function useFactorSeries<Selection extends LaggedFactor>(
+  selection: Selection,
   range: DateRange,
-): UseQueryResult<Series> {
-  return useDiaryQuery([CHART_QUERY_KEY, selection.source, selection.factor, range], (database) =>
-    getFactorSeries(database, selection, range),
+): UseQueryResult<{ selection: Selection; range: DateRange; series: Series }> {
+  const { source, factor, lagDays } = selection;
+  return useDiaryQuery(
+    [CHART_QUERY_KEY, source, factor, lagDays, range],
+    async (database) => {
+      const series = await getFactorSeries(database, selection, getFactorRange(range, lagDays));
+      return { selection, range, series: shiftSeries(series, lagDays) };
+    },
+    { keepsPreviousData: true },
   );
 }
 
