@@ -3,7 +3,7 @@ import { describe, expect, onTestFinished, vi } from 'vitest';
 import { expectError } from '../test/assertions.js';
 import { createLoopbackMailer, it as baseIt } from '../test/fixtures.js';
 import { PASSWORD } from '../test/members.js';
-import { startTcpProxy, type TcpProxy } from '../test/tcp-proxy.js';
+import { startDatabaseProxy, startTcpProxy, type TcpProxy } from '../test/tcp-proxy.js';
 import type { TestApi } from '../test/test-api.js';
 import { connectDatabase } from './db/connection.js';
 import { createMysqlStorage } from './db/storage.js';
@@ -22,10 +22,8 @@ const it = baseIt.extend<{ logged: { api: TestApi; lines: string[] } }>({
 });
 
 async function connectThroughProxy(databaseUrl: string): Promise<[Storage, TcpProxy]> {
-  const url = new URL(databaseUrl);
-  const proxy = await startTcpProxy({ host: url.hostname, port: Number(url.port || 3306) });
-  url.host = `127.0.0.1:${proxy.port}`;
-  const connection = connectDatabase(url.href);
+  const proxy = await startDatabaseProxy(databaseUrl);
+  const connection = connectDatabase(proxy.url);
   onTestFinished(() => connection.pool.end());
   return [createMysqlStorage(connection), proxy];
 }

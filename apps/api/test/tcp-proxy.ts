@@ -34,3 +34,11 @@ export async function startTcpProxy(target: { host: string; port: number }): Pro
   onTestFinished(proxy.stop);
   return proxy;
 }
+
+/** Proxies the MySQL server of `databaseUrl`. `url` reaches the same database through the proxy. */
+export async function startDatabaseProxy(databaseUrl: string): Promise<TcpProxy & { url: string }> {
+  const url = new URL(databaseUrl);
+  const proxy = await startTcpProxy({ host: url.hostname, port: Number(url.port || 3306) });
+  url.host = `127.0.0.1:${proxy.port}`;
+  return { ...proxy, url: url.href };
+}

@@ -1,13 +1,10 @@
 import { databaseEnvironmentSchema, loadEnvironment } from '../config.js';
-import { connectDatabase } from '../db/connection.js';
 import { applyMigrations } from '../db/migrations.js';
+import { runDatabaseCommand } from './database-command.js';
 
 const { DATABASE_URL } = loadEnvironment(databaseEnvironmentSchema);
-const { database, databaseName, pool } = connectDatabase(DATABASE_URL);
 
-try {
+process.exitCode = await runDatabaseCommand(DATABASE_URL, async ({ database, databaseName }) => {
   await applyMigrations(database);
   console.log(`Database ${databaseName} is up to date.`);
-} finally {
-  await pool.end();
-}
+});

@@ -12,8 +12,12 @@ function getDriverError(error: unknown): Partial<QueryError> {
   return driverError instanceof Error ? driverError : {};
 }
 
+export function getMysqlErrorCode(error: unknown): string | undefined {
+  return getDriverError(error).code;
+}
+
 export function hasMysqlErrorCode(error: unknown, code: string): boolean {
-  return getDriverError(error).code === code;
+  return getMysqlErrorCode(error) === code;
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -3,7 +3,7 @@ import { type RateLimiterAbstract, RateLimiterRes } from 'rate-limiter-flexible'
 import { ApiError } from '../errors.js';
 import { hashKey } from './hashing.js';
 
-export interface RateLimitOptions {
+interface RateLimitOptions {
   keyPrefix: string;
   /** Requests allowed per window. */
   points: number;
