@@ -80,6 +80,14 @@ test('long names and addresses', async ({ page, server }) => {
   await openCommunityAs(page, member);
   await pressControl(getCard(page, 'Warm water'), /^Maximiliane/);
   await captureAfterText(page, /^Tips by/, 'community-profile-long');
+  await openTipMenu(page, 'Warm water');
+  await captureAfterText(page, 'Delete tip', 'community-own-tip-menu');
+  await pressControl(page, 'Edit tip');
+  await captureAfterText(page, 'Save changes', 'community-edit-tip');
+
+  await page.goto('/community/profile');
+  await pressControl(page, 'Unpublish profile');
+  await captureAfterText(page, 'Unpublish your profile?', 'community-unpublish');
 
   await page.goto('/account/password');
   await enterText(page, 'Current password', 'not the password');

@@ -24,7 +24,12 @@ test('Welcome, sign-up and onboarding', async ({ page }) => {
   await enterText(page, 'Code', '123');
   await captureScreen(page, 'sign-in-code');
 
-  await enterText(page, 'Code', await readMailedCode(email));
+  const code = await readMailedCode(email);
+  await enterText(page, 'Code', code === '000000' ? '111111' : '000000');
+  await expect(getVisibleText(page, /^That code is wrong/)).toBeVisible();
+  await captureScreen(page, 'sign-in-code-refused');
+
+  await enterText(page, 'Code', code);
   await enterText(page, 'Display name', 'Maximiliane-Josephine Lindgren');
   await pressControl(page, 'Psoriasis', 'radio');
   await captureScreen(page, 'onboarding-profile');

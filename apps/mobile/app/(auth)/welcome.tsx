@@ -34,12 +34,12 @@ export default function WelcomeScreen(): ReactNode {
                   onPress={() => statusMutation.mutate('diaryOnly')}
                 />
               ) : (
-                <Button label={t('signUp.title')} onPress={() => router.push('/sign-up')} />
+                <Button label={t('signUp.title')} onPress={() => router.navigate('/sign-up')} />
               )}
               <Button
                 variant="secondary"
                 label={t('signIn.title')}
-                onPress={() => router.push('/sign-in')}
+                onPress={() => router.navigate('/sign-in')}
               />
               <AppText
                 variant="caption"

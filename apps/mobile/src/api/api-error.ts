@@ -5,7 +5,7 @@ export type ApiFailure =
   | { kind: 'timeout' }
   /** A 5xx status, or a response that is not the API's, such as a proxy's error page. */
   | { kind: 'unavailable' }
-  | ({ kind: 'rejected'; status: number } & ErrorResponse['error']);
+  | ({ kind: 'rejected'; status: number; retryAfterSeconds?: number } & ErrorResponse['error']);
 
 export class ApiError extends Error {
   readonly failure: ApiFailure;

@@ -32,7 +32,8 @@ function classifyError({ response }: AxiosError<Partial<ErrorResponse> | undefin
   if (!response) return { kind: 'offline' };
   const error = response.data?.error;
   if (response.status >= 500 || !error?.code) return { kind: 'unavailable' };
-  return { kind: 'rejected', status: response.status, ...error };
+  const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
+  return { kind: 'rejected', status: response.status, retryAfterSeconds, ...error };
 }
 
 export function createApiClient({

@@ -6,7 +6,7 @@ import { expoDeviceStorage } from '@/adapters/key-value-storage';
 import { expoSecureStorage } from '@/adapters/secure-storage';
 import { useSessionStore } from '@/store/session';
 
-import { expireSession, restoreSession, startSession } from './session';
+import { expireSession, restoreSession, setEndedSessionStatus, startSession } from './session';
 
 const storage = { deviceStorage: expoDeviceStorage, secureStorage: expoSecureStorage };
 
@@ -39,4 +39,15 @@ it('ignores a late 401 for an earlier token', async () => {
   await expireSession(storage, 'earlier');
 
   expect(useSessionStore.getState().status).toBe('signedIn');
+});
+
+it('opens the diary of an ended session when the disk is full', async () => {
+  const deviceStorage = {
+    ...expoDeviceStorage,
+    setItem: () => Promise.reject(new Error('SQLITE_FULL')),
+  };
+
+  await setEndedSessionStatus({ ...storage, deviceStorage }, 'diaryOnly');
+
+  expect(useSessionStore.getState().status).toBe('diaryOnly');
 });

@@ -1,5 +1,5 @@
 import type { Adapters } from '@/adapters';
-import type { ApiSession, User } from '@/api/types';
+import type { ApiSession } from '@/api/types';
 import { type Session, SIGNED_OUT_SESSION, useSessionStore } from '@/store/session';
 import { hideSnackbar } from '@/store/snackbar';
 
@@ -7,6 +7,7 @@ const TOKEN_KEY = 'session-token';
 const ACCOUNT_KEY = 'session-account';
 
 type SessionStorage = Pick<Adapters, 'deviceStorage' | 'secureStorage'>;
+export type EndedSessionStatus = 'expired' | 'diaryOnly';
 type StoredAccount = Pick<Session, 'status' | 'user'>;
 
 async function readSession({ deviceStorage, secureStorage }: SessionStorage): Promise<Session> {
@@ -52,18 +53,19 @@ export async function startSession(
 
 /** Handles a 401 for `token`. A late response to an earlier session changes nothing. */
 export async function expireSession(storage: SessionStorage, token: string): Promise<void> {
-  const session = useSessionStore.getState();
-  if (session.token !== token) return;
-  await saveSession(storage, { status: 'expired', user: session.user, token: null });
+  if (useSessionStore.getState().token === token) await setEndedSessionStatus(storage, 'expired');
 }
 
 /** Moves an ended session between Welcome (`expired`) and its diary (`diaryOnly`). */
 export async function setEndedSessionStatus(
   storage: SessionStorage,
-  status: 'expired' | 'diaryOnly',
+  status: EndedSessionStatus,
 ): Promise<void> {
   const { user } = useSessionStore.getState();
-  if (user) await saveSession(storage, { status, user, token: null });
+  if (!user) return;
+  const session = { status, user, token: null };
+  // A full disk must not lock the diary. Unsaved, the status is `expired` again after a restart.
+  await saveSession(storage, session).catch(() => useSessionStore.setState(session, true));
 }
 
 /** Forgets the account on this device. Its diary files stay. */

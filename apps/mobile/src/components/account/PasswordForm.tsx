@@ -14,6 +14,7 @@ import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useSetPassword } from '@/hooks/auth/use-account';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useScrollToError } from '@/hooks/use-scroll-to-error';
 import { describeApiError } from '@/i18n/describe-api-error';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
@@ -37,8 +38,12 @@ export function PasswordForm({ title, currentPasswordRequired }: PasswordFormPro
   });
   const form = useSchemaForm(schema, { currentPassword: '', password: '' });
   const mutation = useSetPassword();
+  const requestError = isIncorrectPassword(mutation.error) ? null : mutation.error;
+  const scrollRef = useScrollToError(requestError);
 
-  const submitPassword = form.handleSubmit((change) =>
+  const submitPassword = form.handleSubmit((change) => {
+    // The keyboard's Go key stays enabled, and a repeat would send an outdated currentPassword.
+    if (mutation.isPending) return;
     mutation.mutate(change, {
       onSuccess: () => {
         navigateBack();
@@ -52,20 +57,19 @@ export function PasswordForm({ title, currentPasswordRequired }: PasswordFormPro
           { shouldFocus: true },
         );
       },
-    }),
-  );
+    });
+  });
 
   return (
     <Screen
       title={title}
+      scrollRef={scrollRef}
       footer={
         <Button label={t('password.save')} loading={mutation.isPending} onPress={submitPassword} />
       }
     >
       <AppText color="textSecondary">{t('password.intro')}</AppText>
-      {!isIncorrectPassword(mutation.error) && (
-        <RequestErrorNotice error={mutation.error} onRetry={submitPassword} />
-      )}
+      <RequestErrorNotice error={requestError} onRetry={submitPassword} />
       <Card gap="lg">
         {currentPasswordRequired && (
           <FormPasswordField
@@ -94,7 +98,7 @@ export function PasswordForm({ title, currentPasswordRequired }: PasswordFormPro
           message={t('password.forgotten')}
           action={{
             label: t('password.useCode'),
-            onPress: () => router.push('/account/confirm-email'),
+            onPress: () => router.navigate('/account/confirm-email'),
           }}
         />
       )}

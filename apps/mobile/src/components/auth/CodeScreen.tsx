@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { getApiErrorCode } from '@/api/api-error';
 import { codeSchema } from '@/api/input-schemas';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +16,7 @@ import { spacing } from '@/constants/layout';
 import { fontFamilies, textVariants } from '@/constants/typography';
 import { useRequestCode, useVerifyCode } from '@/hooks/auth/use-sign-in';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { describeApiError } from '@/i18n/describe-api-error';
 
 const codeFormSchema = z.object({ code: codeSchema });
 
@@ -26,17 +28,30 @@ interface CodeScreenProps {
 
 export function CodeScreen({ email, onVerified }: CodeScreenProps): ReactNode {
   const { t } = useTranslation('auth');
-  const { control, handleSubmit } = useSchemaForm(codeFormSchema, { code: '' });
-  const { field, fieldState } = useController({ control, name: 'code' });
+  const form = useSchemaForm(codeFormSchema, { code: '' });
+  const { field, fieldState } = useController({ control: form.control, name: 'code' });
   const verifyMutation = useVerifyCode();
   const resendMutation = useRequestCode();
+  const { error } = verifyMutation;
+  const codeError = getApiErrorCode(error) === 'invalid_code' ? describeApiError(error) : undefined;
 
-  const submitCode = handleSubmit(({ code }) =>
-    verifyMutation.mutate({ email, code }, { onSuccess: onVerified }),
-  );
-  const resendCode = (): void => resendMutation.mutate(email);
+  const submitCode = form.handleSubmit(({ code }) => {
+    // A code is single use: a second request would fail, and replace the result of the first.
+    if (verifyMutation.isPending) return;
+    verifyMutation.mutate({ email, code }, { onSuccess: onVerified });
+  });
+  const clearVerifyError = (): void => {
+    if (error) verifyMutation.reset();
+  };
+  const resendCode = (): void => {
+    form.reset();
+    clearVerifyError();
+    // The keyboard would cover the error notice.
+    resendMutation.mutate(email, { onError: () => Keyboard.dismiss() });
+  };
   const handleChangeText = (text: string): void => {
     field.onChange(text);
+    clearVerifyError();
     if (codeSchema.safeParse(text).success) void submitCode();
   };
 
@@ -55,11 +70,11 @@ export function CodeScreen({ email, onVerified }: CodeScreenProps): ReactNode {
           autoComplete="one-time-code"
           autoFocus
           value={field.value}
-          error={fieldState.error?.message}
+          error={fieldState.error?.message ?? codeError}
           onChangeText={handleChangeText}
           style={styles.code}
         />
-        <RequestErrorNotice error={verifyMutation.error} onRetry={submitCode} />
+        {!codeError && <RequestErrorNotice error={error} onRetry={submitCode} />}
       </Card>
       <Card tone="primary">
         <AppText variant="secondary">

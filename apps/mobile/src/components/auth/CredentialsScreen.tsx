@@ -2,6 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -19,6 +20,7 @@ import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { type Credentials, useRequestCode } from '@/hooks/auth/use-sign-in';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useScrollToError } from '@/hooks/use-scroll-to-error';
 
 const SCHEMAS = {
   signUp: z.object({ email: emailSchema, password: newPasswordSchema }),
@@ -42,21 +44,28 @@ export function CredentialsScreen({
   const { t } = useTranslation('auth');
   const form = useSchemaForm(SCHEMAS[mode], { email: initialEmail, password: '' });
   const codeMutation = useRequestCode();
+  const scrollRef = useScrollToError(mutation.error);
   const isSignUp = mode === 'signUp';
 
-  const submitCredentials = form.handleSubmit((credentials) => mutation.mutate(credentials));
+  const submitCredentials = form.handleSubmit((credentials) => {
+    // The keyboard's Go key stays enabled during the request.
+    if (!mutation.isPending) mutation.mutate(credentials);
+  });
   const requestCode = async (): Promise<void> => {
     form.clearErrors('password');
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
     const email = emailSchema.parse(form.getValues('email'));
     codeMutation.mutate(email, {
-      onSuccess: () => router.push({ pathname: '/code', params: { email } }),
+      // The keyboard would cover the error notice.
+      onError: () => Keyboard.dismiss(),
+      onSuccess: () => router.navigate({ pathname: '/code', params: { email } }),
     });
   };
 
   return (
     <Screen
       title={t(`${mode}.title`)}
+      scrollRef={scrollRef}
       footer={
         <Button
           label={t(`${mode}.title`)}

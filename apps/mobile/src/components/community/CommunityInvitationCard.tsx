@@ -37,7 +37,7 @@ export function CommunityInvitationCard(): ReactNode {
         compact
         variant="tonal"
         label={t('invitation.cardAction')}
-        onPress={() => router.push('/community/join')}
+        onPress={() => router.navigate('/community/join')}
       />
     </Card>
   );

@@ -19,27 +19,27 @@ export function CommunitySettingsCard(): ReactNode {
           icon="people-outline"
           title={t('ownProfile.title')}
           subtitle={t(`settings.${profile ? emailStatus : 'published'}`)}
-          onPress={() => router.push('/community/profile')}
+          onPress={() => router.navigate('/community/profile')}
         />
       ) : (
         <ListRow
           icon="people-outline"
           title={t('invitation.title')}
           subtitle={t('settings.notPublished')}
-          onPress={() => router.push('/community/join')}
+          onPress={() => router.navigate('/community/join')}
         />
       )}
       {isPublished && (
         <ListRow
           icon="ban-outline"
           title={t('blocked.title')}
-          onPress={() => router.push('/community/blocked')}
+          onPress={() => router.navigate('/community/blocked')}
         />
       )}
       <ListRow
         icon="heart-outline"
         title={t('guidelines.title')}
-        onPress={() => router.push('/community/guidelines')}
+        onPress={() => router.navigate('/community/guidelines')}
       />
     </ListCard>
   );

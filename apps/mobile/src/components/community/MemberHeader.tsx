@@ -44,7 +44,7 @@ export function MemberHeader({
     <Touchable
       label={`${name}, ${details}`}
       accessibilityHint={t('people.openHint')}
-      onPress={() => router.push(`/community/people/${linkedUserId}`)}
+      onPress={() => router.navigate(`/community/people/${linkedUserId}`)}
     >
       {row}
     </Touchable>

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useSaveOwnProfile } from '@/hooks/community/use-own-profile';
 import { useOwnProfileForm } from '@/hooks/community/use-own-profile-form';
+import { useScrollToError } from '@/hooks/use-scroll-to-error';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
 
@@ -28,6 +29,7 @@ export function OwnProfileForm({ profile, draft }: OwnProfileFormProps): ReactNo
   const { t } = useTranslation('community');
   const { form, isDraftRestored, discardDraft } = useOwnProfileForm(profile, draft);
   const mutation = useSaveOwnProfile();
+  const scrollRef = useScrollToError(mutation.error);
   // Fixed at mount, so that the screen does not change its layout while it closes after a save.
   const [wasPublished] = useState(profile?.published === true);
 
@@ -46,9 +48,9 @@ export function OwnProfileForm({ profile, draft }: OwnProfileFormProps): ReactNo
   return (
     <Screen
       title={t('ownProfile.title')}
+      scrollRef={scrollRef}
       footer={
         <>
-          <RequestErrorNotice error={mutation.error} onRetry={submitProfile} />
           {!wasPublished && (
             <AppText variant="caption" color="textSecondary" align="center">
               {t('ownProfile.agreement')}
@@ -62,6 +64,7 @@ export function OwnProfileForm({ profile, draft }: OwnProfileFormProps): ReactNo
         </>
       }
     >
+      <RequestErrorNotice error={mutation.error} onRetry={submitProfile} />
       {profile?.hidden && (
         <Notice
           tone="error"

@@ -38,7 +38,7 @@ export function PublicProfileScreen({ profile }: { profile: PublicProfile }): Re
           <IconButton
             icon="create-outline"
             label={t('ownProfile.edit')}
-            onPress={() => router.push('/community/profile')}
+            onPress={() => router.navigate('/community/profile')}
           />
         ) : (
           <IconButton

@@ -15,6 +15,7 @@ import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { CONTROL_HEIGHT } from '@/constants/layout';
 import { useInitialTip, useTipForm } from '@/hooks/community/use-tip-form';
+import { useScrollToError } from '@/hooks/use-scroll-to-error';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
 
@@ -42,6 +43,7 @@ interface TipFormProps {
 function TipForm({ mode, initialTip, editedTipId }: TipFormProps): ReactNode {
   const { t } = useTranslation('community');
   const { form, mutation } = useTipForm(initialTip, editedTipId);
+  const scrollRef = useScrollToError(mutation.error);
 
   const submitTip = form.handleSubmit((tip) =>
     mutation.mutate(tip, {
@@ -55,6 +57,7 @@ function TipForm({ mode, initialTip, editedTipId }: TipFormProps): ReactNode {
   return (
     <Screen
       title={t(`tipForm.${mode}.title`)}
+      scrollRef={scrollRef}
       footer={
         <Button
           label={t(`tipForm.${mode}.submit`)}
@@ -83,7 +86,7 @@ function TipForm({ mode, initialTip, editedTipId }: TipFormProps): ReactNode {
         message={t('tipForm.reminder')}
         action={{
           label: t('guidelines.title'),
-          onPress: () => router.push('/community/guidelines'),
+          onPress: () => router.navigate('/community/guidelines'),
         }}
       />
     </Screen>

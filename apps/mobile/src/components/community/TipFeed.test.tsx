@@ -1,4 +1,5 @@
 import { apiMock, buildErrorResponse } from '@test/api-mock';
+import { setAppState } from '@test/app-state';
 import {
   buildOwnProfile,
   buildTip,
@@ -51,6 +52,18 @@ describe('feed', () => {
     mockList('/tips', [buildTip({ text: NEW_TEXT })]);
 
     await pullToRefresh();
+
+    expect(screen.getByText(NEW_TEXT)).toBeOnTheScreen();
+  });
+
+  it('is read again when the app returns after a night in the background', async () => {
+    await openFeed();
+    await setAppState('background');
+    mockList('/tips', [buildTip({ text: NEW_TEXT })]);
+    jest.setSystemTime(new Date('2027-01-10T08:00'));
+
+    await setAppState('active');
+    await flushUpdates();
 
     expect(screen.getByText(NEW_TEXT)).toBeOnTheScreen();
   });
@@ -122,4 +135,15 @@ describe('failed post', () => {
       text: 'Another tip',
     });
   });
+});
+
+it('opens one editor on a double tap', async () => {
+  await openFeed();
+  const button = screen.getByRole('button', { name: 'Share what helps you' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+
+  expect(screen.getAllByText('Share a tip', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -16,7 +16,7 @@ export function TipFeed(): ReactNode {
   return (
     <TipList
       header={
-        <Touchable label={t('tips.compose')} onPress={() => router.push('/community/tips/new')}>
+        <Touchable label={t('tips.compose')} onPress={() => router.navigate('/community/tips/new')}>
           <Card tone="primary">
             <Row gap="md">
               <Icon name="create-outline" />

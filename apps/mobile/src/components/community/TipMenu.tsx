@@ -19,7 +19,7 @@ export function TipMenu({ tip, onClose }: { tip: Tip; onClose: () => void }): Re
 
   const openEditor = (): void => {
     onClose();
-    router.push(`/community/tips/${tip.id}`);
+    router.navigate(`/community/tips/${tip.id}`);
   };
 
   return tip.authorId === userId ? (

@@ -53,8 +53,8 @@ export function ServerErrorState({ error, onRetry }: ServerErrorStateProps): Rea
   };
   const actions = {
     unauthenticated: () => sessionMutation.mutate('expired'),
-    profile_unpublished: () => router.push('/community/profile'),
-    account_suspended: () => router.push('/community/guidelines'),
+    profile_unpublished: () => router.navigate('/community/profile'),
+    account_suspended: () => router.navigate('/community/guidelines'),
   };
 
   switch (name) {

@@ -4,7 +4,7 @@ import type { ApiClient } from '@/api/client';
 import type { ApiSession } from '@/api/types';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useApi } from '@/hooks/use-api';
-import { setEndedSessionStatus, startSession } from '@/services/session';
+import { type EndedSessionStatus, setEndedSessionStatus, startSession } from '@/services/session';
 
 export interface Credentials {
   email: string;
@@ -42,11 +42,7 @@ export function useRequestCode(): UseMutationResult<void, Error, string> {
 }
 
 /** Moves an ended session to its diary (`diaryOnly`) or back to Welcome (`expired`). */
-export function useSetEndedSessionStatus(): UseMutationResult<
-  void,
-  Error,
-  'expired' | 'diaryOnly'
-> {
+export function useSetEndedSessionStatus(): UseMutationResult<void, Error, EndedSessionStatus> {
   const adapters = useAdapters();
   return useMutation({ mutationFn: (status) => setEndedSessionStatus(adapters, status) });
 }

@@ -16,10 +16,9 @@ import {
   saveOwnProfile,
 } from '@/services/community-profile';
 
-import { useCommunityMutation } from './use-community-data';
+import { COMMUNITY_STALE_TIME_MS, useCommunityMutation } from './use-community-data';
 
 const OWN_PROFILE_QUERY_KEY = ['own-profile'];
-const STALE_TIME_MS = 60_000;
 
 function useOwnProfileContext(): OwnProfileContext {
   const { database, userId } = useDiary();
@@ -32,7 +31,7 @@ export function useOwnProfile(): UseQueryResult<OwnProfile | null> {
   return useQuery({
     queryKey: OWN_PROFILE_QUERY_KEY,
     queryFn: () => fetchOwnProfile(context),
-    staleTime: STALE_TIME_MS,
+    staleTime: COMMUNITY_STALE_TIME_MS,
   });
 }
 

@@ -3,6 +3,9 @@ export const apiErrors = {
   timeout: 'The server took too long to answer. Please try again.',
   unavailable: 'The service is unavailable right now. Please try again in a moment.',
   unknown: 'Something went wrong. Please try again.',
+  invalidEmail: 'We cannot send e-mail to this address. Check it for typing mistakes.',
+  retryAfter_one: 'Too many attempts. Try again in a minute.',
+  retryAfter_other: 'Too many attempts. Try again in {{count}} minutes.',
   codes: {
     invalid_request: 'This was not accepted. Check it and try again.',
     invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',

@@ -24,7 +24,8 @@ export const auth = {
   signIn: {
     title: 'Sign in',
     intro: 'Welcome back. Use the address that you signed up with.',
-    codeAlternative: 'Forgot your password, or never set one?',
+    codeAlternative:
+      'Forgot your password, or never set one? Use a code, then set one in Settings.',
   },
   code: {
     title: 'Enter your code',

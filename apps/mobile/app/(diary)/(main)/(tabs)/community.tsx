@@ -25,7 +25,7 @@ export default function CommunityScreen(): ReactNode {
         <IconButton
           icon="person-outline"
           label={t('ownProfile.title')}
-          onPress={() => router.push('/community/profile')}
+          onPress={() => router.navigate('/community/profile')}
         />
       }
     >

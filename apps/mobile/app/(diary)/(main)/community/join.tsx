@@ -35,7 +35,10 @@ export default function CommunityInvitationScreen(): ReactNode {
     <Screen
       title={t('invitation.title')}
       footer={
-        <Button label={t('common:continue')} onPress={() => router.push('/community/profile')} />
+        <Button
+          label={t('common:continue')}
+          onPress={() => router.navigate('/community/profile')}
+        />
       }
     >
       <Column gap="sm" align="center">
