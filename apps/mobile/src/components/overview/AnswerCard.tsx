@@ -1,6 +1,6 @@
 import { getSeriesAxis } from '@psolace/core/charts';
 import { compareCourseEnds } from '@psolace/core/overview';
-import { type FactorSeriesName, calculateMean, countYesDays } from '@psolace/core/statistics';
+import { calculateMean, countYesDays, type FactorSeriesName } from '@psolace/core/statistics';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -4,7 +4,6 @@ import {
   correlateSeries,
   extractSeries,
   MIN_CORRELATION_PAIR_COUNT,
-  shiftSeries,
   type SymptomEntry,
 } from '@psolace/core/statistics';
 import { type ReactNode, useMemo, useState } from 'react';
