@@ -1,3 +1,5 @@
+import { addDays, toLocalDate } from '@psolace/core/dates';
+
 import { signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { enterText, getVisibleText, pressControl, setSlider } from '../support/controls';
@@ -38,4 +40,19 @@ test('Today and Daily Entry', async ({ page }) => {
   await pressControl(page, 'Save');
   await expect(getVisibleText(page, 'Today is logged')).toBeVisible();
   await captureScreen(page, 'today-logged');
+});
+
+test('days outside the edit window', async ({ page }) => {
+  const today = toLocalDate(new Date());
+  await signIn(page, 'eightWeeks');
+
+  for (const { name, dayOffset, text } of [
+    { name: 'entry-read-only', dayOffset: -33, text: 'Also recorded' },
+    { name: 'entry-read-only-empty', dayOffset: -400, text: 'Nothing was logged on this day' },
+    { name: 'entry-future', dayOffset: 2, text: 'This day is still to come' },
+  ]) {
+    await page.goto(`/entry/${addDays(today, dayOffset)}`);
+    await expect(getVisibleText(page, text)).toBeVisible();
+    await captureScreen(page, name);
+  }
 });

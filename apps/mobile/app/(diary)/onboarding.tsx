@@ -3,6 +3,7 @@ import type { ProgramType } from '@psolace/core/programs';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ExistingDiaryOptions } from '@/components/onboarding/ExistingDiaryOptions';
 import { OnboardingStep, type StepName } from '@/components/onboarding/OnboardingStep';
@@ -24,15 +25,18 @@ export default function OnboardingScreen(): ReactNode {
   });
   const { field: reminderField } = useController({ control, name: 'reminderTime' });
   const mutation = useCompleteOnboarding();
+  const submitProfile = handleSubmit(
+    () => setStep('reminder'),
+    // The keyboard would cover the diagnosis and its error.
+    () => Keyboard.dismiss(),
+  );
 
   switch (step) {
     case 'profile':
       return (
         <OnboardingStep
           name={step}
-          footer={
-            <Button label={t('continue')} onPress={handleSubmit(() => setStep('reminder'))} />
-          }
+          footer={<Button label={t('continue')} onPress={submitProfile} />}
         >
           <ProfileFields control={control} />
           <ExistingDiaryOptions />

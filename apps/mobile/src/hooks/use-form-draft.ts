@@ -1,11 +1,13 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { type FieldValues, useFormContext, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { saveDraft } from '@/db/repositories/key-value';
+import { deleteDraft, saveDraft } from '@/db/repositories/key-value';
 import { showSnackbar } from '@/store/snackbar';
 
 import { useDiary } from './use-diary';
+import { useDiaryMutation } from './use-diary-mutation';
 
 /**
  * Stores the form's values under `draftKey` on every change, so that they survive Back and a
@@ -29,4 +31,17 @@ export function useFormDraft<Input extends FieldValues, Output>(
       }),
     [subscribe, database, draftKey, t],
   );
+}
+
+/** Resets the enclosing `FormProvider` to `storedValues` and deletes the draft under `draftKey`. */
+export function useDiscardDraft(
+  draftKey: string,
+  storedValues: FieldValues,
+): UseMutationResult<void, Error, void> {
+  const { reset } = useFormContext();
+  return useDiaryMutation(async (database) => {
+    // In this order, because a reset is a change that stores a draft.
+    reset(storedValues);
+    await deleteDraft(database, draftKey);
+  });
 }

@@ -1,5 +1,10 @@
 import type { LocalDate } from '@psolace/core/dates';
-import { isPresetTriggerTag, type JointId, parseJointId } from '@psolace/core/entries';
+import {
+  type HighImpactSite,
+  isPresetTriggerTag,
+  type JointId,
+  parseJointId,
+} from '@psolace/core/entries';
 
 import { formatDate, formatScore } from './format';
 import { i18n } from './index';
@@ -11,6 +16,11 @@ export function describeJoint(jointId: JointId): string {
     side: i18n.t(`entry:sides.${side}`),
     joint: i18n.t(`entry:joints.${name}`).toLowerCase(),
   });
+}
+
+/** "Scalp, Nails", or an empty string. */
+export function describeHighImpactSites(sites: readonly HighImpactSite[]): string {
+  return sites.map((site) => i18n.t(`entry:highImpactSites.${site}`)).join(', ');
 }
 
 export function describeTriggerTag(tag: string): string {

@@ -1,13 +1,20 @@
-import type { EntryValues } from '@psolace/core/entries';
+import { EMPTY_ENTRY_DRAFT, type EntryValues } from '@psolace/core/entries';
 import { buildDailyEntry } from '@psolace/core/testing/entries';
 import { buildProgramRun } from '@psolace/core/testing/programs';
 import { openTestDatabase } from '@test/test-diary';
 
 import type { Database } from '@/db/database';
 import { findEntry } from '@/db/repositories/entries';
+import { saveDraft } from '@/db/repositories/key-value';
 import { dailyEntries, programRuns } from '@/db/schema';
 
-import { EditWindowError, saveEntry } from './entries';
+import {
+  copySymptoms,
+  EditWindowError,
+  getEntryDraftKey,
+  loadEntryFormData,
+  saveEntry,
+} from './entries';
 
 const today = '2027-01-09';
 let database: Database;
@@ -60,4 +67,22 @@ it('stores handprints as a body surface area percentage', async () => {
   await saveValues({ handprints: { head: 0.5, arms: 2, trunk: 0, legs: 4 } });
 
   expect(await findEntry(database, today)).toMatchObject({ bodySurfaceAreaPercent: 6.5 });
+});
+
+it('merges copied symptoms into the draft of that date', async () => {
+  await saveDraft(database, getEntryDraftKey(today), { ...EMPTY_ENTRY_DRAFT, note: 'Unsaved' });
+
+  await copySymptoms(database, buildDailyEntry({ itching: 7 }), today);
+
+  const { draft } = await loadEntryFormData(database, today, today);
+  expect(draft).toMatchObject({ itching: 7, note: 'Unsaved' });
+});
+
+it('ignores a draft that equals the stored entry', async () => {
+  await saveValues({ itching: 2 });
+  await saveDraft(database, getEntryDraftKey(today), buildDailyEntry({ itching: 2 }));
+
+  const { draft } = await loadEntryFormData(database, today, today);
+
+  expect(draft).toBeNull();
 });

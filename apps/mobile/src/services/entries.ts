@@ -8,9 +8,12 @@ import {
 import {
   calculateBodySurfaceAreaPercent,
   type DailyEntry,
+  EMPTY_ENTRY_DRAFT,
   type EntryDraft,
   type EntryValues,
   getEditWindow,
+  hasEntryChanges,
+  pickSymptomValues,
 } from '@psolace/core/entries';
 import { getElapsedRange, isSkinAreaDue, type ProgramRun } from '@psolace/core/programs';
 
@@ -22,7 +25,7 @@ import {
   listTriggerTags,
   upsertEntry,
 } from '@/db/repositories/entries';
-import { deleteDraft, findDraft } from '@/db/repositories/key-value';
+import { deleteDraft, findDraft, saveDraft } from '@/db/repositories/key-value';
 import { listProgramRuns } from '@/db/repositories/programs';
 import { refreshActiveRun } from '@/services/programs/program-runs';
 
@@ -33,6 +36,7 @@ export interface EntryFormData {
   date: LocalDate;
   entry: DailyEntry | null;
   previousEntry: DailyEntry | null;
+  /** Null when there is no unsaved change. */
   draft: EntryDraft | null;
   editWindow: DateRange;
   /** The run that `date` belongs to. */
@@ -41,7 +45,7 @@ export interface EntryFormData {
   usedTags: string[];
 }
 
-export interface EntryChange {
+interface EntryChange {
   date: LocalDate;
   values: EntryValues;
   /** The date on which the user began the change. */
@@ -73,11 +77,13 @@ export async function loadEntryFormData(
   today: LocalDate,
 ): Promise<EntryFormData> {
   const { editWindow, programRun } = await loadDateRules(database, date, today);
+  const entry = await findEntry(database, date);
+  const draft = await findDraft<EntryDraft>(database, getEntryDraftKey(date));
   return {
     date,
-    entry: await findEntry(database, date),
+    entry,
     previousEntry: await findEntry(database, addDays(date, -1)),
-    draft: await findDraft<EntryDraft>(database, getEntryDraftKey(date)),
+    draft: draft && hasEntryChanges(draft, entry ?? EMPTY_ENTRY_DRAFT) ? draft : null,
     usedTags: await listTriggerTags(database, getTrailingRange(today, TAG_HISTORY_DAYS)),
     editWindow,
     programRun,
@@ -114,6 +120,22 @@ export async function saveEntryAndDeleteDraft(
   await database.transaction(async (transaction) => {
     await saveEntry(transaction, change);
     await deleteDraft(transaction, getEntryDraftKey(change.date));
+  });
+}
+
+/** Logs `today` with the symptoms of `source`. Its draft takes them too, and keeps its other input. */
+export async function copySymptoms(
+  database: Database,
+  source: DailyEntry,
+  today: LocalDate,
+): Promise<void> {
+  const symptomValues = pickSymptomValues(source);
+  const draftKey = getEntryDraftKey(today);
+  await database.transaction(async (transaction) => {
+    const values = { ...EMPTY_ENTRY_DRAFT, ...symptomValues };
+    await saveEntry(transaction, { date: today, today, values });
+    const draft = await findDraft<EntryDraft>(transaction, draftKey);
+    if (draft) await saveDraft(transaction, draftKey, { ...draft, ...symptomValues });
   });
 }
 

@@ -1,6 +1,6 @@
 import { addDays, type DateRange, getEarlierDate, type LocalDate } from '../dates';
 
-export const DEFAULT_EDIT_WINDOW_DAYS = 30;
+const DEFAULT_EDIT_WINDOW_DAYS = 30;
 
 /** Returns the dates whose entry can be saved or deleted. */
 export function getEditWindow(today: LocalDate, activeRunStartDate: LocalDate | null): DateRange {

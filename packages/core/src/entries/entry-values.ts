@@ -33,10 +33,17 @@ export const EMPTY_ENTRY_DRAFT: EntryDraft = {
   note: null,
 };
 
-/** Returns values with the symptoms, nails and swelling of `source`, and nothing else answered. */
-export function copySymptoms(source: EntryValues): EntryValues {
+/** The fields that "Same symptoms as yesterday" copies. */
+type SymptomValues = Pick<EntryValues, Symptom | 'nailChanges' | 'jointSwelling' | 'swollenJoints'>;
+
+export function hasEntryChanges(draft: EntryDraft, storedValues: EntryDraft): boolean {
+  return (Object.keys(EMPTY_ENTRY_DRAFT) as (keyof EntryDraft)[]).some(
+    (name) => JSON.stringify(draft[name]) !== JSON.stringify(storedValues[name]),
+  );
+}
+
+export function pickSymptomValues(source: SymptomValues): SymptomValues {
   return {
-    ...EMPTY_ENTRY_DRAFT,
     redness: source.redness,
     scaling: source.scaling,
     itching: source.itching,

@@ -5,7 +5,7 @@ export {
   entryValuesSchema,
   triggerTagSchema,
 } from './daily-entry';
-export { DEFAULT_EDIT_WINDOW_DAYS, getEditWindow } from './edit-window';
+export { getEditWindow } from './edit-window';
 export {
   BODY_REGIONS,
   type BodyRegion,
@@ -22,9 +22,10 @@ export {
 } from './entry-fields';
 export {
   calculateBodySurfaceAreaPercent,
-  copySymptoms,
   EMPTY_ENTRY_DRAFT,
   type EntryDraft,
+  hasEntryChanges,
+  pickSymptomValues,
 } from './entry-values';
 export {
   getJointId,

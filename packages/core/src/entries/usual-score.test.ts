@@ -18,3 +18,11 @@ it('makes no comparison with fewer than 3 reference days', () => {
     'unknown',
   );
 });
+
+it('counts a score of 1.4 as 1 point above a mean of 0.4', () => {
+  const reference = { ...buildSymptomRatings(0), itching: 2 };
+
+  expect(
+    compareWithUsualScore({ ...reference, itching: 7 }, [reference, reference, reference]),
+  ).toBe('above');
+});

@@ -12,6 +12,7 @@ export function compareWithUsualScore(
   if (referenceEntries.length < MIN_REFERENCE_DAY_COUNT) return 'unknown';
   const scoreSum = referenceEntries.reduce((sum, other) => sum + calculateSymptomScore(other), 0);
   const difference = calculateSymptomScore(entry) - scoreSum / referenceEntries.length;
-  if (Math.abs(difference) < MIN_DIFFERENCE) return 'near';
+  // Rounded, because 1.4 - 0.4 is less than 1 in floating point.
+  if (Number(Math.abs(difference).toFixed(6)) < MIN_DIFFERENCE) return 'near';
   return difference > 0 ? 'above' : 'below';
 }

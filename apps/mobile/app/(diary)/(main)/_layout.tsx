@@ -14,7 +14,8 @@ export default function MainLayout(): ReactNode {
   useReminderSync();
   useReminderTaps();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    // From iOS 26 a back swipe starts anywhere by default, and would take over a slider's drag.
+    <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="(tabs)" />
     </Stack>
   );

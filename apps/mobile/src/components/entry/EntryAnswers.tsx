@@ -1,4 +1,4 @@
-import type { DailyEntry } from '@psolace/core/entries';
+import { type DailyEntry, MEASURE_RANGES } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { describeJoint, describeTriggerTag } from '@/i18n/describe-entry';
+import { describeHighImpactSites, describeJoint, describeTriggerTag } from '@/i18n/describe-entry';
 import { formatNumber } from '@/i18n/format';
 
 const FIELD_NAMES = [
@@ -36,13 +36,19 @@ const FIELD_NAMES = [
 /** Every answered field of `entry` other than the five symptoms. */
 export function EntryAnswers({ entry }: { entry: DailyEntry }): ReactNode {
   const { t } = useTranslation(['entry', 'common']);
+  const formatRating = (name: keyof typeof MEASURE_RANGES): string | null => {
+    const value = entry[name];
+    return value === null ? null : t('common:valueOfMax', { value, max: MEASURE_RANGES[name].max });
+  };
   const answers = {
     ...entry,
+    fatigue: formatRating('fatigue'),
+    mood: formatRating('mood'),
+    stress: formatRating('stress'),
+    sleepQuality: formatRating('sleepQuality'),
     swollenJoints: entry.swollenJoints.map(describeJoint).join(', '),
     triggerTags: entry.triggerTags.map(describeTriggerTag).join(', '),
-    highImpactSites: (entry.highImpactSites ?? [])
-      .map((site) => t(`highImpactSites.${site}`))
-      .join(', '),
+    highImpactSites: describeHighImpactSites(entry.highImpactSites ?? []),
   };
 
   const formatAnswer = (answer: string | number | boolean | null): string | null => {

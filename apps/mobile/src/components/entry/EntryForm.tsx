@@ -1,3 +1,4 @@
+import { EMPTY_ENTRY_DRAFT } from '@psolace/core/entries';
 import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
 import { type ReactNode, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -9,14 +10,14 @@ import { SkinQuestions } from '@/components/programs/SkinQuestions';
 import { EntryTreatmentQuestions } from '@/components/treatments/EntryTreatmentQuestions';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { useDeleteEntry, useEntryForm } from '@/hooks/entries/use-entry-form';
-import type { EntryFormData } from '@/services/entries';
+import { type EntryFormData, getEntryDraftKey } from '@/services/entries';
 
-import { DraftNotice } from './DraftNotice';
 import { EntryFooter } from './EntryFooter';
 import { JointsSection } from './JointsSection';
 import { LifestyleSection } from './LifestyleSection';
@@ -32,7 +33,7 @@ interface EntryFormProps {
 
 export function EntryForm({ header, formData }: EntryFormProps): ReactNode {
   const { t } = useTranslation('entry');
-  const { date, entry, previousEntry, programRun, isSkinAreaDue, usedTags } = formData;
+  const { date, entry, draft, previousEntry, programRun, isSkinAreaDue, usedTags } = formData;
   const form = useEntryForm(formData);
   const deleteMutation = useDeleteEntry();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -45,7 +46,12 @@ export function EntryForm({ header, formData }: EntryFormProps): ReactNode {
   return (
     <FormProvider {...form}>
       <Screen {...header} scrollRef={scrollRef} footer={<EntryFooter formData={formData} />}>
-        <DraftNotice formData={formData} />
+        {draft && (
+          <DraftNotice
+            draftKey={getEntryDraftKey(date)}
+            storedValues={entry ?? EMPTY_ENTRY_DRAFT}
+          />
+        )}
         <SkinSection date={date} previousRatings={previousEntry} />
         <JointsSection previousRatings={previousEntry} />
         <SectionAnchor name="skinQuestions" onTargetLayout={scrollToSection}>

@@ -49,18 +49,18 @@ export function SkinSection({ date, previousRatings }: SkinSectionProps): ReactN
           <AppText variant="caption" color="textSecondary">
             {t('scale.min')}
           </AppText>
-          {previousRatings && (
-            <Row gap="xs">
-              <Icon name="caret-up" size={12} color="inputBorder" />
-              <AppText variant="caption" color="textSecondary">
-                {t(date === today ? 'scale.marker' : 'scale.earlierMarker')}
-              </AppText>
-            </Row>
-          )}
           <AppText variant="caption" color="textSecondary">
             {t('scale.max')}
           </AppText>
         </Row>
+        {previousRatings && (
+          <Row gap="xs" justify="center">
+            <Icon name="caret-up" size={12} color="inputBorder" />
+            <AppText variant="caption" color="textSecondary">
+              {t(date === today ? 'scale.marker' : 'scale.earlierMarker')}
+            </AppText>
+          </Row>
+        )}
       </Card>
     </Section>
   );

@@ -5,8 +5,6 @@ import type { ChartContent } from '@/components/charts/chart-content';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 
-const YES_NO_HEIGHT = 80;
-
 interface ResultChartProps {
   title: string;
   subtitle: string;
@@ -19,7 +17,7 @@ export function ResultChart({ title, subtitle, content }: ResultChartProps): Rea
       <ListRow title={title} subtitle={subtitle} />
       <Chart
         content={content}
-        height={content.axis.isYesNo ? YES_NO_HEIGHT : undefined}
+
         opensEntries
       />
     </Card>

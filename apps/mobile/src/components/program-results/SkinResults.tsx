@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createSeriesLine } from '@/components/charts/chart-content';
 import { Notice } from '@/components/ui/Notice';
+import { describeHighImpactSites } from '@/i18n/describe-entry';
 import { formatNumber } from '@/i18n/format';
 
 import { DatedAnswers } from './DatedAnswers';
@@ -40,9 +41,7 @@ export function SkinResults({ results }: { results: RunResults }): ReactNode {
           title={t('entry:fields.highImpactSites')}
           answers={siteAnswers.map(({ date, sites }) => ({
             date,
-            text:
-              sites.map((site) => t(`entry:highImpactSites.${site}`)).join(', ') ||
-              t('area.noSites'),
+            text: describeHighImpactSites(sites) || t('area.noSites'),
           }))}
         />
       )}

@@ -29,7 +29,7 @@ export function TreatmentResults({ report }: { report: RunReport }): ReactNode {
           <DoseCountTiles counts={treatmentResults.doseCounts} />
         </>
       ) : (
-        <Notice message={t('treatment.deleted', { name: run.treatmentName })} />
+        <Notice message={t('treatment.deleted', { name: run.treatmentName ?? '' })} />
       )}
       {results.sideEffects.length > 0 ? (
         <DatedAnswers title={t('entry:fields.sideEffects')} answers={results.sideEffects} />

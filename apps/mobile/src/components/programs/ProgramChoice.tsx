@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceList } from '@/components/ui/ChoiceList';
+import { Notice } from '@/components/ui/Notice';
 import { getProgramName } from '@/i18n/describe-program';
 
 import { PROGRAM_ICONS } from './program-icons';
@@ -33,19 +34,22 @@ export function ProgramChoice({ value, diagnosis, onChange }: ProgramChoiceProps
   });
 
   return (
-    <ChoiceList<ProgramType | null>
-      label={t('choice.label')}
-      options={[
-        {
-          value: null,
-          icon: 'book-outline',
-          label: t('choice.none'),
-          description: t('choice.noneDescription'),
-        },
-        ...programOptions,
-      ]}
-      value={value}
-      onChange={onChange}
-    />
+    <>
+      <ChoiceList<ProgramType | null>
+        label={t('choice.label')}
+        options={[
+          {
+            value: null,
+            icon: 'book-outline',
+            label: t('choice.none'),
+            description: t('choice.noneDescription'),
+          },
+          ...programOptions,
+        ]}
+        value={value}
+        onChange={onChange}
+      />
+      {value !== null && <Notice message={t('start.yesterday.message')} />}
+    </>
   );
 }

@@ -42,14 +42,14 @@ function NoProgramCard(): ReactNode {
   );
 }
 
-function CompletedRunCard({ run, adherence, dlqiSuggestion }: CurrentProgram): ReactNode {
+function CompletedRunCard({ run, finalAdherence, dlqiSuggestion }: CurrentProgram): ReactNode {
   const { t } = useTranslation('programs');
   return (
     <ListCard>
       <ListRow
         icon="ribbon-outline"
         title={t('today.completed', { name: getProgramName(run.type) })}
-        subtitle={describeAdherence(adherence)}
+        subtitle={finalAdherence ? describeAdherence(finalAdherence) : undefined}
         onPress={() => router.push(`/programs/runs/${run.id}`)}
       />
       {dlqiSuggestion && <DlqiSuggestionRow checkpoint={dlqiSuggestion} />}

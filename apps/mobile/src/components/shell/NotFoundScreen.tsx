@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useHiddenSplashScreen } from '@/hooks/shell/use-hidden-splash-screen';
+import { selectDiaryUserId, useSessionStore } from '@/store/session';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
+  const isDiaryOpen = useSessionStore(selectDiaryUserId) !== null;
   useHiddenSplashScreen();
   return (
     <Screen>
@@ -15,7 +17,10 @@ export function NotFoundScreen(): ReactNode {
         icon="compass-outline"
         title={t('notFound.title')}
         message={t('notFound.message')}
-        action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/') }}
+        action={{
+          label: t(isDiaryOpen ? 'notFound.action' : 'continue'),
+          onPress: () => router.dismissTo(isDiaryOpen ? '/' : '/welcome'),
+        }}
       />
     </Screen>
   );

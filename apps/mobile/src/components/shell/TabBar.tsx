@@ -1,7 +1,7 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -22,8 +22,14 @@ const MAX_FONT_SCALE = 1.1;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      // VoiceOver announces tabs only inside 'tabbar', a role that Android lacks.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.filter((tab) => state.routeNames.includes(tab.routeName)).map(
         ({ routeName, labelKey, icon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;

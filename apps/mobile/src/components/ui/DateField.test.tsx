@@ -12,6 +12,8 @@ import { i18n } from '@/i18n';
 
 import { DateField } from './DateField';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 beforeAll(() => Ionicons.loadFont());
 
 function openPicker(onChange = jest.fn()) {

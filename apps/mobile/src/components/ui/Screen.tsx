@@ -1,5 +1,6 @@
+import { useNavigation } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { type ReactNode, type Ref, useContext, useState } from 'react';
+import { type ReactNode, type Ref, useContext } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -9,8 +10,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { type Theme, useStyles } from '@/hooks/use-theme';
 
+import { ScreenFocusContext } from './screen-focus-context';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Snackbar } from './Snackbar';
 
@@ -41,41 +44,48 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
-  const [footerHeight, setFooterHeight] = useState(0);
+  const navigation = useNavigation();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  // The keyboard covers the tab bar or the home indicator before it displaces anything.
+  const keyboardOffset = tabBarHeight ?? insets.bottom;
+  const [footerSize, handleFooterLayout] = useLayoutSize();
+  const footerHeight = Math.max(0, footerSize.height - bottomInset);
 
   return (
-    <View
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}
-    >
-      {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
-      <View style={styles.body}>
-        {scrollable ? (
-          <KeyboardAwareScrollView
-            ref={scrollRef}
-            bottomOffset={footerHeight + spacing.xxxl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          children
+    <ScreenFocusContext value={navigation}>
+      <View
+        style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}
+      >
+        {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
+        <View style={styles.body}>
+          {scrollable ? (
+            <KeyboardAwareScrollView
+              ref={scrollRef}
+              bottomOffset={footerHeight + spacing.xxxl}
+              keyboardDismissMode="interactive"
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          ) : (
+            children
+          )}
+          <Snackbar keyboardOffset={keyboardOffset} />
+        </View>
+        {!!footer && (
+          <KeyboardStickyView offset={{ opened: keyboardOffset }}>
+            <View
+              style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+              onLayout={handleFooterLayout}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
         )}
-        <Snackbar />
       </View>
-      {!!footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
-    </View>
+    </ScreenFocusContext>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { CONTROL_HEIGHT, radii, spacing } from '@/constants/layout';
 import { type Theme, useStyles } from '@/hooks/use-theme';
@@ -38,7 +38,10 @@ export function SelectField({
       <FieldLabel label={label} hint={hint} />
       <Touchable
         label={`${label}, ${text}`}
-        onPress={onPress}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[styles.box, !!error && styles.invalid]}
       >
         <AppText color={valueText === null ? 'textSecondary' : 'text'}>{text}</AppText>

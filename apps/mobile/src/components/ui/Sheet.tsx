@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -28,7 +29,9 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  // A modal would otherwise stay above a screen that a notification or a link opens.
+  const isFocused = useIsFocused();
+  if (!visible || !isFocused) return null;
   return (
     <Modal
       transparent
@@ -39,7 +42,11 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.scrim}
+        >
           <Pressable
             aria-hidden
             tabIndex={-1}

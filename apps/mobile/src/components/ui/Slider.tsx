@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -44,6 +45,7 @@ export function Slider({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { haptics } = useAdapters();
+  const isLargeText = useIsLargeText();
 
   const setValue = (unroundedValue: number): void => {
     const nextValue = snapToRange(unroundedValue, range);
@@ -56,7 +58,7 @@ export function Slider({
   return (
     <View>
       <FieldLabel label={label}>
-        <View style={styles.controls}>
+        <View style={[styles.controls, isLargeText && styles.stackedControls]}>
           {onClear && value !== null && (
             <IconButton
               variant="plain"
@@ -88,6 +90,8 @@ export function Slider({
         aria-valuenow={value ?? range.min}
         aria-valuetext={value === null ? t('notSet') : t('valueOfMax', { value, max: range.max })}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        // Without a handler, VoiceOver's double tap presses the middle of the track.
+        onAccessibilityTap={() => undefined}
         onAccessibilityAction={(event) =>
           stepValue(event.nativeEvent.actionName === 'increment' ? 1 : -1)
         }
@@ -109,6 +113,8 @@ export function Slider({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', marginRight: -spacing.sm },
+  // The clear button appears at the far end, so that − and + stay under the finger.
+  stackedControls: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
   // Drawn into the touch area of − and +, to sit close under the label.
   hint: { marginTop: -spacing.sm, pointerEvents: 'none' },
   value: { minWidth: spacing.xxxl },

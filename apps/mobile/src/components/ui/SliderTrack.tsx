@@ -1,9 +1,10 @@
 import type { NumericRange } from '@psolace/core/entries';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_SIZE, radii } from '@/constants/layout';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { type Theme, useStyles } from '@/hooks/use-theme';
 
 import { createHorizontalGesture } from './horizontal-gesture';
@@ -31,7 +32,8 @@ export function SliderTrack({
   onSlide,
 }: SliderTrackProps): ReactNode {
   const styles = useStyles(createStyles);
-  const [scaleWidth, setScaleWidth] = useState(0);
+  const [{ width }, handleLayout] = useLayoutSize();
+  const scaleWidth = Math.max(0, width - 2 * INSET);
   const span = range.max - range.min;
   const getOffset = (scaleValue: number): number =>
     INSET + ((scaleValue - range.min) / span) * scaleWidth;
@@ -41,11 +43,7 @@ export function SliderTrack({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        collapsable={false}
-        style={styles.touchArea}
-        onLayout={(event) => setScaleWidth(event.nativeEvent.layout.width - 2 * INSET)}
-      >
+      <View collapsable={false} style={styles.touchArea} onLayout={handleLayout}>
         <View style={styles.track}>
           {value !== null && (
             <View style={[styles.fill, { width: getOffset(value), backgroundColor: fillColor }]} />

@@ -1,6 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { CONTROL_HEIGHT, radii, spacing } from '@/constants/layout';
@@ -15,12 +17,17 @@ import { Touchable } from './Touchable';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 10_000;
 
-/** Shows the message of `showSnackbar` on the focused screen. */
-export function Snackbar(): ReactNode {
+/** Shows the message of `showSnackbar` on the focused screen, above the keyboard. */
+export function Snackbar({ keyboardOffset = 0 }: { keyboardOffset?: number }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isFocused = useIsFocused();
   const snackbar = useSnackbarStore((state) => (isFocused ? state.snackbar : null));
-  useAnnouncement(snackbar?.message);
+  useAnnouncement(
+    snackbar?.action
+      ? t('actionAnnouncement', { message: snackbar.message, action: snackbar.action.label })
+      : snackbar?.message,
+  );
 
   useEffect(() => {
     if (!snackbar) return;
@@ -34,39 +41,41 @@ export function Snackbar(): ReactNode {
   if (!snackbar) return null;
   const { message, action } = snackbar;
   return (
-    <Animated.View
-      role="status"
-      entering={FadeInDown.duration(durations.long)}
-      style={[styles.snackbar, !action && styles.passive]}
+    <KeyboardStickyView
+      offset={{ opened: keyboardOffset }}
+      style={[styles.container, !action && styles.passive]}
     >
-      <AppText variant="secondary" color="background" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable
-          label={action.label}
-          style={styles.action}
-          onPress={() => {
-            hideSnackbar();
-            action.onPress();
-          }}
-        >
-          <AppText variant="secondary" weight="bold" color="background">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
-    </Animated.View>
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(durations.long)}
+        style={styles.snackbar}
+      >
+        <AppText variant="secondary" color="background" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            label={action.label}
+            style={styles.action}
+            onPress={() => {
+              hideSnackbar();
+              action.onPress();
+            }}
+          >
+            <AppText variant="secondary" weight="bold" color="background">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
+    container: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.md },
     snackbar: {
-      position: 'absolute',
-      left: spacing.lg,
-      right: spacing.lg,
-      bottom: spacing.md,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -9,6 +9,8 @@ import {
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/constants/motion';
+
+import { ScreenFocusContext } from './screen-focus-context';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader announces. */
@@ -21,13 +23,19 @@ export function Touchable({
   label,
   role = 'button',
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactNode {
+  const screenFocus = useContext(ScreenFocusContext);
   return (
     <Pressable
       role={role}
       aria-label={label}
       {...pressableProps}
+      onPress={(event) => {
+        // The second tap of a double tap can arrive after the first has left the screen.
+        if (screenFocus.isFocused()) onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

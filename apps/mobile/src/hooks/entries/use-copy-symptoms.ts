@@ -1,4 +1,4 @@
-import { copySymptoms, type DailyEntry } from '@psolace/core/entries';
+import type { DailyEntry } from '@psolace/core/entries';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { deleteEntry } from '@/db/repositories/entries';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useToday } from '@/hooks/use-today';
-import { saveEntry } from '@/services/entries';
+import { copySymptoms } from '@/services/entries';
 import { showSnackbar } from '@/store/snackbar';
 
 /** Logs today with the symptoms of another entry, and offers Undo. */
@@ -16,17 +16,13 @@ export function useCopySymptoms(): UseMutationResult<void, Error, DailyEntry> {
   const today = useToday();
   const undoMutation = useDiaryMutation(deleteEntry);
 
-  return useDiaryMutation(
-    (database, source: DailyEntry) =>
-      saveEntry(database, { date: today, today, values: copySymptoms(source) }),
-    {
-      onSuccess: () => {
-        haptics.playSuccess();
-        showSnackbar({
-          message: t('copied'),
-          action: { label: t('common:undo'), onPress: () => undoMutation.mutate(today) },
-        });
-      },
+  return useDiaryMutation((database, source: DailyEntry) => copySymptoms(database, source, today), {
+    onSuccess: () => {
+      haptics.playSuccess();
+      showSnackbar({
+        message: t('copied'),
+        action: { label: t('common:undo'), onPress: () => undoMutation.mutate(today) },
+      });
     },
-  );
+  });
 }

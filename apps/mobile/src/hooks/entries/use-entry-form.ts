@@ -10,9 +10,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useFormContext, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/services/navigation';
 import { upsertEntry } from '@/db/repositories/entries';
-import { deleteDraft } from '@/db/repositories/key-value';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiarySnapshot } from '@/hooks/use-diary-query';
@@ -26,6 +24,7 @@ import {
   loadEntryFormData,
   saveEntryAndDeleteDraft,
 } from '@/services/entries';
+import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
 
 type EntryForm = UseFormReturn<EntryDraft, unknown, EntryValues>;
@@ -87,17 +86,4 @@ export function useDeleteEntry(): UseMutationResult<void, Error, DailyEntry> {
       },
     },
   );
-}
-
-/** Returns the form to the stored entry and deletes its draft. */
-export function useDiscardEntryDraft({
-  date,
-  entry,
-}: EntryFormData): UseMutationResult<void, Error, void> {
-  const { reset } = useEntryFormContext();
-  return useDiaryMutation(async (database) => {
-    // In this order, because a reset is a change that stores a draft.
-    reset(entry ?? EMPTY_ENTRY_DRAFT);
-    await deleteDraft(database, getEntryDraftKey(date));
-  });
 }

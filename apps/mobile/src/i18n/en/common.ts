@@ -23,6 +23,7 @@ export const common = {
   decrease: 'Decrease {{label}}',
   clear: 'Clear {{label}}',
   valueOfMax: '{{value}} of {{max}}',
+  actionAnnouncement: '{{message}}. {{action}} is at the bottom of the screen.',
   disclaimer:
     'Psolace is a diary, not medical advice. Talk to your doctor before you change a treatment.',
   diagnoses: { pso: 'Psoriasis', psa: 'Psoriatic arthritis', both: 'Both' },
@@ -35,6 +36,7 @@ export const common = {
   saveError:
     'This could not be saved. What you entered is still here. Check that your phone has free space, then try again.',
   changeError: 'That change could not be saved. Please try again.',
+  draft: { message: 'These changes are not saved yet.', discard: 'Discard changes' },
   draftError: 'Your draft could not be stored. Check that your phone has free space.',
   readError: {
     title: 'This could not be loaded',

@@ -50,7 +50,7 @@ export const entry = {
     exerciseMinutes: 'Walking counts',
   },
   placeholders: {
-    dietNote: 'Anything different from usual?',
+    dietNote: 'Anything different?',
     note: 'What the numbers leave out',
   },
   scale: { min: '0 None', marker: 'Yesterday', earlierMarker: 'Day before', max: '10 Worst' },
@@ -59,7 +59,7 @@ export const entry = {
   allClearJoints: 'All clear: joints and nails',
   ratedCount: '{{rated}} of {{total}} rated',
   restOptional: 'The rest is optional',
-  unrated: 'Rate this to save. Choose 0 for none.',
+  unrated: 'Rate this, with 0 for none.',
   invalidFields: 'Check {{fields}}.',
   saved: 'Entry saved',
   draft: { message: 'These changes are not saved yet.', discard: 'Discard changes' },

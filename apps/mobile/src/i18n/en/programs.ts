@@ -50,7 +50,7 @@ export const programs = {
     choose: 'Try eight guided weeks',
     completed: '{{name}} completed',
     chooseNext: 'Choose your next program',
-    unreadGuide: 'This week’s guide · 2 minutes',
+    unreadGuide: 'This week’s guide',
   },
   dlqiSuggestion: {
     baseline: 'Fill in your starting DLQI',

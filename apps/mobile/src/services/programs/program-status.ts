@@ -26,7 +26,10 @@ export interface RunWithAdherence {
   adherence: DiaryAdherence;
 }
 
-export interface CurrentProgram extends RunWithAdherence {
+export interface CurrentProgram {
+  run: ProgramRun;
+  /** Null while the run is active, when Today does not show it. */
+  finalAdherence: DiaryAdherence | null;
   dlqiSuggestion: DlqiCheckpoint | null;
 }
 
@@ -40,9 +43,9 @@ async function loadAdherence(
   database: Database,
   run: ProgramRun,
   today: LocalDate,
-): Promise<RunWithAdherence> {
+): Promise<DiaryAdherence> {
   const entryDates = await listRunEntryDates(database, run);
-  return { run, adherence: calculateDiaryAdherence(run, entryDates, today) };
+  return calculateDiaryAdherence(run, entryDates, today);
 }
 
 /** Returns the active run, or one that was completed in the last 14 days. */
@@ -56,7 +59,8 @@ export async function loadCurrentProgram(
   const responses = await listDlqiResponses(database, getRunDlqiRange(run));
   const responseDates = responses.map((response) => response.date);
   return {
-    ...(await loadAdherence(database, run, today)),
+    run,
+    finalAdherence: run.status === 'active' ? null : await loadAdherence(database, run, today),
     dlqiSuggestion: getDlqiSuggestion(run, responseDates, today),
   };
 }
@@ -66,9 +70,12 @@ export async function loadProgramList(database: Database, today: LocalDate): Pro
   const pastRuns = (await listProgramRuns(database)).filter((run) => run.status !== 'active');
   return {
     active: activeRun && {
-      ...(await loadAdherence(database, activeRun, today)),
+      run: activeRun,
+      adherence: await loadAdherence(database, activeRun, today),
       week: await loadProgramWeek(database, activeRun, getRunProgress(activeRun, today).weekNumber),
     },
-    past: await Promise.all(pastRuns.map((run) => loadAdherence(database, run, today))),
+    past: await Promise.all(
+      pastRuns.map(async (run) => ({ run, adherence: await loadAdherence(database, run, today) })),
+    ),
   };
 }
