@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import { buildDiaryTables } from '@psolace/core/testing/backup';
+import { buildDailyEntries, buildSymptomRatings } from '@psolace/core/testing/entries';
+import { buildNote } from '@psolace/core/testing/notes';
 
 import { signIn } from './support/accounts';
 import {
@@ -8,13 +11,10 @@ import {
   pickDateOrTime,
   pressControl,
 } from './support/controls';
-import { restoreDiary } from './support/restore-diary';
 import { buildLongDiary, LONG_NOTES } from './support/long-diary';
 import { type Box, type PdfPage, sharePdf } from './support/pdf';
+import { restoreDiary } from './support/restore-diary';
 import { expect, test } from './support/test';
-import { buildDailyEntries, buildSymptomRatings } from '@psolace/core/testing/entries';
-import { buildDiaryTables } from '@psolace/core/testing/backup';
-import { buildNote } from '@psolace/core/testing/notes';
 
 /** The page margin of 36 points, less the rounding of glyph boxes. */
 const MIN_MARGIN = 33;

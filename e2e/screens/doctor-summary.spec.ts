@@ -53,3 +53,12 @@ test('Doctor Summary after eight weeks', async ({ page }) => {
   await pressControl(page, 'Close');
   await captureScreen(page, 'summary-present-end');
 });
+
+test('Doctor Summary of ten years', async ({ page }) => {
+  test.slow();
+  await signIn(page, 'tenYears');
+  await pressControl(page, 'Summary');
+  await pressControl(page, 'All', 'radio');
+  await expect(getControl(page, /^Show more.*Flare episodes$/)).toBeVisible();
+  await captureScreen(page, 'summary-ten-years');
+});

@@ -35,8 +35,12 @@ export function buildLongDiary(): DiaryTables {
     'Emollient',
     'Scalp solution',
     'Tablets',
+    'Folic acid',
+    'Injection pen',
+    'Nail lacquer',
+    'Coal tar shampoo',
   ].map((name, index) =>
-    buildTreatment({ name, dosage: 'As prescribed', startDate: getDate(20 + 35 * index) }),
+    buildTreatment({ name, dosage: 'As prescribed', startDate: getDate(20 + 15 * index) }),
   );
   const options = {
     ...parseSummaryOptions(null),

@@ -13,6 +13,10 @@ describe('expoPrinter', () => {
     expect(await getPrintOptions()).toMatchObject({ width: 595, height: 842 });
   });
 
+  it("fixes the text zoom, because Android's default is the system font size", async () => {
+    expect(await getPrintOptions()).toMatchObject({ textZoom: 100 });
+  });
+
   it('sets margins with the option on iOS and with CSS on Android, never both', async () => {
     const { margins, html } = await getPrintOptions();
 

@@ -14,7 +14,8 @@ export const expoPrinter: Printer = {
       Platform.OS === 'ios'
         ? { html, margins: { top: margin, right: margin, bottom: margin, left: margin } }
         : { html: `${html}<style>@page { margin: ${margin}pt; }</style>` };
-    const { uri } = await printToFileAsync({ ...content, width, height });
+    // Without textZoom, Android scales the PDF's text by the system font size.
+    const { uri } = await printToFileAsync({ ...content, width, height, textZoom: 100 });
     return uri;
   },
 };

@@ -45,5 +45,5 @@ export function KeyFigures({ figures, footnote }: KeyFiguresProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexShrink: 1, gap: 0, padding: spacing.md },
+  tile: { flexGrow: 1, flexShrink: 1, gap: 0, paddingVertical: spacing.md },
 });

@@ -5,8 +5,8 @@ import { describeSummary } from '@/i18n/summary/describe-summary';
 
 import { BlockCard } from './BlockCard';
 import { KeyFigures } from './KeyFigures';
-import { PresentationContext, SummaryText } from './SummaryText';
 import { SummaryHeader } from './SummaryHeader';
+import { PresentationContext, SummaryText } from './SummaryText';
 
 interface SummaryViewProps {
   summary: DoctorSummary;

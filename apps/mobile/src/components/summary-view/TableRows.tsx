@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
+import { spacing } from '@/constants/layout';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { TableCell, TableRow } from '@/i18n/summary/summary-document';
 
@@ -27,7 +28,7 @@ interface CellTextProps {
 
 function CellText({ cell, weight, align }: CellTextProps): ReactNode {
   return (
-    <View>
+    <View style={align && styles.rightAlignedText}>
       <SummaryText variant="secondary" weight={weight} align={align}>
         {cell.text}
       </SummaryText>
@@ -80,17 +81,17 @@ export function GridRow({ columns, row, isHeaderAbove }: GridProps & RowProps): 
 }
 
 export function StackedRow({ columns, row }: RowProps): ReactNode {
-  const width = useIsLargeText() ? '100%' : '48%';
+  const isLargeText = useIsLargeText();
   return (
     <Column accessible gap="sm">
       <CellText cell={row.header} weight="medium" />
       <Row wrap align="flex-start">
         {row.cells.map((cell, index) => (
-          <View key={index} style={{ width }}>
+          <View key={index} style={isLargeText ? styles.fullWidthCell : styles.halfWidthCell}>
             <SummaryText variant="caption" color="textSecondary">
               {columns[index]}
             </SummaryText>
-            <CellText cell={cell} />
+            <CellText cell={cell} align={isLargeText ? 'right' : undefined} />
           </View>
         ))}
       </Row>
@@ -100,4 +101,7 @@ export function StackedRow({ columns, row }: RowProps): ReactNode {
 
 const styles = StyleSheet.create({
   headerBeside: { flex: 1.5 },
+  halfWidthCell: { flexBasis: '40%', flexGrow: 1 },
+  fullWidthCell: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  rightAlignedText: { flexGrow: 1, flexShrink: 1 },
 });

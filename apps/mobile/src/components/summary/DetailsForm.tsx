@@ -3,7 +3,7 @@ import {
   summaryDetailsSchema,
   TOPIC_MAX_LENGTH,
 } from '@psolace/core/summary';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,9 +15,9 @@ import { FieldError } from '@/components/ui/FieldError';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
-import { useSaveSummaryDetails } from '@/hooks/summary/use-summary-options';
+import { Section } from '@/components/ui/Section';
+import { useDiscardDetailsDraft, useSaveSummaryDetails } from '@/hooks/summary/use-summary-options';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useProfile } from '@/hooks/use-profile';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -38,16 +38,11 @@ export function DetailsForm({ header, formData: { details, draft } }: DetailsFor
   const { t } = useTranslation(['summary', 'entry', 'common']);
   const { displayName } = useProfile();
   const today = useToday();
-  const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
   const form = useSchemaForm(summaryDetailsSchema, draft ?? details);
   useFormDraft(form, SUMMARY_DETAILS_DRAFT_KEY);
   const birthDate = useController({ control: form.control, name: 'birthDate' });
   const saveMutation = useSaveSummaryDetails();
-
-  function discardDraft(): void {
-    form.reset(details);
-    setIsDraftRestored(false);
-  }
+  const discardMutation = useDiscardDetailsDraft(() => form.reset(details));
 
   return (
     <Screen
@@ -63,11 +58,11 @@ export function DetailsForm({ header, formData: { details, draft } }: DetailsFor
         </>
       }
     >
-      {isDraftRestored && (
+      {draft !== null && !discardMutation.isSuccess && (
         <Notice
           icon="create-outline"
           message={t('entry:draft.message')}
-          action={{ label: t('entry:draft.discard'), onPress: discardDraft }}
+          action={{ label: t('entry:draft.discard'), onPress: discardMutation.mutate }}
         />
       )}
       <AppText color="textSecondary">{t('details.intro')}</AppText>

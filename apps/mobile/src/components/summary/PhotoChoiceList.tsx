@@ -8,9 +8,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
+import { SCREEN_PADDING } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { SCREEN_PADDING } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
 import { useOnForeground } from '@/hooks/use-on-foreground';
 import { describePhotoGroup } from '@/i18n/summary/describe-photo-group';
@@ -46,7 +46,7 @@ export function PhotoChoiceList({ groups, chosenIds, onToggle }: PhotoChoiceList
       data={rows}
       contentContainerStyle={SCREEN_PADDING}
       ListHeaderComponent={
-        <>
+        <Column gap="sm">
           <AppText color="textSecondary">{t('photos.intro')}</AppText>
           {groups.some(({ bodyPoint }) => bodyPoint.isPrivate) && (
             <SwitchRow
@@ -55,7 +55,7 @@ export function PhotoChoiceList({ groups, chosenIds, onToggle }: PhotoChoiceList
               onChange={setShowsPrivatePhotos}
             />
           )}
-        </>
+        </Column>
       }
       renderItem={({ item: row }) => (
         <Column gap="md" style={styles.row}>

@@ -24,7 +24,7 @@ export function SummaryActions({ summary }: { summary: DoctorSummary | null }): 
           label={t('present.action')}
           disabled={!summary || shareMutation.isPending}
           onPress={() =>
-            router.push({ pathname: '/summary/present', params: { ...summary?.range } })
+            router.navigate({ pathname: '/summary/present', params: { ...summary?.range } })
           }
         />
         <Button

@@ -17,7 +17,7 @@ export function SummaryEmptyState({ onShowAll }: { onShowAll?: () => void }): Re
       action={
         onShowAll
           ? { label: t('empty.showAll'), onPress: onShowAll }
-          : { label: t('empty.logToday'), onPress: () => router.push(`/entry/${today}`) }
+          : { label: t('empty.logToday'), onPress: () => router.navigate(`/entry/${today}`) }
       }
     />
   );

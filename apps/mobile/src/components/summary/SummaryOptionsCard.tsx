@@ -50,7 +50,7 @@ export function SummaryOptionsCard({
             icon="chatbubble-ellipses-outline"
             title={t('details.title')}
             subtitle={t('details.topicCount', { count: options.topics.filter(Boolean).length })}
-            onPress={() => router.push('/summary/details')}
+            onPress={() => router.navigate('/summary/details')}
           />
         )}
         {hasRecords && (
@@ -59,7 +59,7 @@ export function SummaryOptionsCard({
             title={t('photos.row')}
             subtitle={t('photos.chosenCount', { count: chosenPhotos.length })}
             onPress={() =>
-              router.push({ pathname: '/summary/photos', params: { ...records.range } })
+              router.navigate({ pathname: '/summary/photos', params: { ...records.range } })
             }
           />
         )}

@@ -91,6 +91,19 @@ describe('Doctor Summary', () => {
     expect(screen.getByLabelText('Most important')).toHaveDisplayValue('My knee');
   });
 
+  it('does not offer a discarded draft again', async () => {
+    await launchDiary({ href: '/summary/details' });
+    await enterText('Most important', 'My knee');
+    await pressControl('Back');
+    await navigateTo('/summary/details');
+
+    await pressControl(/^Discard/);
+    await pressControl('Back');
+    await navigateTo('/summary/details');
+
+    expect(screen.queryByRole('button', { name: /^Discard/ })).toBeNull();
+  });
+
   it('shows the rest of a long list on request', async () => {
     const rows = Array.from({ length: 20 }, () => buildNote({ text: 'Itchy' }));
     await launchDiary({

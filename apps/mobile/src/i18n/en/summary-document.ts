@@ -30,7 +30,8 @@ export const summaryDocument = {
   },
   treatments: {
     title: 'Treatment',
-    earlierTitle: 'Earlier treatments',
+    listTitle: 'Also in use',
+    furtherTitle: 'More treatments',
     schedule: 'Schedule',
     since: 'Since',
     until: 'until {{date}}',
@@ -90,7 +91,6 @@ export const summaryDocument = {
     lifestyleTitle: 'Lifestyle',
     result: 'Average',
     dayCount: 'Days answered',
-    yesDays_zero: 'On no day',
     yesDays_one: 'On {{count}} day',
     yesDays_other: 'On {{count}} days',
     units: {

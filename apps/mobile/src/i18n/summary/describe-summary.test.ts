@@ -84,13 +84,33 @@ describe('describeSummary treatments', () => {
     expect(getFirstPageText({ treatments }).match(/Evening cream/g)).toHaveLength(6);
   });
 
+  it('gives the dosage and schedule of a continuing treatment that has no row on page 1', () => {
+    const treatments = [
+      ...Array.from({ length: 4 }, () => buildTreatment()),
+      buildTreatment({ name: 'Tablets', dosage: '30 mg', startDate: '2020-01-01' }),
+    ];
+
+    expect(getFirstPageText({ treatments })).toContain('Tablets (30 mg · Once a day)');
+  });
+
+  it('qualifies a side effect whose other possible cause is in another table', () => {
+    const { detailBlocks } = describeRecords({
+      treatments: Array.from({ length: 5 }, () =>
+        buildTreatment({ stopDate: '2027-01-06', stopReason: 'improved' }),
+      ),
+      entries: [buildDailyEntry({ date: '2027-01-06', sideEffects: 'Nausea' })],
+    });
+
+    expect(detailBlocks[0]?.footnote).toMatch(/listed for every treatment in use/);
+  });
+
   it('moves ended treatments beyond the fourth to a later page', () => {
     const treatments = Array.from({ length: 5 }, () =>
       buildTreatment({ stopDate: '2027-01-06', stopReason: 'improved' }),
     );
 
     expect(describeRecords({ treatments }).detailBlocks).toMatchObject([
-      { title: 'Earlier treatments', rows: [{}] },
+      { title: 'More treatments', rows: [{}] },
     ]);
   });
 });

@@ -10,17 +10,13 @@ import { describeFigures } from './describe-figures';
 import { describeFindings, describeFurtherFindings } from './describe-findings';
 import { describePhotoGroup } from './describe-photo-group';
 import { describeCourse, describeFlareEpisodes, describeSymptomTable } from './describe-symptoms';
-import { describeSideEffects, describeTreatments } from './describe-treatments';
+import {
+  describeFirstPageTreatments,
+  describeFurtherTreatments,
+  describeSideEffects,
+} from './describe-treatments';
 import { formatPeriod } from './format-summary';
 import type { SummaryBlock, SummaryDocument } from './summary-document';
-
-const FIRST_PAGE_TREATMENT_COUNT = 4;
-
-/** Page 1 holds every continuing treatment, and ended ones as far as there is room. */
-function countFirstPageTreatments({ treatments }: DoctorSummary): number {
-  const continuingCount = treatments.filter(({ endDate }) => endDate === null).length;
-  return Math.max(continuingCount, FIRST_PAGE_TREATMENT_COUNT);
-}
 
 function listFacts({ patient, range, loggedDayCount }: DoctorSummary): string[] {
   const facts = [
@@ -35,7 +31,6 @@ function listFacts({ patient, range, loggedDayCount }: DoctorSummary): string[] 
 
 function listFirstPageBlocks(summary: DoctorSummary): SummaryBlock[] {
   const { symptoms, range } = summary;
-  const treatments = summary.treatments.slice(0, countFirstPageTreatments(summary));
   const symptomBlocks: SummaryBlock[] = symptoms
     ? [describeCourse(symptoms, summary), describeSymptomTable(symptoms, range)]
     : [
@@ -45,15 +40,10 @@ function listFirstPageBlocks(summary: DoctorSummary): SummaryBlock[] {
           paragraphs: [i18n.t('summaryDocument:noEntries')],
         },
       ];
-  return [
-    ...symptomBlocks,
-    describeTreatments(i18n.t('summaryDocument:treatments.title'), treatments, range),
-    describeFindings(summary),
-  ];
+  return [...symptomBlocks, ...describeFirstPageTreatments(summary), describeFindings(summary)];
 }
 
 function listDetailBlocks(summary: DoctorSummary): SummaryBlock[] {
-  const earlierTreatments = summary.treatments.slice(countFirstPageTreatments(summary));
   const photoBlocks = summary.photoGroups.map((group): SummaryBlock => ({
     type: 'photos',
     title: i18n.t('summaryDocument:photos.title', { spot: describePhotoGroup(group) }),
@@ -61,11 +51,7 @@ function listDetailBlocks(summary: DoctorSummary): SummaryBlock[] {
   }));
   return [
     describeFlareEpisodes(summary.symptoms?.flareEpisodes ?? []),
-    describeTreatments(
-      i18n.t('summaryDocument:treatments.earlierTitle'),
-      earlierTreatments,
-      summary.range,
-    ),
+    describeFurtherTreatments(summary),
     describeSideEffects(summary.sideEffects),
     describeDlqiHistory(summary),
     ...describeDlqiAnswers(summary),

@@ -1,5 +1,5 @@
 import type { DateRange } from '@psolace/core/dates';
-import type { SideEffect, TreatmentSummary } from '@psolace/core/summary';
+import type { DoctorSummary, SideEffect, TreatmentSummary } from '@psolace/core/summary';
 
 import { i18n } from '@/i18n';
 import { describeSchedule } from '@/i18n/describe-schedule';
@@ -10,6 +10,7 @@ import type { SummaryBlock, TableCell } from './summary-document';
 
 /** A longer text appears only in the table of side effects. */
 const MAX_INLINE_SIDE_EFFECT_LENGTH = 30;
+const MAX_FIRST_PAGE_ROW_COUNT = 4;
 
 function describePeriod({ treatment, endDate }: TreatmentSummary, range: DateRange): TableCell {
   const text = formatDateInRange(treatment.startDate, range);
@@ -26,8 +27,9 @@ function describePeriod({ treatment, endDate }: TreatmentSummary, range: DateRan
 function describeDoses({ schedule, doseCounts }: TreatmentSummary): TableCell {
   const { scheduledCount, takenCount, skippedCount, notRecordedCount, unscheduledCount } =
     doseCounts;
-  if (schedule.type === 'asNeeded' && scheduledCount === 0)
+  if (schedule.type === 'asNeeded' && scheduledCount === 0) {
     return { text: formatNumber(unscheduledCount) };
+  }
 
   const otherCounts = [
     ['skipped', skippedCount],
@@ -54,12 +56,14 @@ function describeSideEffectDays(sideEffects: SideEffect[]): string {
   return isInline ? `${first.text}, ${days}` : days;
 }
 
-export function describeTreatments(
+function describeTreatmentTable(
   title: string,
   summaries: TreatmentSummary[],
-  range: DateRange,
+  { range, treatments }: DoctorSummary,
 ): SummaryBlock {
-  const isCauseAmbiguous = summaries.filter(({ sideEffects }) => sideEffects.length > 0).length > 1;
+  const hasSideEffects = ({ sideEffects }: TreatmentSummary): boolean => sideEffects.length > 0;
+  const isCauseAmbiguous =
+    summaries.some(hasSideEffects) && treatments.filter(hasSideEffects).length > 1;
   return {
     type: 'table',
     title,
@@ -78,6 +82,47 @@ export function describeTreatments(
     })),
     footnote: isCauseAmbiguous ? i18n.t('summaryDocument:treatments.sideEffectNote') : undefined,
   };
+}
+
+/** One row gives way to the list of further continuing treatments, when there is such a list. */
+function countFirstPageRows({ treatments }: DoctorSummary): number {
+  const continuingCount = treatments.filter(({ endDate }) => endDate === null).length;
+  return MAX_FIRST_PAGE_ROW_COUNT - (continuingCount > MAX_FIRST_PAGE_ROW_COUNT ? 1 : 0);
+}
+
+function describeTreatmentInline({ treatment, schedule }: TreatmentSummary): string {
+  const details = [treatment.dosage, describeSchedule(schedule)].filter(Boolean);
+  return `${treatment.name} (${details.join(' · ')})`;
+}
+
+/** Names every continuing treatment with its dosage, in the table or in a list below it. */
+export function describeFirstPageTreatments(summary: DoctorSummary): SummaryBlock[] {
+  const rowCount = countFirstPageRows(summary);
+  const listItems = summary.treatments
+    .slice(rowCount)
+    .filter(({ endDate }) => endDate === null)
+    .map(describeTreatmentInline);
+  return [
+    describeTreatmentTable(
+      i18n.t('summaryDocument:treatments.title'),
+      summary.treatments.slice(0, rowCount),
+      summary,
+    ),
+    {
+      type: 'text',
+      title: i18n.t('summaryDocument:treatments.listTitle'),
+      paragraphs: listItems.length > 0 ? [listItems.join('; ')] : [],
+    },
+  ];
+}
+
+/** Returns the rows that exceed the table of `describeFirstPageTreatments`. */
+export function describeFurtherTreatments(summary: DoctorSummary): SummaryBlock {
+  return describeTreatmentTable(
+    i18n.t('summaryDocument:treatments.furtherTitle'),
+    summary.treatments.slice(countFirstPageRows(summary)),
+    summary,
+  );
 }
 
 export function describeSideEffects(sideEffects: SideEffect[]): SummaryBlock {

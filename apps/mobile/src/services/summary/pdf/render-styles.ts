@@ -41,7 +41,6 @@ const FIRST_PAGE_RULES = `
 const BLOCK_RULES = `
   .part { break-inside: avoid; }
   section { margin-top: 20px; }
-  .first-page section { margin-top: 10px; }
   table { width: 100%; border-collapse: collapse; }
   h2 + table { margin-top: -19px; }
   th, td { padding: 3px 0 3px 12px; border-bottom: 1px solid ${border}; }
@@ -66,11 +65,15 @@ const BLOCK_RULES = `
 /** Keeps the first page's box inside one page when a printer rounds the page height down. */
 const PAGE_HEIGHT_TOLERANCE = 4;
 
+/** In points. A4 reaches it and Letter does not. */
+const TALL_PAGE_MIN_HEIGHT = 840;
+
 /** The body has a fixed width because WebKit scales the content to fit the page. */
 function createPageRules({ width, height, margin }: PageLayout): string {
   return `
     body { width: ${width - 2 * margin}pt; }
     .first-page { min-height: ${height - 2 * margin - PAGE_HEIGHT_TOLERANCE}pt; }
+    .first-page section { margin-top: ${height >= TALL_PAGE_MIN_HEIGHT ? 22 : 10}px; }
     @page { @bottom-right {
       content: counter(page) ' / ' counter(pages);
       color: ${textSecondary};
