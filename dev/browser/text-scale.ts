@@ -17,7 +17,7 @@ function getMaxScale(element: HTMLElement): number {
 }
 
 function scaleNewText(textScale: number): void {
-  const selector = ':is([dir=auto], input, textarea):not([data-scaled])';
+  const selector = ':is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled])';
   for (const element of document.querySelectorAll<HTMLElement>(selector)) {
     const scale = Math.min(textScale, getMaxScale(element));
     const { fontSize, lineHeight } = getComputedStyle(element);
