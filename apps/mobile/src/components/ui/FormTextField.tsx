@@ -22,7 +22,7 @@ export function FormTextField<Input extends FieldValues, Output>({
         <TextField
           {...fieldProps}
           ref={field.ref}
-          value={(field.value as string | null) ?? ''}
+          value={field.value ?? ''}
           error={fieldState.error?.message}
           onChangeText={field.onChange}
           onBlur={field.onBlur}

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupSuggestionCard } from '@/components/backup/BackupSuggestionCard';
 import { CommunityInvitationCard } from '@/components/community/CommunityInvitationCard';
 import { TodayProgram } from '@/components/programs/TodayProgram';
-import { BackupSuggestionCard } from '@/components/backup/BackupSuggestionCard';
 import { EntryStatusCard } from '@/components/today/EntryStatusCard';
 import { Shortcuts } from '@/components/today/Shortcuts';
 import { WeekStrip } from '@/components/today/WeekStrip';
