@@ -1,19 +1,19 @@
 import { NOTE_MAX_LENGTH } from '@psolace/core/notes';
-import { type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { FieldError } from '@/components/ui/FieldError';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Notice } from '@/components/ui/Notice';
+import { SaveButton } from '@/components/ui/SaveButton';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { CONTROL_HEIGHT } from '@/constants/layout';
 import { useDeleteNote, useNoteForm, useSaveNote } from '@/hooks/notes/use-note-form';
-import type { NoteFormData } from '@/services/notes';
+import { getNoteDraftKey, type NoteFormData } from '@/services/notes';
 
 interface NoteFormProps {
   header: ScreenHeaderProps;
@@ -21,68 +21,53 @@ interface NoteFormProps {
 }
 
 export function NoteForm({ header, formData }: NoteFormProps): ReactNode {
-  const { t } = useTranslation(['notes', 'entry', 'common']);
+  const { t } = useTranslation('notes');
   const { note, draft } = formData;
-  const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
-  const { form, maxDate, discardDraft } = useNoteForm(formData);
+  const { form, maxDate, storedValues } = useNoteForm(formData);
   const date = useController({ control: form.control, name: 'date' });
   const saveMutation = useSaveNote(note);
   const deleteMutation = useDeleteNote();
 
   return (
-    <Screen
-      {...header}
-      footer={
-        <>
-          {saveMutation.isError && <FieldError message={t('common:saveError')} />}
-          <Button
-            label={t('common:save')}
-            loading={saveMutation.isPending || saveMutation.isSuccess}
+    <FormProvider {...form}>
+      <Screen
+        {...header}
+        footer={
+          <SaveButton
+            status={saveMutation.status}
             onPress={form.handleSubmit((values) => saveMutation.mutate(values))}
           />
-        </>
-      }
-    >
-      {isDraftRestored && (
-        <Notice
-          icon="create-outline"
-          message={t('entry:draft.message')}
-          action={{
-            label: t('entry:draft.discard'),
-            onPress: () => {
-              discardDraft();
-              setIsDraftRestored(false);
-            },
-          }}
+        }
+      >
+        {draft && <DraftNotice draftKey={getNoteDraftKey(note)} storedValues={storedValues} />}
+        <DateField
+          label={t('editor.date')}
+          value={date.field.value}
+          maxDate={maxDate}
+          error={date.fieldState.error?.message}
+          onChange={date.field.onChange}
         />
-      )}
-      <DateField
-        label={t('editor.date')}
-        value={date.field.value}
-        maxDate={maxDate}
-        error={date.fieldState.error?.message}
-        onChange={date.field.onChange}
-      />
-      <FormTextField
-        control={form.control}
-        name="text"
-        label={t('editor.text')}
-        placeholder={t('editor.placeholder')}
-        lengthLimit={NOTE_MAX_LENGTH}
-        autoFocus={note === null}
-        multiline
-        style={styles.text}
-      />
-      {note && (
-        <Button
-          variant="danger"
-          icon="trash-outline"
-          label={t('editor.delete')}
-          loading={deleteMutation.isPending || deleteMutation.isSuccess}
-          onPress={() => deleteMutation.mutate(note)}
+        <FormTextField
+          control={form.control}
+          name="text"
+          label={t('editor.text')}
+          placeholder={t('editor.placeholder')}
+          lengthLimit={NOTE_MAX_LENGTH}
+          autoFocus={note === null}
+          multiline
+          style={styles.text}
         />
-      )}
-    </Screen>
+        {note && (
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label={t('editor.delete')}
+            loading={deleteMutation.isPending || deleteMutation.isSuccess}
+            onPress={() => deleteMutation.mutate(note)}
+          />
+        )}
+      </Screen>
+    </FormProvider>
   );
 }
 

@@ -1,8 +1,7 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { openDiaryDatabase } from '@/db/open-diary-database';
-import { useAdapters } from '@/hooks/use-adapters';
-import { type Diary, DiaryContext } from '@/hooks/use-diary';
+import { useDiaryConnection } from '@/hooks/shell/use-diary-connection';
+import { DiaryContext } from '@/hooks/use-diary';
 
 import { FailureScreen } from './FailureScreen';
 import { QueryScope } from './QueryScope';
@@ -14,20 +13,9 @@ interface DiaryProviderProps {
 
 /** Keeps the account's database and query cache open for as long as it is mounted. */
 export function DiaryProvider({ userId, children }: DiaryProviderProps): ReactNode {
-  const { sqlite } = useAdapters();
-  const [diary, setDiary] = useState<Diary | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const { diary, hasFailed, retryOpening } = useDiaryConnection(userId);
 
-  useEffect(() => {
-    if (hasFailed) return;
-    const handlePromise = openDiaryDatabase(sqlite, userId).catch(() => null);
-    void handlePromise.then((handle) =>
-      handle ? setDiary({ ...handle, userId }) : setHasFailed(true),
-    );
-    return () => void handlePromise.then((handle) => handle?.closeDatabase());
-  }, [sqlite, userId, hasFailed]);
-
-  if (hasFailed) return <FailureScreen reason="diaryError" onRetry={() => setHasFailed(false)} />;
+  if (hasFailed) return <FailureScreen reason="diaryError" onRetry={retryOpening} />;
   if (!diary) return null;
   return (
     <DiaryContext value={diary}>

@@ -1,6 +1,6 @@
 import type { DateRange } from '@psolace/core/dates';
 import type { DiaryNote, Note, NoteValues } from '@psolace/core/notes';
-import { and, between, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
@@ -8,11 +8,13 @@ import { createRecordFields, getCurrentTimestamp } from '@/db/record-fields';
 import { dailyEntries } from '@/db/schema/entries';
 import { notes } from '@/db/schema/notes';
 
-/**
- * Returns the notes and the daily entries' notes in `range`, or all of them without one, oldest
- * first. An entry's note precedes the other notes of its date.
- */
-export async function listDiaryNotes(database: Database, range?: DateRange): Promise<DiaryNote[]> {
+const NO_LIMIT = -1;
+
+async function selectDiaryNotes(
+  database: Database,
+  sortBy: typeof asc,
+  { range, limit = NO_LIMIT }: { range?: DateRange; limit?: number },
+): Promise<DiaryNote[]> {
   const standaloneNotes = database
     .select({
       id: notes.id,
@@ -41,7 +43,29 @@ export async function listDiaryNotes(database: Database, range?: DateRange): Pro
 
   const allNotes = unionAll(standaloneNotes, entryNotes).as('all_notes');
   const { id, source, date, text, createdAt } = allNotes;
-  return database.select({ id, source, date, text }).from(allNotes).orderBy(date, createdAt);
+  return database
+    .select({ id, source, date, text })
+    .from(allNotes)
+    .orderBy(sortBy(date), sortBy(createdAt))
+    .limit(limit);
+}
+
+/**
+ * Returns the notes and the daily entries' notes in `range`, or all of them without one, oldest
+ * first. An entry's note precedes the other notes of its date.
+ */
+export function listDiaryNotes(database: Database, range?: DateRange): Promise<DiaryNote[]> {
+  return selectDiaryNotes(database, asc, { range });
+}
+
+/** Returns the newest `limit` notes and entry notes, newest first. */
+export function listLatestDiaryNotes(database: Database, limit: number): Promise<DiaryNote[]> {
+  return selectDiaryNotes(database, desc, { limit });
+}
+
+export async function countDiaryNotes(database: Database): Promise<number> {
+  const entryNoteCount = await database.$count(dailyEntries, isNotNull(dailyEntries.note));
+  return entryNoteCount + (await database.$count(notes));
 }
 
 export async function findNote(database: Database, id: string): Promise<Note | null> {

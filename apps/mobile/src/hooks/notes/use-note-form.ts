@@ -24,7 +24,7 @@ import { showSnackbar } from '@/store/snackbar';
 interface NoteFormState {
   form: UseFormReturn<NoteValues, unknown, NoteValues>;
   maxDate: LocalDate;
-  discardDraft: () => void;
+  storedValues: NoteValues;
 }
 
 export function useNoteFormData(noteId: string | null): UseQueryResult<NoteFormData | null> {
@@ -44,7 +44,7 @@ export function useNoteForm({ note, draft }: NoteFormData): NoteFormState {
 
   const form = useSchemaForm(schema, draft ?? storedValues);
   useFormDraft(form, getNoteDraftKey(note));
-  return { form, maxDate, discardDraft: () => form.reset(storedValues) };
+  return { form, maxDate, storedValues };
 }
 
 export function useSaveNote(note: Note | null): UseMutationResult<void, Error, NoteValues> {

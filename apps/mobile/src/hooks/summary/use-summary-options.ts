@@ -7,7 +7,6 @@ import {
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { deleteDraft } from '@/db/repositories/key-value';
 import { useDiary } from '@/hooks/use-diary';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { DIARY_QUERY_KEY, useDiaryQuery, useDiarySnapshot } from '@/hooks/use-diary-query';
@@ -18,7 +17,6 @@ import {
   loadSummaryOptions,
   saveSummaryDetails,
   saveSummaryOptions,
-  SUMMARY_DETAILS_DRAFT_KEY,
 } from '@/services/summary/summary-options';
 import { showSnackbar } from '@/store/snackbar';
 
@@ -60,16 +58,6 @@ export function useUpdateSummaryOptions(onError?: () => void): (getChanges: Opti
 
 export function useDetailsFormData(): UseQueryResult<DetailsFormData> {
   return useDiarySnapshot(['summaryDetails'], loadDetailsFormData);
-}
-
-export function useDiscardDetailsDraft(
-  resetForm: () => void,
-): UseMutationResult<void, Error, void> {
-  return useDiaryMutation(async (database) => {
-    // In this order, because a reset is a change that stores a draft.
-    resetForm();
-    await deleteDraft(database, SUMMARY_DETAILS_DRAFT_KEY);
-  });
 }
 
 export function useSaveSummaryDetails(): UseMutationResult<void, Error, SummaryDetails> {

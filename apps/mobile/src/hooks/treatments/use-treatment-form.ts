@@ -7,7 +7,6 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useFormContext, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { deleteDraft } from '@/db/repositories/key-value';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiarySnapshot } from '@/hooks/use-diary-query';
@@ -65,17 +64,4 @@ export function useSaveTreatment(
       },
     },
   );
-}
-
-/** Returns the form to its initial values and deletes its draft. */
-export function useDiscardTreatmentDraft({
-  target,
-  initialValues,
-}: EditorData): UseMutationResult<void, Error, void> {
-  const { reset } = useTreatmentFormContext();
-  return useDiaryMutation(async (database) => {
-    // In this order, because a reset is a change that stores a draft.
-    reset(initialValues);
-    await deleteDraft(database, getTreatmentDraftKey(target));
-  });
 }

@@ -62,7 +62,6 @@ export const entry = {
   unrated: 'Rate this, with 0 for none.',
   invalidFields: 'Check {{fields}}.',
   saved: 'Entry saved',
-  draft: { message: 'These changes are not saved yet.', discard: 'Discard changes' },
   delete: 'Delete entry',
   deleted: 'Entry deleted',
   score: 'Symptom score {{score}} of 10',

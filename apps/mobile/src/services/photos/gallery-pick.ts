@@ -4,7 +4,7 @@ import { deleteDraft, findDraft, saveDraft } from '@/db/repositories/key-value';
 import type { PhotoRequest, PhotoTarget } from '@/store/photo-request';
 
 /** The draft exists only while the system picker is open. It can hold a private point's label. */
-export const PHOTO_TARGET_DRAFT_KEY = 'photoTarget';
+const PHOTO_TARGET_DRAFT_KEY = 'photoTarget';
 
 /** Stores the target first, because Android can destroy the activity while the picker is open. */
 export async function pickGalleryImage(

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchableNotes } from '@/components/notes/SearchableNotes';
@@ -7,25 +7,25 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useDiaryNotes } from '@/hooks/notes/use-diary-notes';
+import { useNoteList } from '@/hooks/notes/use-note-list';
 import { formatNumber } from '@/i18n/format';
 
 export default function NotesScreen(): ReactNode {
   const { t } = useTranslation('notes');
-  const query = useDiaryNotes();
-  const [searchText, setSearchText] = useState('');
+  const noteList = useNoteList();
+  const { query } = noteList;
   const addAction = {
     icon: 'add',
     label: t('add'),
     onPress: () => {
       // A search would hide the new note.
-      setSearchText('');
+      noteList.changeSearchText('');
       router.navigate('/notes/new');
     },
   } as const;
 
-  if (query.isSuccess && query.data.length > 0) {
-    const count = query.data.length;
+  if (query.isSuccess && query.data.totalCount > 0) {
+    const count = query.data.totalCount;
     return (
       <Screen
         eyebrow={t('count', { count, formattedCount: formatNumber(count) })}
@@ -33,11 +33,7 @@ export default function NotesScreen(): ReactNode {
         scrollable={false}
         footer={<Button {...addAction} />}
       >
-        <SearchableNotes
-          notes={query.data}
-          searchText={searchText}
-          onSearchTextChange={setSearchText}
-        />
+        <SearchableNotes noteList={noteList} />
       </Screen>
     );
   }

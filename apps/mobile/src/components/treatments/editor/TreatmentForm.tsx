@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
-import { useDiscardTreatmentDraft, useTreatmentForm } from '@/hooks/treatments/use-treatment-form';
-import type { EditorData } from '@/services/treatments/treatment-editor';
+import { useTreatmentForm } from '@/hooks/treatments/use-treatment-form';
+import { type EditorData, getTreatmentDraftKey } from '@/services/treatments/treatment-editor';
 
 import { DetailsFields } from './DetailsFields';
 import { DoseTimeSection } from './DoseTimeSection';
@@ -26,7 +27,12 @@ export function TreatmentForm({ header, editorData }: TreatmentFormProps): React
   return (
     <FormProvider {...form}>
       <Screen {...header} footer={<TreatmentFormFooter editorData={editorData} />}>
-        {editorData.draft && <TreatmentDraftNotice editorData={editorData} />}
+        {editorData.draft && (
+          <DraftNotice
+            draftKey={getTreatmentDraftKey(editorData.target)}
+            storedValues={editorData.initialValues}
+          />
+        )}
         {mode === 'schedule' ? (
           <Notice message={t('changeNotice')} />
         ) : (
@@ -36,18 +42,5 @@ export function TreatmentForm({ header, editorData }: TreatmentFormProps): React
         <DoseTimeSection />
       </Screen>
     </FormProvider>
-  );
-}
-
-function TreatmentDraftNotice({ editorData }: { editorData: EditorData }): ReactNode {
-  const { t } = useTranslation('entry');
-  const discardMutation = useDiscardTreatmentDraft(editorData);
-  if (discardMutation.isSuccess) return null;
-  return (
-    <Notice
-      icon="create-outline"
-      message={t('draft.message')}
-      action={{ label: t('draft.discard'), onPress: discardMutation.mutate }}
-    />
   );
 }
