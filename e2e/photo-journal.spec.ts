@@ -29,7 +29,8 @@ async function createJpegWithExif(page: Page, size: { width: number; height: num
 /** Decodes every file of the browser's file-system stand-in. */
 function listStoredImages(page: Page) {
   return page.evaluate(async () => {
-    const responses = await (await caches.open('app-files')).matchAll();
+    const fileCaches = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    const responses = (await Promise.all(fileCaches.map((cache) => cache.matchAll()))).flat();
     return Promise.all(
       responses.map(async (response) => {
         const blob = await response.blob();

@@ -1,20 +1,22 @@
 import type { FileSystem } from '@/adapters/file-system';
 
-const CACHE_NAME = 'app-files';
+const ROOT_NAME = 'app-files';
 
-let cachePromise: Promise<Cache> | undefined;
+let workerPromise: Promise<unknown> | undefined;
 
-/** Files live in Cache Storage, and a service worker serves each at its URI. */
-function openFileCache(): Promise<Cache> {
-  cachePromise ??= navigator.serviceWorker
+/**
+ * Files live in Cache Storage, and a service worker serves each at its URI. A cache can only be
+ * listed whole, so temporary files have their own.
+ */
+async function openFileCache(uri: string): Promise<Cache> {
+  await (workerPromise ??= navigator.serviceWorker
     .register('/file-system-worker.js')
-    .then(() => navigator.serviceWorker.ready)
-    .then(() => caches.open(CACHE_NAME));
-  return cachePromise;
+    .then(() => navigator.serviceWorker.ready));
+  return caches.open(uri.startsWith(buildUri(['cache'])) ? 'cache' : 'document');
 }
 
 function buildUri(pathSegments: string[]): string {
-  return new URL([CACHE_NAME, ...pathSegments].join('/'), location.origin).href;
+  return new URL([ROOT_NAME, ...pathSegments].join('/'), location.origin).href;
 }
 
 /** In a browser, the camera, picker and manipulator return blob: and data: URIs. */
@@ -23,22 +25,24 @@ function isStoredFile(uri: string): boolean {
 }
 
 export async function readBlob(uri: string): Promise<Blob> {
-  const response = isStoredFile(uri) ? await (await openFileCache()).match(uri) : await fetch(uri);
+  const response = isStoredFile(uri)
+    ? await (await openFileCache(uri)).match(uri)
+    : await fetch(uri);
   if (!response) throw new Error(`No file exists at uri ${uri}`);
   return response.blob();
 }
 
 async function writeBlob(uri: string, blob: Blob): Promise<void> {
-  await (await openFileCache()).put(uri, new Response(blob));
+  await (await openFileCache(uri)).put(uri, new Response(blob));
 }
 
 async function deleteFile(uri: string): Promise<void> {
-  if (isStoredFile(uri)) await (await openFileCache()).delete(uri);
+  if (isStoredFile(uri)) await (await openFileCache(uri)).delete(uri);
   else URL.revokeObjectURL(uri);
 }
 
 async function listDescendantUris(directoryUri: string): Promise<string[]> {
-  const requests = await (await openFileCache()).keys();
+  const requests = await (await openFileCache(directoryUri)).keys();
   return requests.map(({ url }) => url).filter((url) => url.startsWith(`${directoryUri}/`));
 }
 

@@ -43,6 +43,14 @@ describe('findShortGap', () => {
     });
   });
 
+  it('finds no gap when daily doses become weekly', () => {
+    const cream = buildTreatment({ schedule: buildDailySchedule() });
+    const change = { anchorDate: TUESDAY, schedule: buildWeeklySchedule([4]) };
+    const scheduleRevisions = applyScheduleChange(cream, change, TUESDAY);
+
+    expect(findShortGap({ scheduleRevisions, stopDate: null }, MONDAY, TUESDAY)).toBeNull();
+  });
+
   it('counts from a dose that was taken late', () => {
     const saturday = '2027-01-09';
 

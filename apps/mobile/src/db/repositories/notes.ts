@@ -41,13 +41,11 @@ async function selectDiaryNotes(
       ),
     );
 
-  const allNotes = unionAll(standaloneNotes, entryNotes).as('all_notes');
-  const { id, source, date, text, createdAt } = allNotes;
-  return database
-    .select({ id, source, date, text })
-    .from(allNotes)
-    .orderBy(sortBy(date), sortBy(createdAt))
+  // Ordering the union itself lets SQLite merge the two date indexes and stop at `limit`.
+  const rows = await unionAll(standaloneNotes, entryNotes)
+    .orderBy(sortBy(sql`date`), sortBy(sql`created_at`))
     .limit(limit);
+  return rows.map(({ createdAt, ...note }) => note);
 }
 
 /**

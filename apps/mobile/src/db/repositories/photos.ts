@@ -54,11 +54,6 @@ export async function listBodyPointPhotos(
   }));
 }
 
-export async function listPhotoFileUris(database: Database): Promise<string[]> {
-  const rows = await database.select({ fileUri: photos.fileUri }).from(photos);
-  return rows.map((row) => row.fileUri);
-}
-
 export async function findLatestPhoto(database: Database): Promise<PhotoWithBodyPoint | null> {
   const [row] = await database
     .select({ photo: photos, bodyPoint: bodyPoints })

@@ -11,7 +11,7 @@ import type { ByteSource } from '@psolace/core/zip';
 
 import type { FileSystem, PickedFile } from '@/adapters/file-system';
 import { readDiaryTables, writeDiaryChanges } from '@/db/repositories/diary-tables';
-import { listPhotoFileUris } from '@/db/repositories/photos';
+import { listPhotoFileUris } from '@/db/repositories/photo-files';
 import { photoFileMutex } from '@/services/photos/photo-file-mutex';
 import { getPhotoDirectoryUri } from '@/services/photos/photo-paths';
 import { getTemporaryFileUri } from '@/services/storage-locations';

@@ -1,7 +1,6 @@
 import type { Photo } from '@psolace/core/photos';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
@@ -37,10 +36,13 @@ export function PhotoStrip({
   onSelect,
 }: PhotoStripProps): ReactNode {
   const styles = useStyles(createStyles);
-  const listRef = useRef<FlashListRef<Photo>>(null);
-  const { fontScale } = useWindowDimensions();
-  // `scrollToItem` estimates the offset of an unmeasured item, which is exact only for equal widths.
+  const { width, fontScale } = useWindowDimensions();
   const itemWidth = Math.max(ITEM_MIN_WIDTH, Math.ceil(DATE_WIDTH * fontScale));
+  const visibleCount = Math.floor((width - 2 * (spacing.lg - spacing.xs)) / itemWidth);
+  const selectedIndex = photos.findIndex((photo) => photo.id === selectedPhoto.id);
+  const [initialIndex] = useState(
+    Math.max(0, Math.min(selectedIndex - 1, photos.length - visibleCount)),
+  );
 
   function renderPhoto({ item: photo }: { item: Photo }): ReactElement {
     const isSelected = photo.id === selectedPhoto.id;
@@ -73,14 +75,21 @@ export function PhotoStrip({
   return (
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={styles.strip}>
-        <FlashList
-          ref={listRef}
+        {/* FlashList would render the items on the way to `initialIndex`. */}
+        <FlatList
           horizontal
           showsHorizontalScrollIndicator={false}
           data={photos}
           keyExtractor={(photo) => photo.id}
           renderItem={renderPhoto}
-          onLoad={() => listRef.current?.scrollToItem({ item: selectedPhoto, viewPosition: 0.5 })}
+          getItemLayout={(_photos, index) => ({
+            index,
+            length: itemWidth,
+            offset: index * itemWidth,
+          })}
+          initialScrollIndex={initialIndex}
+          initialNumToRender={visibleCount + 1}
+          windowSize={3}
         />
       </View>
     </Section>
