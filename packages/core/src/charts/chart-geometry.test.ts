@@ -153,6 +153,17 @@ describe('events', () => {
     expect(Math.max(...eventLabels.map((label) => label.y))).toBeLessThan(layout.plot.top);
   });
 
+  it('interrupts a rule at the label of another event', () => {
+    const { eventPath } = buildGeometry({
+      events: [
+        { date: '2027-01-03', label: 'Stopped cream' },
+        { date: '2027-01-04', label: 'Started tablets' },
+      ],
+    });
+
+    expect(countSubpaths(eventPath)).toBe(3);
+  });
+
   it('keeps the rule of an event whose label finds no row', () => {
     const { eventLabels, eventPath } = buildGeometry({
       events: repeatValue({ date: '2027-01-03', label: 'Started cream' }, 4),

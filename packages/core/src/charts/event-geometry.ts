@@ -21,6 +21,11 @@ interface LabelBox extends Omit<TextLabel, 'y'> {
   right: number;
 }
 
+interface Rule {
+  x: number;
+  top: number;
+}
+
 function truncateText(text: string, maxLength: number): string {
   const characters = Array.from(text);
   if (characters.length <= maxLength) return text;
@@ -47,6 +52,20 @@ function fitLabel(label: string, ruleX: number, { plot, fontSize }: ChartLayout)
     : { text, x: ruleX - gap, textAnchor: 'end', left: ruleX - width, right: ruleX };
 }
 
+/** Draws `rule` down to `bottom`, with a gap at each label that it would cross. */
+function buildRulePath(rule: Rule, rows: LabelBox[][], rowHeight: number, bottom: number): string {
+  let path = '';
+  let segmentTop = rule.top;
+  for (const [index, boxes] of rows.entries()) {
+    const rowTop = index * rowHeight;
+    if (rowTop < segmentTop || !boxes.some(({ left, right }) => left < rule.x && rule.x < right))
+      continue;
+    path += createVerticalRulePath(rule.x, segmentTop, rowTop);
+    segmentTop = (index + 1) * rowHeight;
+  }
+  return path + createVerticalRulePath(rule.x, segmentTop, bottom);
+}
+
 /**
  * Lays the labels out in rows at the top of the chart, where they cover no data. The newest events
  * go first; an event that finds no free row keeps its rule and has no label.
@@ -59,6 +78,7 @@ export function buildEventGeometry(
   const rowHeight = fontSize * 1.25;
   const rows = Array.from({ length: MAX_ROW_COUNT }, (): LabelBox[] => []);
   const geometry: EventGeometry = { path: '', labels: [], height: 0 };
+  const rules: Rule[] = [];
   const newestFirst = events
     .filter((event) => isDateInRange(event.date, range))
     .sort((first, second) => countDaysBetween(first.date, second.date));
@@ -70,7 +90,7 @@ export function buildEventGeometry(
       boxes.every(({ left, right }) => right <= box.left || left >= box.right),
     );
     const rowTop = rowHeight * (row ? rows.indexOf(row) : MAX_ROW_COUNT);
-    geometry.path += createVerticalRulePath(ruleX, rowTop, plot.bottom);
+    rules.push({ x: ruleX, top: rowTop });
     if (!row) continue;
 
     row.push(box);
@@ -82,5 +102,6 @@ export function buildEventGeometry(
     });
     geometry.height = Math.max(geometry.height, rowTop + rowHeight);
   }
+  geometry.path = rules.map((rule) => buildRulePath(rule, rows, rowHeight, plot.bottom)).join('');
   return geometry;
 }

@@ -45,31 +45,22 @@ export function findLastDoseDate(
   return dueDate === null ? lastTakenDate : getLaterDate(dueDate, lastTakenDate ?? dueDate);
 }
 
-/** Returns the gap that the schedule before the latest one allowed after a dose on `date`. */
-function getPreviousGapDayCount({ scheduleRevisions }: TreatmentTimeline, date: LocalDate): number {
-  const revision = scheduleRevisions.at(-2);
-  if (!revision || revision.anchorDate > date || revision.schedule.type === 'asNeeded')
-    return Infinity;
-  return getMinGapDayCount(getRemainingSchedule(revision, date));
-}
-
 /** Checks the next dose of the latest revision against the last dose from before that revision. */
 export function findShortGap(
   timeline: TreatmentTimeline,
   lastDoseDate: LocalDate | null,
   today: LocalDate,
 ): ShortGap | null {
+  // No gap is shorter than the one between daily doses.
+  if (timeline.scheduleRevisions.at(-2)?.schedule.type === 'daily') return null;
+
   const { anchorDate, schedule } = getLatestScheduleRevision(timeline);
   const previousDate = findLastDoseDate(timeline, anchorDate, lastDoseDate);
   const dueDate = findNextDueDate(timeline, getLaterDate(anchorDate, today));
   if (previousDate === null || dueDate === null) return null;
 
   const dayCount = countDaysBetween(previousDate, dueDate);
-  const minDayCount = Math.min(
-    getMinGapDayCount(schedule),
-    getPreviousGapDayCount(timeline, previousDate),
-  );
-  return dayCount < minDayCount ? { previousDate, dueDate, dayCount } : null;
+  return dayCount < getMinGapDayCount(schedule) ? { previousDate, dueDate, dayCount } : null;
 }
 
 /** True when `takenDate` is under a week before `dueDate`, and closer than scheduled doses are. */

@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useToday } from '@/hooks/use-today';
 
 import { SymptomSlider } from './SymptomSlider';
@@ -22,11 +23,21 @@ interface SkinSectionProps {
 export function SkinSection({ date, previousRatings }: SkinSectionProps): ReactNode {
   const { t } = useTranslation('entry');
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { setValue } = useEntryFormContext();
 
   const clearSymptoms = (): void => {
     for (const name of SKIN_SYMPTOMS) setValue(name, 0, { shouldValidate: true });
   };
+
+  const markerLegend = previousRatings && (
+    <Row gap="xs" justify="center">
+      <Icon name="caret-up" size={12} color="inputBorder" />
+      <AppText variant="caption" color="textSecondary">
+        {t(date === today ? 'scale.marker' : 'scale.earlierMarker')}
+      </AppText>
+    </Row>
+  );
 
   return (
     <Section
@@ -49,18 +60,12 @@ export function SkinSection({ date, previousRatings }: SkinSectionProps): ReactN
           <AppText variant="caption" color="textSecondary">
             {t('scale.min')}
           </AppText>
+          {!isLargeText && markerLegend}
           <AppText variant="caption" color="textSecondary">
             {t('scale.max')}
           </AppText>
         </Row>
-        {previousRatings && (
-          <Row gap="xs" justify="center">
-            <Icon name="caret-up" size={12} color="inputBorder" />
-            <AppText variant="caption" color="textSecondary">
-              {t(date === today ? 'scale.marker' : 'scale.earlierMarker')}
-            </AppText>
-          </Row>
-        )}
+        {isLargeText && markerLegend}
       </Card>
     </Section>
   );

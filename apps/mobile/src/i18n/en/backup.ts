@@ -2,7 +2,7 @@ export const backup = {
   records: {
     dailyEntries: 'Daily entries',
     photos: 'Photos',
-    bodyPoints: 'Body points',
+    bodyPoints: 'Photo spots',
     dlqiResponses: 'DLQI results',
     notes: 'Notes',
     treatments: 'Treatments',

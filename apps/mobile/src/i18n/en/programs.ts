@@ -29,7 +29,7 @@ export const programs = {
   adherence: {
     title: 'Diary adherence',
     days_one: '{{loggedDayCount}} of {{count}} day logged',
-    days_other: '{{loggedDayCount}} of {{count}} days logged',
+    days_other: '{{loggedDayCount, number}} of {{count, number}} days logged',
     summary: 'Diary adherence {{percent}}% · {{days}}',
   },
   sections: {

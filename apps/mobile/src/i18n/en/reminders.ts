@@ -2,7 +2,7 @@ export const reminders = {
   title: 'Reminders',
   diary: {
     title: 'Daily reminder',
-    subtitle: 'Only if you have not logged yet',
+    subtitle: 'Only on unlogged days',
     time: 'Reminder time',
     privacyHint: 'The message never names your condition.',
   },
