@@ -8,4 +8,7 @@ const routePaths = readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'u
   .map((filePath) => `./${filePath.replaceAll(path.sep, '/')}`);
 
 /** The app's real routes, in the shape that Metro's `require.context` returns. */
-export const routeContext = Object.assign((routePath: string) => require(path.join(ROUTES_DIRECTORY, routePath)), { keys: () => routePaths });
+export const routeContext = Object.assign(
+  (routePath: string) => require(path.join(ROUTES_DIRECTORY, routePath)),
+  { keys: () => routePaths },
+);
