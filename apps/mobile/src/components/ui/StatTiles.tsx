@@ -25,7 +25,7 @@ export function StatTiles({
     <Container gap="sm" align="stretch">
       {stats.map(({ value, label }) => (
         <Card key={label} accessible style={[styles.tile, !isLargeText && styles.equalWidth]}>
-          <AppText variant={hasLongValue ? 'heading' : 'title'} weight="bold">
+          <AppText variant={hasLongValue && !isLargeText ? 'heading' : 'title'} weight="bold">
             {value}
           </AppText>
           <AppText variant="caption" color="textSecondary">
