@@ -1,9 +1,10 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
 import type { AnswerCounts, FactorSelection } from '@psolace/core/overview';
 import type { FactorSeriesName, Series, SeriesPoint, SymptomEntry } from '@psolace/core/statistics';
-import { and, between, count, eq, isNotNull, type SQL, sql, type Subquery } from 'drizzle-orm';
+import { and, between, count, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
+import { selectJsonRows } from '@/db/json-rows';
 import { dailyEntries } from '@/db/schema/entries';
 import { doses } from '@/db/schema/treatments';
 
@@ -14,21 +15,6 @@ const SERIES_POINT_JSON = sql`json_object('date', date, 'value', value)`;
 
 function buildRangeCondition({ startDate, endDate }: DateRange): SQL {
   return between(dailyEntries.date, startDate, endDate);
-}
-
-/**
- * Returns `rowJson` for each of `rows`, in their order. The rows travel as one JSON value: for ten
- * years, that is several times faster than transferring and mapping each cell.
- */
-async function selectJsonRows<Row>(
-  database: Database,
-  rows: Subquery,
-  rowJson: SQL,
-): Promise<Row[]> {
-  const [result] = await database
-    .select({ json: sql<string>`json_group_array(${rowJson})` })
-    .from(rows);
-  return JSON.parse(result?.json ?? '[]') as Row[];
 }
 
 /** Returns the symptom columns of the entries in `range`, oldest first. */
