@@ -3,6 +3,16 @@ export const SYMPTOMS = [...SKIN_SYMPTOMS, 'jointPain'] as const;
 export type Symptom = (typeof SYMPTOMS)[number];
 export type SymptomRatings = Record<Symptom, number>;
 
+/** The wellbeing and lifestyle fields that can precede a flare. Mood is as likely to follow one. */
+export const LIFESTYLE_FIELDS = [
+  'stress',
+  'sleepHours',
+  'sleepQuality',
+  'alcoholUnits',
+  'exerciseMinutes',
+  'smoked',
+] as const;
+
 export interface NumericRange {
   min: number;
   max: number;

@@ -12,6 +12,7 @@ export {
   HANDPRINT_RANGES,
   HIGH_IMPACT_SITES,
   type HighImpactSite,
+  LIFESTYLE_FIELDS,
   MEASURE_RANGES,
   type NumericRange,
   SKIN_SYMPTOMS,

@@ -1,4 +1,4 @@
-import { type DailyEntry, MEASURE_RANGES } from '@psolace/core/entries';
+import { type DailyEntry, LIFESTYLE_FIELDS, MEASURE_RANGES } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,12 +22,7 @@ const FIELD_NAMES = [
   'lowBackPain',
   'sideEffects',
   'mood',
-  'stress',
-  'sleepHours',
-  'sleepQuality',
-  'alcoholUnits',
-  'exerciseMinutes',
-  'smoked',
+  ...LIFESTYLE_FIELDS,
   'dietNote',
   'triggerTags',
   'note',
