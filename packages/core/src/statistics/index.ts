@@ -24,6 +24,7 @@ export {
   compareFirstAndLastPeriods,
   comparePeriods,
   COMPARISON_PERIOD_DAYS,
+  createPeriodMean,
   getTrend,
   MIN_PERIOD_DAY_COUNT,
   type PeriodComparison,

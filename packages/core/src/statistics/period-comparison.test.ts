@@ -52,6 +52,7 @@ describe('getTrend', () => {
     [5, 5.8, 'steady'],
     [5, 6, 'higher'],
     [3.6, 4.6, 'higher'],
+    [5.56, 4.64, 'lower'],
   ])('classifies %d to %d as %s', (earlierValue, laterValue, expectedTrend) => {
     const series = buildSeries('2027-01-01', [
       ...repeatValue(earlierValue, 14),

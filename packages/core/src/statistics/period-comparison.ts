@@ -1,16 +1,17 @@
 import { addDays, type DateRange, getTrailingRange } from '../dates';
-import { calculateMean, type Series, sliceSeries } from './series';
+import { type Series, sliceSeries } from './series';
 
 export const COMPARISON_PERIOD_DAYS = 14;
 export const MIN_PERIOD_DAY_COUNT = 7;
 
 const TREND_THRESHOLD = 1;
 
-// Scores are multiples of 0.2, so a change of exactly 1 can evaluate to 0.9999999999999996.
+// A change of exactly 1, such as 4.6 - 3.6, can evaluate to 0.9999999999999996.
 const ROUNDING_TOLERANCE = 1e-9;
 
 interface PeriodMean {
   range: DateRange;
+  /** Rounded to the one decimal that is shown, so that the trend agrees with the figures. */
   mean: number;
   /** The number of days in `range` that have a value. */
   dayCount: number;
@@ -23,11 +24,20 @@ export interface PeriodComparison {
 
 type Trend = 'lower' | 'steady' | 'higher';
 
+/** Returns null when `dayCount` is less than `MIN_PERIOD_DAY_COUNT`. */
+export function createPeriodMean(
+  range: DateRange,
+  sum: number,
+  dayCount: number,
+): PeriodMean | null {
+  if (dayCount < MIN_PERIOD_DAY_COUNT) return null;
+  return { range, mean: Math.round((10 * sum) / dayCount) / 10, dayCount };
+}
+
 function calculatePeriodMean(series: Series, range: DateRange): PeriodMean | null {
   const points = sliceSeries(series, range);
-  const mean = calculateMean(points);
-  if (mean === null || points.length < MIN_PERIOD_DAY_COUNT) return null;
-  return { range, mean, dayCount: points.length };
+  const sum = points.reduce((total, { value }) => total + value, 0);
+  return createPeriodMean(range, sum, points.length);
 }
 
 /** Returns null when the ranges overlap or either has fewer than `MIN_PERIOD_DAY_COUNT` values. */
