@@ -4,16 +4,15 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { FieldError } from '@/components/ui/FieldError';
-import { Row } from '@/components/ui/Row';
+import { SaveButton } from '@/components/ui/SaveButton';
 import { useEntryFormContext, useSaveEntry } from '@/hooks/entries/use-entry-form';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { EditWindowError, type EntryFormData } from '@/services/entries';
 
 export function EntryFooter({ formData }: { formData: EntryFormData }): ReactNode {
-  const { t } = useTranslation(['entry', 'common']);
+  const { t } = useTranslation('entry');
   const isLargeText = useIsLargeText();
   const { control, handleSubmit } = useEntryFormContext();
   const { errors } = useFormState({ control });
@@ -30,34 +29,28 @@ export function EntryFooter({ formData }: { formData: EntryFormData }): ReactNod
       {invalidLabels.length > 0 && (
         <FieldError message={t('invalidFields', { fields: invalidLabels.join(', ') })} />
       )}
-      {saveMutation.isError && (
-        <FieldError
-          message={t(
-            saveMutation.error instanceof EditWindowError ? 'readOnly.refused' : 'common:saveError',
-          )}
-        />
-      )}
-      <Row>
-        <Column fill>
-          <AppText variant="secondary" weight="semiBold">
-            {t('ratedCount', {
-              rated: ratings.filter((rating) => rating !== null).length,
-              total: SYMPTOMS.length,
-            })}
-          </AppText>
-          {!isLargeText && (
-            <AppText variant="secondary" color="textSecondary">
-              {t('restOptional')}
+      <SaveButton
+        status={saveMutation.status}
+        errorMessage={
+          saveMutation.error instanceof EditWindowError ? t('readOnly.refused') : undefined
+        }
+        leading={
+          <Column fill>
+            <AppText variant="secondary" weight="semiBold">
+              {t('ratedCount', {
+                rated: ratings.filter((rating) => rating !== null).length,
+                total: SYMPTOMS.length,
+              })}
             </AppText>
-          )}
-        </Column>
-        <Button
-          fill
-          label={t('common:save')}
-          loading={saveMutation.isPending || saveMutation.isSuccess}
-          onPress={handleSubmit((values) => saveMutation.mutate(values))}
-        />
-      </Row>
+            {!isLargeText && (
+              <AppText variant="secondary" color="textSecondary">
+                {t('restOptional')}
+              </AppText>
+            )}
+          </Column>
+        }
+        onPress={handleSubmit((values) => saveMutation.mutate(values))}
+      />
     </>
   );
 }
