@@ -123,19 +123,33 @@ export async function saveEntryAndDeleteDraft(
   });
 }
 
-/** Logs `today` with the symptoms of `source`. Its draft takes them too, and keeps its other input. */
+/**
+ * Logs `today` with the symptoms of `source`. Its draft takes them too, and keeps its other input.
+ * Returns the draft as it was, for `undoCopySymptoms`.
+ */
 export async function copySymptoms(
   database: Database,
   source: DailyEntry,
   today: LocalDate,
-): Promise<void> {
+): Promise<EntryDraft | null> {
   const symptomValues = pickSymptomValues(source);
   const draftKey = getEntryDraftKey(today);
-  await database.transaction(async (transaction) => {
+  return database.transaction(async (transaction) => {
     const values = { ...EMPTY_ENTRY_DRAFT, ...symptomValues };
     await saveEntry(transaction, { date: today, today, values });
     const draft = await findDraft<EntryDraft>(transaction, draftKey);
     if (draft) await saveDraft(transaction, draftKey, { ...draft, ...symptomValues });
+    return draft;
+  });
+}
+
+export async function undoCopySymptoms(
+  database: Database,
+  { date, draft }: Pick<EntryFormData, 'date' | 'draft'>,
+): Promise<void> {
+  await database.transaction(async (transaction) => {
+    await deleteEntry(transaction, date);
+    if (draft) await saveDraft(transaction, getEntryDraftKey(date), draft);
   });
 }
 

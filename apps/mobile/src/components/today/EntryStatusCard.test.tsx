@@ -1,5 +1,5 @@
 import { buildDailyEntry } from '@psolace/core/testing/entries';
-import { pressControl } from '@test/interactions';
+import { pressControl, setSlider } from '@test/interactions';
 import { launchDiary, TODAY } from '@test/render-app';
 import { sqliteEngine } from '@test/sqlite-engine';
 import { screen } from '@testing-library/react-native';
@@ -62,6 +62,19 @@ it('removes the copy on Undo', async () => {
   await pressControl('Undo');
 
   expect(await findEntry(database, TODAY)).toBeNull();
+});
+
+it('returns an unsaved rating to the form on Undo', async () => {
+  await launchWithYesterday();
+  await pressControl('Log today');
+  await setSlider('Itching', 2);
+  await pressControl('Close');
+  await pressControl(COPY_LABEL);
+
+  await pressControl('Undo');
+  await pressControl('Log today');
+
+  expect(screen.getByRole('adjustable', { name: 'Itching' })).toHaveAccessibilityValue({ now: 2 });
 });
 
 it('says so when the copy cannot be saved', async () => {
