@@ -18,8 +18,9 @@ export function describeJoint(jointId: JointId): string {
   });
 }
 
-/** "Scalp, Nails", or an empty string. */
+/** "Scalp, Nails", or "None". */
 export function describeHighImpactSites(sites: readonly HighImpactSite[]): string {
+  if (sites.length === 0) return i18n.t('entry:noSites');
   return sites.map((site) => i18n.t(`entry:highImpactSites.${site}`)).join(', ');
 }
 

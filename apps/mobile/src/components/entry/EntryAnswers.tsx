@@ -43,7 +43,7 @@ export function EntryAnswers({ entry }: { entry: DailyEntry }): ReactNode {
     sleepQuality: formatRating('sleepQuality'),
     swollenJoints: entry.swollenJoints.map(describeJoint).join(', '),
     triggerTags: entry.triggerTags.map(describeTriggerTag).join(', '),
-    highImpactSites: describeHighImpactSites(entry.highImpactSites ?? []),
+    highImpactSites: entry.highImpactSites && describeHighImpactSites(entry.highImpactSites),
   };
 
   const formatAnswer = (answer: string | number | boolean | null): string | null => {

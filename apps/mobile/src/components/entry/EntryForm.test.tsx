@@ -173,6 +173,12 @@ describe('outside the edit window', () => {
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
+  it('shows the answer that no high-impact site was affected', async () => {
+    await openStoredEntry({ date: '2026-12-09', highImpactSites: [] });
+
+    expect(screen.getByText('None')).toBeOnTheScreen();
+  });
+
   it('refuses a future date', async () => {
     await launchDiary({ href: '/entry/2027-01-10' });
 

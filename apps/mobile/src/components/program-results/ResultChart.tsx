@@ -15,11 +15,7 @@ export function ResultChart({ title, subtitle, content }: ResultChartProps): Rea
   return (
     <Card>
       <ListRow title={title} subtitle={subtitle} />
-      <Chart
-        content={content}
-
-        opensEntries
-      />
+      <Chart content={content} opensEntries />
     </Card>
   );
 }

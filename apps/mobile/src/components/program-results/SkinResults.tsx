@@ -41,7 +41,7 @@ export function SkinResults({ results }: { results: RunResults }): ReactNode {
           title={t('entry:fields.highImpactSites')}
           answers={siteAnswers.map(({ date, sites }) => ({
             date,
-            text: describeHighImpactSites(sites) || t('area.noSites'),
+            text: describeHighImpactSites(sites),
           }))}
         />
       )}

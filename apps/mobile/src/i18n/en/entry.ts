@@ -132,6 +132,7 @@ export const entry = {
     fourthToe: 'Fourth toe',
     littleToe: 'Little toe',
   },
+  noSites: 'None',
   highImpactSites: {
     scalp: 'Scalp',
     face: 'Face',

@@ -14,7 +14,7 @@ export const programResults = {
   periods: {
     trends: { lower: 'Better', steady: 'Steady', higher: 'Worse' },
     basis:
-      'Averages out of 10, from {{earlierDayCount}} logged days in the first two weeks and {{laterDayCount}} in the last two. A change of less than 1 point, before rounding, counts as steady.',
+      'Averages out of 10, from {{earlierDayCount}} logged days in the first two weeks and {{laterDayCount}} in the last two. A change of less than 1 point counts as steady.',
     missing:
       'A comparison needs at least four weeks, with 7 logged days in the first two weeks and 7 in the last two.',
   },
@@ -52,7 +52,6 @@ export const programResults = {
     counts_one: 'From {{count}} handprint count',
     counts_other: 'From {{count}} handprint counts',
     missing: 'No handprints were counted during this program.',
-    noSites: 'None',
   },
   joints: {
     stiffness_one: 'Morning stiffness went from {{earlier}} to {{count}} minute',
