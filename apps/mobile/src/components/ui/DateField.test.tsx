@@ -16,13 +16,19 @@ jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 beforeAll(() => Ionicons.loadFont());
 
-function openPicker(onChange = jest.fn()) {
+function openPicker({ value = '2027-01-05', onChange = jest.fn() } = {}) {
   render(
     <AdaptersContext value={nativeAdapters}>
       <TodayContext value="2027-01-09">
         <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
           <I18nextProvider i18n={i18n}>
-            <DateField label="Start" value="2027-01-05" maxDate="2027-01-09" onChange={onChange} />
+            <DateField
+              label="Start"
+              value={value}
+              minDate="2027-01-02"
+              maxDate="2027-01-09"
+              onChange={onChange}
+            />
           </I18nextProvider>
         </SafeAreaInsetsContext>
       </TodayContext>
@@ -34,7 +40,7 @@ function openPicker(onChange = jest.fn()) {
 it('reports the local date of the native picker’s value', () => {
   setTimeZone('America/Los_Angeles');
   const onChange = jest.fn();
-  openPicker(onChange);
+  openPicker({ onChange });
 
   pickDateOrTime(new Date('2027-01-03T23:30-08:00'));
 
@@ -45,4 +51,13 @@ it('lets the native picker reach the whole of the last date', () => {
   openPicker();
 
   expect(getOpenPicker().maximumDate).toEqual(new Date('2027-01-09T23:59'));
+});
+
+it.each([
+  ['2026-12-20', '2027-01-02'],
+  ['2027-02-01', '2027-01-09'],
+])('opens the native picker for %s on the nearest limit, %s', (value, expectedDate) => {
+  openPicker({ value });
+
+  expect(getOpenPicker().value).toEqual(new Date(`${expectedDate}T12:00`));
 });

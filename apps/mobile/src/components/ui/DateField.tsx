@@ -1,4 +1,4 @@
-import { type LocalDate, toInstant, toLocalDate } from '@psolace/core/dates';
+import { getLaterDate, type LocalDate, toInstant, toLocalDate } from '@psolace/core/dates';
 import { type ReactNode, useState } from 'react';
 
 import { useToday } from '@/hooks/use-today';
@@ -26,6 +26,9 @@ export function DateField({
 }: DateFieldProps): ReactNode {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
+  // Done confirms the initial date unless another is picked, so it must be within the limits.
+  const date = value ?? today;
+  const initialDate = maxDate && date > maxDate ? maxDate : getLaterDate(date, minDate ?? date);
   return (
     <>
       <SelectField
@@ -38,7 +41,7 @@ export function DateField({
         <DateTimeDialog
           mode="date"
           title={fieldProps.label}
-          initialValue={toInstant(value ?? maxDate ?? minDate ?? today, '12:00')}
+          initialValue={toInstant(initialDate, '12:00')}
           minimumDate={minDate ? toInstant(minDate, '00:00') : undefined}
           maximumDate={maxDate ? toInstant(maxDate, '23:59') : undefined}
           onConfirm={(instant) => onChange(toLocalDate(instant))}
