@@ -10,7 +10,7 @@ interface TimeFieldProps {
   label: string;
   hint?: string;
   error?: string;
-  value: LocalTime;
+  value: LocalTime | null;
   onChange: (value: LocalTime) => unknown;
 }
 
@@ -21,14 +21,14 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
       <SelectField
         {...fieldProps}
         icon="time-outline"
-        valueText={formatTime(value)}
+        valueText={value && formatTime(value)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <DateTimeDialog
           mode="time"
           title={fieldProps.label}
-          initialValue={toClockInstant(value)}
+          initialValue={toClockInstant(value ?? '12:00')}
           onConfirm={(instant) => onChange(toLocalTime(instant))}
           onClose={() => setIsOpen(false)}
         />
