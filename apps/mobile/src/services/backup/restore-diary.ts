@@ -11,7 +11,6 @@ import type { ByteSource } from '@psolace/core/zip';
 
 import type { FileSystem, PickedFile } from '@/adapters/file-system';
 import { readDiaryTables, writeDiaryChanges } from '@/db/repositories/diary-tables';
-import { listPhotoFileUris } from '@/db/repositories/photo-files';
 import { photoFileMutex } from '@/services/photos/photo-file-mutex';
 import { getPhotoDirectoryUri } from '@/services/photos/photo-paths';
 import { getTemporaryFileUri } from '@/services/storage-locations';
@@ -83,8 +82,8 @@ export async function stageRestore(
 }
 
 /**
- * Moves the photos into place, then writes every row in one transaction. A crash in between leaves
- * only files without rows, which the next launch deletes.
+ * Moves the new photos to the photo directory, then writes every row in one transaction. A crash in
+ * between leaves only files without rows, which the next launch deletes.
  */
 export async function commitRestore(
   storage: DiaryStorage,
@@ -94,24 +93,19 @@ export async function commitRestore(
   const { database, fileSystem, userId } = storage;
   const movedUris: string[] = [];
   try {
-    await photoFileMutex.runExclusive(async () => {
-      // A move deletes its destination even when it fails, so it must never target a stored photo.
-      const storedFileUris = new Set(await listPhotoFileUris(database));
-      const newPhotos = document.tables.photos.filter(
-        ({ fileUri }) => !storedFileUris.has(fileUri),
-      );
-      for (const path of newPhotos.flatMap(listPhotoPaths)) {
-        const uri = `${getPhotoDirectoryUri(fileSystem, userId)}/${path}`;
-        await fileSystem.moveFile(`${getStagingUri(fileSystem)}/${path}`, uri);
-        movedUris.push(uri);
-      }
-      await database.transaction(async (transaction) => {
+    await photoFileMutex.runExclusive(() =>
+      database.transaction(async (transaction) => {
         // Planned again: a run can have completed while the preview was open.
         const localTables = await readDiaryTables(transaction);
         const { changes } = planRestore(localTables, document.tables, { userId, today });
+        for (const path of changes.photos.addedRows.flatMap(listPhotoPaths)) {
+          const uri = `${getPhotoDirectoryUri(fileSystem, userId)}/${path}`;
+          await fileSystem.moveFile(`${getStagingUri(fileSystem)}/${path}`, uri);
+          movedUris.push(uri);
+        }
         await writeDiaryChanges(transaction, changes);
-      });
-    });
+      }),
+    );
   } catch (error) {
     await Promise.allSettled(movedUris.map((uri) => fileSystem.deleteFile(uri)));
     throw error;
