@@ -1,5 +1,4 @@
-import type { LocalDate } from '@psolace/core/dates';
-import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import {
@@ -38,21 +37,4 @@ export async function countDiaryRows(database: Database): Promise<DiaryTotals> {
     },
     privatePhotoCount: await database.$count(photos, inArray(photos.bodyPointId, privatePointIds)),
   };
-}
-
-/** Looks for a record dated after `afterDate`, if given, and up to `endDate`. */
-export async function hasRecordBetween(
-  database: Database,
-  afterDate: LocalDate | null,
-  endDate: LocalDate,
-): Promise<boolean> {
-  for (const table of [dailyEntries, doses, photos, notes, dlqiResponses]) {
-    const rows = await database
-      .select({ date: table.date })
-      .from(table)
-      .where(and(afterDate ? gt(table.date, afterDate) : undefined, lte(table.date, endDate)))
-      .limit(1);
-    if (rows.length > 0) return true;
-  }
-  return false;
 }

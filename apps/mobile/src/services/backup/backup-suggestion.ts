@@ -1,7 +1,7 @@
 import { addMonths, getLaterDate, type LocalDate } from '@psolace/core/dates';
 
 import type { Database } from '@/db/database';
-import { hasRecordBetween } from '@/db/repositories/diary-totals';
+import { hasRecordBetween } from '@/db/repositories/diary-dates';
 import { findPreference, savePreference } from '@/db/repositories/key-value';
 
 const DISMISSAL_DATE_KEY = 'backupSuggestionDismissalDate';
