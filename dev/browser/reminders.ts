@@ -1,9 +1,9 @@
 import type { ReminderTaps } from '@/adapters/reminder-taps';
-import type { Reminders } from '@/adapters/reminders';
+import type { ReminderPermission, Reminders } from '@/adapters/reminders';
 
 /**
  * Keeps the pending notifications in `localStorage.pendingReminders` and shows none. Setting
- * `localStorage.reminderPermission` to `denied` denies the permission.
+ * `localStorage.reminderPermission` to `denied` or `undetermined` withholds the permission.
  */
 export const browserReminders: Reminders = {
   async scheduleReminders(notifications) {
@@ -12,8 +12,11 @@ export const browserReminders: Reminders = {
   async cancelReminders() {
     localStorage.removeItem('pendingReminders');
   },
-  async getPermission() {
-    return localStorage.getItem('reminderPermission') === 'denied' ? 'denied' : 'granted';
+  async getPermission({ shouldPrompt }) {
+    const permission = localStorage.getItem('reminderPermission') as ReminderPermission | null;
+    if (permission !== 'undetermined' || !shouldPrompt) return permission ?? 'granted';
+    localStorage.removeItem('reminderPermission');
+    return 'granted';
   },
 };
 

@@ -28,7 +28,7 @@ export default function RestoreScreen(): ReactNode {
   if (!stagedRestore || error) {
     return <RestoreIntroScreen error={error} onChooseFile={staging.startTransfer} />;
   }
-  if (commitStatus === 'success') return <RestoredScreen tables={stagedRestore.document.tables} />;
+  if (commitStatus === 'success') return <RestoredScreen />;
 
   const { plan } = stagedRestore;
   if (!countChangedRows(plan, 'addedRows') && !countChangedRows(plan, 'replacementRows')) {

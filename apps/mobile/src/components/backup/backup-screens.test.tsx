@@ -117,6 +117,21 @@ describe('restore', () => {
     expect(listFiringTimes()).toContain('2027-01-10 20:00');
   });
 
+  it("asks for no permission when the phone's later profile has no reminder", async () => {
+    jest.useFakeTimers({ advanceTimers: true });
+    const profiles = [buildProfile({ reminderTime: '20:00' })];
+    deviceStorage.pickedFileBytes = await createArchive(
+      buildDiaryTables({ profiles, dailyEntries: [buildDailyEntry()] }),
+    );
+    await launchDiary({ href: '/restore', profile: { updatedAt: '2027-01-09T12:00:00.000Z' } });
+    await pressControl('Choose export file');
+
+    await pressControl('Restore');
+
+    expect(screen.getByText('Your diary is restored')).toBeOnTheScreen();
+    expect(screen.queryByText('Turn on reminders')).toBeNull();
+  });
+
   it('shows no error after a cancelled picker', async () => {
     await launchDiary({ href: '/restore' });
 

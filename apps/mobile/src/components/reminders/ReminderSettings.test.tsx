@@ -89,6 +89,21 @@ it('shows as off with an explanation after the permission is revoked', async () 
   expectSwitchOffWithExplanation();
 });
 
+it('explains a stored reminder whose permission the system may still prompt for', async () => {
+  await openSettings(createFakeReminders({ permission: 'undetermined' }), '07:45');
+
+  expectSwitchOffWithExplanation();
+});
+
+it('resumes a stored reminder at its time once the prompt is accepted', async () => {
+  const reminders = createFakeReminders({ promptResult: 'granted' });
+  await openSettings(reminders, '07:45');
+
+  await pressControl('Turn on reminders');
+
+  expect(getScheduledTime(reminders)).toBe('07:45');
+});
+
 it('links to the system settings while the permission is denied', async () => {
   await openSettings(createFakeReminders({ permission: 'denied' }), '20:00');
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
-import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useReminderPermission } from '@/hooks/reminders/use-reminder-permission';
-import { useAdapters } from '@/hooks/use-adapters';
+
+import { ReminderPermissionNotice } from './ReminderPermissionNotice';
 
 interface ReminderSwitchProps {
   title: string;
@@ -23,27 +22,23 @@ export function ReminderSwitch({
   children,
   ...rowProps
 }: ReminderSwitchProps): ReactNode {
-  const { t } = useTranslation(['reminders', 'common']);
-  const { linking } = useAdapters();
-  const { isGranted, isDenied, requestPermission } = useReminderPermission();
-  const isOn = value && isGranted === true;
+  const permission = useReminderPermission();
+  const isOn = value && permission.isGranted === true;
+  // Android reports a permission that was revoked in the system settings as undetermined.
+  const isBlocked = permission.isDenied || (value && permission.isGranted === false);
 
   return (
     <Column gap="md">
       <SwitchRow
         {...rowProps}
-        icon={isDenied ? 'notifications-off-outline' : 'notifications-outline'}
+        icon={isBlocked ? 'notifications-off-outline' : 'notifications-outline'}
         value={isOn}
-        onChange={() => (isOn ? onChange(false) : requestPermission(() => onChange(true)))}
+        onChange={() =>
+          isOn ? onChange(false) : permission.requestPermission(() => onChange(true))
+        }
       />
       {isOn && children}
-      {isDenied && (
-        <Notice
-          title={t('denied.title')}
-          message={t('denied.message')}
-          action={{ label: t('common:openSettings'), onPress: linking.openSettings }}
-        />
-      )}
+      {isBlocked && <ReminderPermissionNotice {...permission} />}
     </Column>
   );
 }

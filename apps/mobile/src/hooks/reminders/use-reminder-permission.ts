@@ -5,12 +5,12 @@ import { useAdapters } from '@/hooks/use-adapters';
 import { useOnForeground } from '@/hooks/use-on-foreground';
 import { showSnackbar } from '@/store/snackbar';
 
-interface ReminderPermissionState {
+export interface ReminderPermissionState {
   /** Undefined until the permission has been read. */
   isGranted: boolean | undefined;
   isDenied: boolean;
   /** Prompts if needed, and calls `onGranted` only with the permission. */
-  requestPermission: (onGranted: () => unknown) => void;
+  requestPermission: (onGranted?: () => unknown) => void;
 }
 
 /** The notification permission, which the user can change in the system settings at any time. */
@@ -37,7 +37,7 @@ export function useReminderPermission(): ReminderPermissionState {
     requestPermission: (onGranted) =>
       request.mutate(undefined, {
         onSuccess: (result) => {
-          if (result === 'granted') onGranted();
+          if (result === 'granted') onGranted?.();
         },
       }),
   };

@@ -2,24 +2,19 @@ import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/hooks/use-adapters';
-import { useDiaryQuery } from '@/hooks/use-diary-query';
 import { useOnForeground } from '@/hooks/use-on-foreground';
-import { useToday } from '@/hooks/use-today';
-import { applyReminderPlan, loadReminderSources } from '@/services/reminders';
+import { applyReminderPlan } from '@/services/reminders';
 import { showSnackbar } from '@/store/snackbar';
 
 import { useReminderPermission } from './use-reminder-permission';
+import { useReminderSources } from './use-reminder-sources';
 
 /** Keeps the pending notifications equal to the reminder plan of the open diary. */
 export function useReminderSync(): void {
   const { t } = useTranslation('reminders');
   const { reminders } = useAdapters();
   const { isGranted } = useReminderPermission();
-  const today = useToday();
-  // `sources` keeps its identity across writes that do not change it, so they reschedule nothing.
-  const { data: sources } = useDiaryQuery(['reminderSources', today], (database) =>
-    loadReminderSources(database, today),
-  );
+  const sources = useReminderSources();
 
   const syncReminders = useCallback(() => {
     if (sources === undefined || isGranted === undefined) return;

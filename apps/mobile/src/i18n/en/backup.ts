@@ -96,11 +96,6 @@ export const backup = {
       message: 'You can pick up where you left off.',
       action: 'Go to Today',
     },
-    reminders: {
-      title: 'Your reminders are off',
-      message: 'They start again once you allow notifications on this phone.',
-      action: 'Turn on reminders',
-    },
     unchanged: '{{reason}} Nothing on this phone has changed.',
     errors: {
       notZip: {

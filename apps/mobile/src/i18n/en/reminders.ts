@@ -6,9 +6,11 @@ export const reminders = {
     time: 'Reminder time',
     privacyHint: 'The message never names your condition.',
   },
-  denied: {
+  permission: {
     title: 'Notifications are off for Psolace',
-    message: 'To get reminders, allow notifications in your phone’s settings.',
+    denied: 'To get reminders, allow notifications in your phone’s settings.',
+    undetermined: 'Your reminders start again once you allow notifications on this phone.',
+    request: 'Turn on reminders',
   },
   error: 'Your reminders could not be updated. Reopen Psolace to try again.',
   // Shown on the lock screen, so this text names no condition and no medicine.
