@@ -8,18 +8,22 @@ import {
   buildWeeklySchedule,
 } from '../../test/treatments';
 import { addDays, countDaysBetween } from '../dates';
-import { findShortGap, getMinGapDayCount, isRecentDose } from './dose-gaps';
+import { findShortGap, getMinGapDayCount, isRecentDose, type MedicinePeriod } from './dose-gaps';
 import { listNextDueDates } from './due-dates';
 import { applyScheduleChange } from './schedule-change';
-import type { TreatmentTimeline } from './treatment';
 
 const MONDAY = '2027-01-04';
 const TUESDAY = '2027-01-05';
 const mondayTablet = buildTreatment({ schedule: buildWeeklySchedule([1]) });
 
-function changeWeekday(weekday: number, anchorDate: string): TreatmentTimeline {
+function changeWeekday(
+  weekday: number,
+  anchorDate: string,
+  lastTakenDate = MONDAY,
+): MedicinePeriod {
   const change = { anchorDate, schedule: buildWeeklySchedule([weekday]) };
-  return { scheduleRevisions: applyScheduleChange(mondayTablet, change, TUESDAY), stopDate: null };
+  const scheduleRevisions = applyScheduleChange(mondayTablet, change, TUESDAY);
+  return { scheduleRevisions, stopDate: null, lastTakenDate };
 }
 
 describe('getMinGapDayCount', () => {
@@ -36,7 +40,7 @@ describe('getMinGapDayCount', () => {
 
 describe('findShortGap', () => {
   it('finds a new weekday on the day after the last dose of the old one', () => {
-    expect(findShortGap(changeWeekday(2, '2027-01-12'), MONDAY, TUESDAY)).toEqual({
+    expect(findShortGap(changeWeekday(2, '2027-01-12'), [], TUESDAY)).toEqual({
       previousDate: '2027-01-11',
       dueDate: '2027-01-12',
       dayCount: 1,
@@ -48,13 +52,15 @@ describe('findShortGap', () => {
     const change = { anchorDate: TUESDAY, schedule: buildWeeklySchedule([4]) };
     const scheduleRevisions = applyScheduleChange(cream, change, TUESDAY);
 
-    expect(findShortGap({ scheduleRevisions, stopDate: null }, MONDAY, TUESDAY)).toBeNull();
+    expect(
+      findShortGap({ scheduleRevisions, stopDate: null, lastTakenDate: MONDAY }, [], TUESDAY),
+    ).toBeNull();
   });
 
   it('counts from a dose that was taken late', () => {
     const saturday = '2027-01-09';
 
-    expect(findShortGap(changeWeekday(2, '2027-01-11'), saturday, saturday)?.dayCount).toBe(3);
+    expect(findShortGap(changeWeekday(2, '2027-01-11', saturday), [], saturday)?.dayCount).toBe(3);
   });
 
   it('finds a gap exactly when a weekly medicine would be due twice in seven days', () => {
@@ -65,13 +71,36 @@ describe('findShortGap', () => {
           (date, index, dates) => countDaysBetween(dates[index - 1] ?? MONDAY, date) < 7,
         );
 
-        expect(findShortGap(timeline, null, TUESDAY) !== null).toBe(expected);
+        expect(findShortGap(timeline, [], TUESDAY) !== null).toBe(expected);
       }),
     );
   });
 
   it('returns null for a first dose', () => {
-    expect(findShortGap(mondayTablet, null, MONDAY)).toBeNull();
+    expect(findShortGap({ ...mondayTablet, lastTakenDate: null }, [], MONDAY)).toBeNull();
+  });
+
+  describe('with another period of the medicine', () => {
+    const stoppedPeriod = { ...mondayTablet, stopDate: TUESDAY, lastTakenDate: null };
+
+    function buildWeeklyPeriod(weekday: number): MedicinePeriod {
+      const schedule = buildWeeklySchedule([weekday]);
+      return { ...buildTreatment({ startDate: TUESDAY, schedule }), lastTakenDate: null };
+    }
+
+    it('counts from its last due date', () => {
+      expect(findShortGap(buildWeeklyPeriod(4), [stoppedPeriod], TUESDAY)?.dayCount).toBe(3);
+    });
+
+    it('returns null a full gap after it', () => {
+      expect(findShortGap(buildWeeklyPeriod(1), [stoppedPeriod], TUESDAY)).toBeNull();
+    });
+
+    it('finds its dose on the same day while it is in use', () => {
+      const currentPeriod = { ...stoppedPeriod, stopDate: null };
+
+      expect(findShortGap(buildWeeklyPeriod(1), [currentPeriod], TUESDAY)?.dayCount).toBe(0);
+    });
   });
 });
 

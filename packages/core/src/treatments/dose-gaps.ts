@@ -1,9 +1,14 @@
-import { countDaysBetween, DAYS_PER_WEEK, getLaterDate, type LocalDate } from '../dates';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, getLaterDate, type LocalDate } from '../dates';
 import { findNextDueDate, findPreviousDueDate } from './due-dates';
 import type { Schedule } from './schedule';
 import { getRemainingSchedule } from './schedule-change';
 import type { TreatmentTimeline } from './treatment';
 import { getLatestScheduleRevision, getScheduleRevision } from './treatment-period';
+
+/** One period of a medicine: its due dates, and the date of its last taken dose. */
+export interface MedicinePeriod extends TreatmentTimeline {
+  lastTakenDate: LocalDate | null;
+}
 
 /** Two consecutive doses that are closer together than the doses of their schedule. */
 export interface ShortGap {
@@ -33,31 +38,40 @@ export function getMinGapDayCount(schedule: Schedule): number {
 }
 
 /**
- * Returns the later of `lastTakenDate` and the last due date before `date`. A due date counts
- * without a record, because its dose may have been taken.
+ * Returns the last dose before `date` in any of `periods`. A due date counts without a record,
+ * because its dose may have been taken.
  */
 export function findLastDoseDate(
-  timeline: TreatmentTimeline,
+  periods: readonly MedicinePeriod[],
   date: LocalDate,
-  lastTakenDate: LocalDate | null,
 ): LocalDate | null {
-  const dueDate = findPreviousDueDate(timeline, date);
-  return dueDate === null ? lastTakenDate : getLaterDate(dueDate, lastTakenDate ?? dueDate);
+  const doseDates = periods
+    .flatMap((period) => [findPreviousDueDate(period, date), period.lastTakenDate])
+    .filter((doseDate) => doseDate !== null);
+  return doseDates.sort().at(-1) ?? null;
 }
 
-/** Checks the next dose of the latest revision against the last dose from before that revision. */
+/**
+ * Checks the next dose of the latest revision of `period` against the last dose from before that
+ * revision, and against the doses of the same medicine in `otherPeriods`.
+ */
 export function findShortGap(
-  timeline: TreatmentTimeline,
-  lastDoseDate: LocalDate | null,
+  period: MedicinePeriod,
+  otherPeriods: readonly MedicinePeriod[],
   today: LocalDate,
 ): ShortGap | null {
   // No gap is shorter than the one between daily doses.
-  if (timeline.scheduleRevisions.at(-2)?.schedule.type === 'daily') return null;
+  if (period.scheduleRevisions.at(-2)?.schedule.type === 'daily') return null;
 
-  const { anchorDate, schedule } = getLatestScheduleRevision(timeline);
-  const previousDate = findLastDoseDate(timeline, anchorDate, lastDoseDate);
-  const dueDate = findNextDueDate(timeline, getLaterDate(anchorDate, today));
-  if (previousDate === null || dueDate === null) return null;
+  const { anchorDate, schedule } = getLatestScheduleRevision(period);
+  const dueDate = findNextDueDate(period, getLaterDate(anchorDate, today));
+  if (dueDate === null) return null;
+
+  const ownDate = findLastDoseDate([period], anchorDate);
+  const otherDate = findLastDoseDate(otherPeriods, addDays(dueDate, 1));
+  const previousDate =
+    ownDate && otherDate ? getLaterDate(ownDate, otherDate) : (ownDate ?? otherDate);
+  if (previousDate === null) return null;
 
   const dayCount = countDaysBetween(previousDate, dueDate);
   return dayCount < getMinGapDayCount(schedule) ? { previousDate, dueDate, dayCount } : null;

@@ -19,7 +19,9 @@ export function changeStartDate(
   hasDoses: boolean,
 ): Pick<Treatment, 'startDate' | 'scheduleRevisions'> {
   const { scheduleRevisions } = treatment;
-  if (!isScheduleMovable(treatment, hasDoses)) return { startDate, scheduleRevisions };
+  if (startDate === treatment.startDate || !isScheduleMovable(treatment, hasDoses)) {
+    return { startDate, scheduleRevisions };
+  }
 
   const [revision] = scheduleRevisions;
   const anchorDate =

@@ -19,7 +19,7 @@ export function getDefaultRestart(
   // A dose taken early counts from its due date.
   const lastTakenDate =
     lastTakenDose && getLaterDate(lastTakenDose.date, lastTakenDose.dueDate ?? lastTakenDose.date);
-  const lastDoseDate = findLastDoseDate(treatment, today, lastTakenDate);
+  const lastDoseDate = findLastDoseDate([{ ...treatment, lastTakenDate }], today);
   if (lastDoseDate === null) return { anchorDate: today, schedule: revision.schedule };
 
   const gapDayCount = getMinGapDayCount(getRemainingSchedule(revision, lastDoseDate));
@@ -31,6 +31,11 @@ export function getDefaultRestart(
   };
 }
 
+/** A medicine is identified by its name, in any letter case. */
+export function isSameMedicine(first: { name: string }, second: { name: string }): boolean {
+  return first.name.trim().toLowerCase() === second.name.trim().toLowerCase();
+}
+
 /** Returns the last of `treatments` that has the name of the ended `treatment` and outlasts it. */
 export function findSuccessor(
   treatment: Treatment,
@@ -40,8 +45,7 @@ export function findSuccessor(
   if (endDate === null) return null;
   const successor = treatments.findLast((other) => {
     const otherEndDate = getTreatmentEndDate(other);
-    const hasSameName = other.name.toLowerCase() === treatment.name.toLowerCase();
-    return hasSameName && (otherEndDate === null || otherEndDate > endDate);
+    return isSameMedicine(other, treatment) && (otherEndDate === null || otherEndDate > endDate);
   });
   return successor ?? null;
 }

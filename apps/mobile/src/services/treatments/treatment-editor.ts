@@ -1,18 +1,13 @@
 import type { LocalDate } from '@psolace/core/dates';
 import {
-  type AnchoredSchedule,
-  applyScheduleChange,
-  changeStartDate,
   createEmptyTreatmentDraft,
   createTreatmentValues,
-  findLastDoseDate,
-  findShortGap,
   getDefaultRestart,
   getDefaultScheduleChange,
   getEarliestChangeDate,
   getLatestScheduleRevision,
   getMaxStartDate,
-  type ShortGap,
+  type MedicinePeriod,
   toTreatmentDraft,
   type Treatment,
   type TreatmentDraft,
@@ -26,10 +21,12 @@ import { findLastTakenDose, listDosesDueFrom, listLatestDoses } from '@/db/repos
 import { deleteDraft, findDraft } from '@/db/repositories/key-value';
 import {
   deleteTreatment,
-  findTreatment,
   insertTreatment,
+  listTreatments,
   updateTreatment,
 } from '@/db/repositories/treatments';
+
+import { listRevisionsAfterSave } from './edited-schedule';
 
 /** The modes that open on a stored treatment. `restart` adds a copy of it. */
 const STORED_TREATMENT_MODES = ['restart', 'details', 'schedule'] as const;
@@ -40,8 +37,6 @@ export type EditorTarget = { mode: 'add' } | { mode: StoredTreatmentMode; treatm
 interface EditorSetup {
   initialValues: TreatmentDraft;
   limits: TreatmentFormLimits;
-  /** The date that the first dose of the edited schedule must not follow too closely. */
-  lastDoseDate?: LocalDate | null;
   /** What saving updates. Without it, saving inserts a treatment. */
   stored?: { treatment: Treatment; hasDoses: boolean };
 }
@@ -49,6 +44,8 @@ interface EditorSetup {
 export interface EditorData extends EditorSetup {
   target: EditorTarget;
   draft: TreatmentDraft | null;
+  /** Every stored treatment, for the check of the gap between doses. */
+  periods: (Treatment & MedicinePeriod)[];
 }
 
 export function getTreatmentDraftKey(target: EditorTarget): string {
@@ -61,14 +58,12 @@ async function loadEditorSetup(
   treatment: Treatment,
   today: LocalDate,
 ): Promise<EditorSetup> {
-  const lastTakenDose = await findLastTakenDose(database, treatment.id, today);
-  const lastTakenDate = lastTakenDose?.date ?? null;
   if (mode === 'restart') {
+    const lastTakenDose = await findLastTakenDose(database, treatment.id, today);
     const restart = getDefaultRestart(treatment, lastTakenDose, today);
     return {
       initialValues: { ...toTreatmentDraft(treatment, restart), startDate: restart.anchorDate },
       limits: {},
-      lastDoseDate: findLastDoseDate(treatment, today, lastTakenDate),
     };
   }
 
@@ -90,8 +85,16 @@ async function loadEditorSetup(
     stored,
     initialValues: toTreatmentDraft(treatment, getDefaultScheduleChange(treatment, earliestDate)),
     limits: { minAnchorDate: earliestDate },
-    lastDoseDate: lastTakenDate,
   };
+}
+
+async function listPeriods(database: Database, today: LocalDate): Promise<EditorData['periods']> {
+  return Promise.all(
+    (await listTreatments(database)).map(async (treatment) => ({
+      ...treatment,
+      lastTakenDate: (await findLastTakenDose(database, treatment.id, today))?.date ?? null,
+    })),
+  );
 }
 
 /** Returns null when `target` names an unknown treatment. */
@@ -101,50 +104,24 @@ export async function loadEditorData(
   today: LocalDate,
 ): Promise<EditorData | null> {
   const draft = await findDraft<TreatmentDraft>(database, getTreatmentDraftKey(target));
+  const periods = await listPeriods(database, today);
   if (target.mode === 'add') {
-    return { target, draft, initialValues: createEmptyTreatmentDraft(today), limits: {} };
+    return { target, draft, periods, initialValues: createEmptyTreatmentDraft(today), limits: {} };
   }
-  const treatment = await findTreatment(database, target.treatmentId);
-  if (treatment === null) return null;
-  return { target, draft, ...(await loadEditorSetup(database, target.mode, treatment, today)) };
-}
-
-/** Returns the revisions that determine the due dates once the edited schedule is saved. */
-export function listRevisionsAfterSave(
-  { stored, limits }: EditorData,
-  { anchorDate, schedule }: AnchoredSchedule,
-): Treatment['scheduleRevisions'] {
-  const change = { anchorDate, schedule };
-  if (!stored) return [{ ...change, effectiveDate: anchorDate }];
-  return applyScheduleChange(stored.treatment, change, limits.minAnchorDate ?? anchorDate);
-}
-
-/** Returns null when saving `change` keeps the stored schedule, or leaves a full gap. */
-export function findShortGapAfterSave(
-  editorData: EditorData,
-  change: AnchoredSchedule,
-  today: LocalDate,
-): ShortGap | null {
-  const { target, stored, lastDoseDate = null } = editorData;
-  if (target.mode === 'details') return null;
-  const scheduleRevisions = listRevisionsAfterSave(editorData, change);
-  if (scheduleRevisions === stored?.treatment.scheduleRevisions) return null;
-  return findShortGap({ scheduleRevisions, stopDate: null }, lastDoseDate, today);
+  const treatment = periods.find(({ id }) => id === target.treatmentId);
+  if (!treatment) return null;
+  const setup = await loadEditorSetup(database, target.mode, treatment, today);
+  return { target, draft, periods, ...setup };
 }
 
 function getTreatmentChanges(
   editorData: EditorData,
-  { treatment, hasDoses }: NonNullable<EditorData['stored']>,
-  { anchorDate, schedule, ...details }: TreatmentFormValues,
+  values: TreatmentFormValues,
 ): Partial<TreatmentValues> {
-  if (editorData.target.mode === 'details') {
-    return { ...details, ...changeStartDate(treatment, details.startDate, hasDoses) };
-  }
-  return {
-    doseTimes: details.doseTimes,
-    reminderEnabled: details.reminderEnabled,
-    scheduleRevisions: listRevisionsAfterSave(editorData, { anchorDate, schedule }),
-  };
+  const { name, kind, dosage, startDate, doseTimes, reminderEnabled } = values;
+  const scheduleRevisions = listRevisionsAfterSave(editorData, values);
+  const details = editorData.target.mode === 'details' && { name, kind, dosage, startDate };
+  return { ...details, doseTimes, reminderEnabled, scheduleRevisions };
 }
 
 async function deleteTreatmentDrafts(database: Database, treatmentId: string): Promise<void> {
@@ -162,7 +139,7 @@ export async function saveEditorValues(
   await database.transaction(async (transaction) => {
     if (stored) {
       const { id } = stored.treatment;
-      await updateTreatment(transaction, id, getTreatmentChanges(editorData, stored, values));
+      await updateTreatment(transaction, id, getTreatmentChanges(editorData, values));
       // The other modes' drafts hold copies of the fields that this save has changed.
       await deleteTreatmentDrafts(transaction, id);
     } else {

@@ -14,10 +14,10 @@ import { useToday } from '@/hooks/use-today';
 import { describeShortGap } from '@/i18n/describe-dose';
 import { formatDay } from '@/i18n/format';
 import {
-  type EditorData,
   findShortGapAfterSave,
   listRevisionsAfterSave,
-} from '@/services/treatments/treatment-editor';
+} from '@/services/treatments/edited-schedule';
+import type { EditorData } from '@/services/treatments/treatment-editor';
 
 const PREVIEW_DATE_COUNT = 6;
 
@@ -30,8 +30,12 @@ export function SchedulePreview({ schedule, editorData }: SchedulePreviewProps):
   const { t } = useTranslation('schedules');
   const today = useToday();
   const { control } = useTreatmentFormContext();
-  const anchorDate = useWatch({ control, name: 'anchorDate' });
-  const scheduleRevisions = listRevisionsAfterSave(editorData, { anchorDate, schedule });
+  const [name, startDate, anchorDate] = useWatch({
+    control,
+    name: ['name', 'startDate', 'anchorDate'],
+  });
+  const values = { name, startDate, anchorDate, schedule };
+  const scheduleRevisions = listRevisionsAfterSave(editorData, values);
   const timeline = { scheduleRevisions, stopDate: null };
   const dueDates = listNextDueDates(
     timeline,
@@ -39,7 +43,7 @@ export function SchedulePreview({ schedule, editorData }: SchedulePreviewProps):
     PREVIEW_DATE_COUNT,
   );
   const endDate = getTreatmentEndDate(timeline);
-  const shortGap = findShortGapAfterSave(editorData, { anchorDate, schedule }, today);
+  const shortGap = findShortGapAfterSave(editorData, values, today);
 
   return (
     <>

@@ -4,17 +4,17 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FieldError } from '@/components/ui/FieldError';
-import { Notice } from '@/components/ui/Notice';
+import { SaveButton } from '@/components/ui/SaveButton';
 import { useSaveTreatment, useTreatmentFormContext } from '@/hooks/treatments/use-treatment-form';
 import { useToday } from '@/hooks/use-today';
 import { describeShortGap } from '@/i18n/describe-dose';
-import { type EditorData, findShortGapAfterSave } from '@/services/treatments/treatment-editor';
+import { findShortGapAfterSave } from '@/services/treatments/edited-schedule';
+import type { EditorData } from '@/services/treatments/treatment-editor';
 
 export function TreatmentFormFooter({ editorData }: { editorData: EditorData }): ReactNode {
-  const { t } = useTranslation(['treatments', 'schedules', 'doses', 'common']);
+  const { t } = useTranslation(['treatments', 'schedules', 'doses']);
   const today = useToday();
   const { control, handleSubmit } = useTreatmentFormContext();
   const { errors } = useFormState({ control });
@@ -35,13 +35,7 @@ export function TreatmentFormFooter({ editorData }: { editorData: EditorData }):
   return (
     <>
       {Object.keys(errors).length > 0 && <FieldError message={t('editor.invalid')} />}
-      {saveMutation.isError && <Notice tone="error" message={t('common:saveError')} />}
-      <Button
-        label={t('common:save')}
-        // The screen stays touchable while it slides away, and a second save would add a copy.
-        loading={saveMutation.isPending || saveMutation.isSuccess}
-        onPress={handleSubmit(submitValues)}
-      />
+      <SaveButton status={saveMutation.status} onPress={handleSubmit(submitValues)} />
       {unconfirmedGap && (
         <ConfirmSheet
           visible
