@@ -1,6 +1,6 @@
 export { type Dose, doseSchema, type DoseValues, getTreatmentTaken } from './dose';
 export { countDoses, type CountedDose, type DoseCounts } from './dose-counts';
-export { findLastDoseDate, findShortGap, isRecentDose, type ShortGap } from './dose-gaps';
+export { findShortGap, isRecentDose, type MedicinePeriod, type ShortGap } from './dose-gaps';
 export { createUnscheduledItem, type DoseItem, getDoseItemKey, listDoseItems } from './dose-items';
 export {
   type DoseSlotMatch,
@@ -29,11 +29,12 @@ export {
   type TreatmentValues,
 } from './treatment';
 export {
-  compareTreatmentDlqi,
-  compareTreatmentSymptoms,
+  compareSymptomSums,
   type DlqiComparison,
   getBaselineRange,
+  getDlqiRanges,
   type SymptomComparison,
+  type SymptomSums,
 } from './treatment-comparison';
 export {
   DOSAGE_MAX_LENGTH,
@@ -66,4 +67,4 @@ export {
   getTreatmentStatus,
   listTreatmentEvents,
 } from './treatment-period';
-export { findSuccessor, getDefaultRestart } from './treatment-restart';
+export { findSuccessor, getDefaultRestart, isSameMedicine } from './treatment-restart';

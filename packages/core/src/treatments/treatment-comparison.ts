@@ -1,18 +1,25 @@
-import { addDays, type DateRange, getTrailingRange, isDateInRange } from '../dates';
+import { addDays, type DateRange, getTrailingRange } from '../dates';
 import type { DlqiResponse } from '../dlqi';
-import {
-  comparePeriods,
-  extractSeries,
-  type PeriodComparison,
-  type SymptomEntry,
-} from '../statistics';
+import { calculateSkinScore, calculateSymptomScore, type SymptomRatings } from '../entries';
+import { createPeriodMean, type PeriodComparison } from '../statistics';
 
 const BASELINE_DAY_COUNT = 56;
 
-const COMPARED_SERIES_NAMES = ['symptomScore', 'skinScore', 'jointPain'] as const;
+/** Each score is linear, so the score of summed ratings is the sum of the daily scores. */
+const COMPARED_SERIES = [
+  { seriesName: 'symptomScore', getSum: calculateSymptomScore },
+  { seriesName: 'skinScore', getSum: calculateSkinScore },
+  { seriesName: 'jointPain', getSum: (sums: SymptomRatings): number => sums.jointPain },
+] as const;
+
+/** The sum of each symptom's ratings over the `dayCount` entries in `range`. */
+export interface SymptomSums extends SymptomRatings {
+  range: DateRange;
+  dayCount: number;
+}
 
 export interface SymptomComparison extends PeriodComparison {
-  seriesName: (typeof COMPARED_SERIES_NAMES)[number];
+  seriesName: (typeof COMPARED_SERIES)[number]['seriesName'];
 }
 
 export interface DlqiComparison {
@@ -25,28 +32,19 @@ export function getBaselineRange(period: DateRange): DateRange {
   return getTrailingRange(addDays(period.startDate, -1), BASELINE_DAY_COUNT);
 }
 
-/** Compares the baseline with `period`. Empty when either has too few logged days. */
-export function compareTreatmentSymptoms(
-  entries: readonly SymptomEntry[],
-  period: DateRange,
-): SymptomComparison[] {
-  const baselineRange = getBaselineRange(period);
-  return COMPARED_SERIES_NAMES.flatMap((seriesName) => {
-    const comparison = comparePeriods(extractSeries(entries, seriesName), baselineRange, period);
-    return comparison ? [{ ...comparison, seriesName }] : [];
+/** Empty when either period has too few logged days. */
+export function compareSymptomSums(before: SymptomSums, since: SymptomSums): SymptomComparison[] {
+  return COMPARED_SERIES.flatMap(({ seriesName, getSum }) => {
+    const earlier = createPeriodMean(before.range, getSum(before), before.dayCount);
+    const later = createPeriodMean(since.range, getSum(since), since.dayCount);
+    return earlier && later ? [{ seriesName, earlier, later }] : [];
   });
 }
 
-/**
- * Pairs the last response of the baseline with the last one of `period`. A response on the start
- * date is a baseline, because it describes the past week. `responses` are oldest first.
- */
-export function compareTreatmentDlqi(
-  responses: readonly DlqiResponse[],
-  period: DateRange,
-): DlqiComparison | null {
-  const baselineRange = { ...getBaselineRange(period), endDate: period.startDate };
-  const earlier = responses.findLast(({ date }) => isDateInRange(date, baselineRange));
-  const later = responses.findLast(({ date }) => date > period.startDate && date <= period.endDate);
-  return earlier && later ? { earlier, later } : null;
+/** A response on the start date is a baseline, because it describes the past week. */
+export function getDlqiRanges(period: DateRange): Record<keyof DlqiComparison, DateRange> {
+  return {
+    earlier: { ...getBaselineRange(period), endDate: period.startDate },
+    later: { ...period, startDate: addDays(period.startDate, 1) },
+  };
 }

@@ -1,10 +1,17 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
 import type { CountedDose, Dose, DoseValues } from '@psolace/core/treatments';
-import { and, between, desc, eq, gte, lte, ne, or, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
+import { selectJsonRows } from '@/db/json-rows';
 import { createRecordFields } from '@/db/record-fields';
 import { doses } from '@/db/schema/treatments';
+
+type CountedDoseTuple = [LocalDate, Dose['dueDate'], Dose['slotIndex'], Dose['status']];
+
+function buildRangeCondition({ startDate, endDate }: DateRange): SQL | undefined {
+  return or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate));
+}
 
 /**
  * Returns the doses whose `date` or `dueDate` is in `range`, oldest first. Without `treatmentId`,
@@ -12,7 +19,7 @@ import { doses } from '@/db/schema/treatments';
  */
 export async function listDoses(
   database: Database,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
   treatmentId?: string,
 ): Promise<Dose[]> {
   return database
@@ -20,7 +27,7 @@ export async function listDoses(
     .from(doses)
     .where(
       and(
-        or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate)),
+        buildRangeCondition(range),
         treatmentId === undefined ? undefined : eq(doses.treatmentId, treatmentId),
       ),
     )
@@ -47,28 +54,24 @@ export async function listLatestDoses(
     .limit(maxCount);
 }
 
-/** Reads all records of one treatment as one JSON value, which avoids mapping thousands of rows. */
+/** Returns one treatment's doses whose `date` or `dueDate` is in `range`, or all without one. */
 export async function listCountedDoses(
   database: Database,
   treatmentId: string,
+  range?: DateRange,
 ): Promise<CountedDose[]> {
-  const tuple = sql`json_array(${doses.date}, ${doses.dueDate}, ${doses.slotIndex}, ${doses.status})`;
-  const [result] = await database
-    .select({ json: sql<string>`json_group_array(${tuple})` })
-    .from(doses)
-    .where(eq(doses.treatmentId, treatmentId));
-  const tuples = JSON.parse(result?.json ?? '[]') as [
-    LocalDate,
-    Dose['dueDate'],
-    Dose['slotIndex'],
-    Dose['status'],
-  ][];
-  return tuples.map((row) => ({
+  const condition = and(eq(doses.treatmentId, treatmentId), range && buildRangeCondition(range));
+  const tuples = await selectJsonRows<CountedDoseTuple>(
+    database,
+    database.select().from(doses).where(condition).as('records'),
+    sql`json_array(date, due_date, slot_index, status)`,
+  );
+  return tuples.map((tuple) => ({
     treatmentId,
-    date: row[0],
-    dueDate: row[1],
-    slotIndex: row[2],
-    status: row[3],
+    date: tuple[0],
+    dueDate: tuple[1],
+    slotIndex: tuple[2],
+    status: tuple[3],
   }));
 }
 

@@ -2,7 +2,7 @@ import type { DoseItem, Treatment, TreatmentStop } from '@psolace/core/treatment
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { updateTreatment } from '@/db/repositories/treatments';
+import { findTreatment, updateTreatment } from '@/db/repositories/treatments';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
 import { useToday } from '@/hooks/use-today';
@@ -10,10 +10,27 @@ import { navigateBack } from '@/services/navigation';
 import { deleteTreatmentAndDrafts } from '@/services/treatments/treatment-editor';
 import {
   listLatestDoseItems,
+  loadSideEffectHistory,
   loadTreatmentReport,
+  type SideEffectHistory,
   type TreatmentReport,
 } from '@/services/treatments/treatment-report';
 import { showSnackbar } from '@/store/snackbar';
+
+export function useTreatment(treatmentId: string): UseQueryResult<Treatment | null> {
+  return useDiaryQuery(['treatment', treatmentId], (database) =>
+    findTreatment(database, treatmentId),
+  );
+}
+
+export function useSideEffectHistory(
+  treatmentId: string,
+): UseQueryResult<SideEffectHistory | null> {
+  const today = useToday();
+  return useDiaryQuery(['sideEffectHistory', treatmentId, today], (database) =>
+    loadSideEffectHistory(database, treatmentId, today),
+  );
+}
 
 export function useTreatmentReport(treatmentId: string): UseQueryResult<TreatmentReport | null> {
   const today = useToday();

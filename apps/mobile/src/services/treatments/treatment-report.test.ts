@@ -1,12 +1,17 @@
 import { getTrailingRange, listDatesInRange } from '@psolace/core/dates';
-import { buildDailyEntry } from '@psolace/core/testing/entries';
+import { buildDlqiResponse } from '@psolace/core/testing/dlqi';
+import {
+  buildDailyEntries,
+  buildDailyEntry,
+  buildSymptomRatings,
+} from '@psolace/core/testing/entries';
 import { buildDose, buildTreatment } from '@psolace/core/testing/treatments';
 import type { Treatment } from '@psolace/core/treatments';
 import { sqliteEngine } from '@test/sqlite-engine';
 import { openTestDatabase } from '@test/test-diary';
 
 import type { Database } from '@/db/database';
-import { dailyEntries, doses, treatments } from '@/db/schema';
+import { dailyEntries, dlqiResponses, doses, treatments } from '@/db/schema';
 
 import { listLatestDoseItems, loadTreatmentReport } from './treatment-report';
 
@@ -40,7 +45,39 @@ describe('loadTreatmentReport', () => {
       buildTreatment({ stopDate: '2027-01-07', stopReason: 'other' }),
     );
 
-    expect(history?.sideEffectNotes).toEqual([{ date: '2027-01-05', text: 'Stinging' }]);
+    expect(history?.recentSideEffectNotes).toEqual([{ date: '2027-01-05', text: 'Stinging' }]);
+  });
+
+  it('compares the logged days before and since the start', async () => {
+    await database
+      .insert(dailyEntries)
+      .values(
+        buildDailyEntries('2026-12-21', 20, (index) => buildSymptomRatings(index < 12 ? 6 : 2)),
+      );
+
+    const history = await loadHistory(buildTreatment({ startDate: '2027-01-02' }));
+
+    expect(history?.symptomComparisons[0]).toMatchObject({
+      earlier: { mean: 6, dayCount: 12 },
+      later: { mean: 2, dayCount: 8 },
+    });
+  });
+
+  it('compares the last DLQI up to the start with the last one since', async () => {
+    const dates = ['2027-01-02', '2027-01-04', '2027-01-05', '2027-01-08'];
+    await database.insert(dlqiResponses).values(dates.map((date) => buildDlqiResponse({ date })));
+
+    expect((await loadHistory(buildTreatment()))?.dlqiComparison).toMatchObject({
+      earlier: { date: '2027-01-04' },
+      later: { date: '2027-01-08' },
+    });
+  });
+
+  it('has no DLQI comparison when the last earlier response predates the baseline', async () => {
+    const dates = ['2026-10-01', '2027-01-08'];
+    await database.insert(dlqiResponses).values(dates.map((date) => buildDlqiResponse({ date })));
+
+    expect((await loadHistory(buildTreatment()))?.dlqiComparison).toBeNull();
   });
 
   it('has no history before the start date', async () => {
@@ -48,7 +85,7 @@ describe('loadTreatmentReport', () => {
   });
 });
 
-describe('a year of daily doses', () => {
+describe('a year of daily doses and side effects', () => {
   const range = getTrailingRange('2027-01-07', 365);
   const treatment = buildTreatment({ startDate: range.startDate });
 
@@ -57,12 +94,21 @@ describe('a year of daily doses', () => {
     await database
       .insert(doses)
       .values(listDatesInRange(range).map((date) => buildDose(treatment, { date })));
+    await database
+      .insert(dailyEntries)
+      .values(buildDailyEntries(range.startDate, 365, () => ({ sideEffects: 'Stinging' })));
   });
 
   it('is counted in full', async () => {
     const report = await loadTreatmentReport(database, treatment.id, TODAY);
 
     expect(report?.history?.doseCounts).toMatchObject({ takenCount: 365, notRecordedCount: 1 });
+  });
+
+  it('has each day with a side effect counted', async () => {
+    const report = await loadTreatmentReport(database, treatment.id, TODAY);
+
+    expect(report?.history?.sideEffectDayCount).toBe(365);
   });
 
   it('is reported without a query of more than five rows', async () => {

@@ -1,7 +1,11 @@
-import { countDaysInRange, getEarlierDate, type LocalDate } from '@psolace/core/dates';
 import {
-  compareTreatmentDlqi,
-  compareTreatmentSymptoms,
+  countDaysInRange,
+  type DateRange,
+  getEarlierDate,
+  type LocalDate,
+} from '@psolace/core/dates';
+import {
+  compareSymptomSums,
   countDoses,
   type DlqiComparison,
   type DoseCounts,
@@ -9,6 +13,7 @@ import {
   findNextUnrecordedDate,
   findSuccessor,
   getBaselineRange,
+  getDlqiRanges,
   getTreatmentPeriod,
   listDoseItems,
   type SymptomComparison,
@@ -16,7 +21,6 @@ import {
 } from '@psolace/core/treatments';
 
 import type { Database } from '@/db/database';
-import { listDlqiResponses } from '@/db/repositories/dlqi';
 import {
   findLastTakenDose,
   listCountedDoses,
@@ -24,12 +28,17 @@ import {
   listDosesDueFrom,
   listLatestDoses,
 } from '@/db/repositories/doses';
-import { listSymptomEntries } from '@/db/repositories/entry-series';
-import { listSideEffectNotes, type SideEffectNote } from '@/db/repositories/side-effects';
-import { listTreatments } from '@/db/repositories/treatments';
+import {
+  countSideEffectNotes,
+  listSideEffectNotes,
+  type SideEffectNote,
+} from '@/db/repositories/side-effects';
+import { findLastDlqiResponse, sumSymptoms } from '@/db/repositories/treatment-results';
+import { findTreatment, listTreatments } from '@/db/repositories/treatments';
 import { refreshActiveRun } from '@/services/programs/program-runs';
 
 const RECENT_DOSE_COUNT = 4;
+const RECENT_SIDE_EFFECT_COUNT = 3;
 
 export interface TreatmentHistory {
   /** The number of days that `doseCounts` covers. */
@@ -39,7 +48,9 @@ export interface TreatmentHistory {
   recentDoseItems: DoseItem[];
   hasOlderDoseItems: boolean;
   lastTakenDate: LocalDate | null;
-  sideEffectNotes: SideEffectNote[];
+  sideEffectDayCount: number;
+  /** Newest first. */
+  recentSideEffectNotes: SideEffectNote[];
   symptomComparisons: SymptomComparison[];
   dlqiComparison: DlqiComparison | null;
 }
@@ -54,6 +65,28 @@ export interface TreatmentReport {
   history: TreatmentHistory | null;
 }
 
+export interface SideEffectHistory {
+  treatment: Treatment;
+  /** Newest first. */
+  notes: SideEffectNote[];
+}
+
+function getElapsedPeriod(treatment: Treatment, today: LocalDate): DateRange | null {
+  return getTreatmentPeriod(treatment, { startDate: treatment.startDate, endDate: today });
+}
+
+/** Returns null for an unknown `treatmentId`. */
+export async function loadSideEffectHistory(
+  database: Database,
+  treatmentId: string,
+  today: LocalDate,
+): Promise<SideEffectHistory | null> {
+  const treatment = await findTreatment(database, treatmentId);
+  if (treatment === null) return null;
+  const period = getElapsedPeriod(treatment, today);
+  return { treatment, notes: period ? await listSideEffectNotes(database, period) : [] };
+}
+
 /** Returns the last `maxCount` rows of the dose history, newest first. */
 export async function listLatestDoseItems(
   database: Database,
@@ -61,7 +94,7 @@ export async function listLatestDoseItems(
   today: LocalDate,
   maxCount: number,
 ): Promise<DoseItem[]> {
-  const period = getTreatmentPeriod(treatment, { startDate: treatment.startDate, endDate: today });
+  const period = getElapsedPeriod(treatment, today);
   if (period === null) return [];
 
   const latestDoses = await listLatestDoses(database, treatment.id, period.endDate, maxCount);
@@ -70,17 +103,24 @@ export async function listLatestDoseItems(
   return listDoseItems(treatment, doses, range).slice(-maxCount).reverse();
 }
 
+async function loadDlqiComparison(
+  database: Database,
+  period: DateRange,
+): Promise<DlqiComparison | null> {
+  const ranges = getDlqiRanges(period);
+  const earlier = await findLastDlqiResponse(database, ranges.earlier);
+  const later = earlier && (await findLastDlqiResponse(database, ranges.later));
+  return earlier && later && { earlier, later };
+}
+
 async function loadTreatmentHistory(
   database: Database,
   treatment: Treatment,
   today: LocalDate,
 ): Promise<TreatmentHistory | null> {
-  const period = getTreatmentPeriod(treatment, { startDate: treatment.startDate, endDate: today });
+  const period = getElapsedPeriod(treatment, today);
   if (period === null) return null;
 
-  const comparedRange = { ...getBaselineRange(period), endDate: period.endDate };
-  const entries = await listSymptomEntries(database, comparedRange);
-  const responses = await listDlqiResponses(database, comparedRange);
   const { anchorDate } = treatment.scheduleRevisions[0];
   const doses = await listCountedDoses(database, treatment.id);
   const firstCountedDate = doses.reduce(
@@ -95,9 +135,13 @@ async function loadTreatmentHistory(
     recentDoseItems: doseItems.slice(0, RECENT_DOSE_COUNT),
     hasOlderDoseItems: doseItems.length > RECENT_DOSE_COUNT,
     lastTakenDate: lastTakenDose?.date ?? null,
-    sideEffectNotes: await listSideEffectNotes(database, period),
-    symptomComparisons: compareTreatmentSymptoms(entries, period),
-    dlqiComparison: compareTreatmentDlqi(responses, period),
+    sideEffectDayCount: await countSideEffectNotes(database, period),
+    recentSideEffectNotes: await listSideEffectNotes(database, period, RECENT_SIDE_EFFECT_COUNT),
+    symptomComparisons: compareSymptomSums(
+      await sumSymptoms(database, getBaselineRange(period)),
+      await sumSymptoms(database, period),
+    ),
+    dlqiComparison: await loadDlqiComparison(database, period),
   };
 }
 

@@ -6,31 +6,30 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import type { SideEffectNote } from '@/db/repositories/side-effects';
+import type { TreatmentHistory } from '@/services/treatments/treatment-report';
 
 import { SideEffectRow } from './SideEffectRow';
 
-const RECENT_NOTE_COUNT = 3;
-
 interface SideEffectsSectionProps {
   treatmentId: string;
-  notes: SideEffectNote[];
+  history: TreatmentHistory;
 }
 
-export function SideEffectsSection({ treatmentId, notes }: SideEffectsSectionProps): ReactNode {
+export function SideEffectsSection({ treatmentId, history }: SideEffectsSectionProps): ReactNode {
   const { t } = useTranslation('treatments');
+  const { sideEffectDayCount, recentSideEffectNotes } = history;
   return (
     <Section title={t('sideEffects.title')}>
       <ListCard>
         <ListRow
           icon="chatbox-ellipses-outline"
-          title={t('sideEffects.dayCount', { count: notes.length })}
-          subtitle={t(notes.length === 0 ? 'sideEffects.noneHint' : 'sideEffects.source')}
+          title={t('sideEffects.dayCount', { count: sideEffectDayCount })}
+          subtitle={t(sideEffectDayCount === 0 ? 'sideEffects.noneHint' : 'sideEffects.source')}
         />
-        {notes.slice(0, RECENT_NOTE_COUNT).map((note) => (
+        {recentSideEffectNotes.map((note) => (
           <SideEffectRow key={note.date} note={note} />
         ))}
-        {notes.length > RECENT_NOTE_COUNT && (
+        {sideEffectDayCount > recentSideEffectNotes.length && (
           <Button
             compact
             variant="text"

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@psolace/core/dates';
+import { getLaterDate, type LocalDate } from '@psolace/core/dates';
 import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
 import { STOP_REASONS, type Treatment, treatmentStopSchema } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
@@ -36,7 +36,9 @@ export function StopTreatmentSheet({
     stopDate: today,
     stopNote: null,
   });
-  const stopDate = useController({ control, name: 'stopDate' });
+  const dateField = useController({ control, name: 'stopDate' }).field;
+  // A dose logged while the sheet is hidden can move `minDate` past the chosen date.
+  const stopDate = getLaterDate(dateField.value, minDate);
   const stopReason = useController({ control, name: 'stopReason' });
   const stopMutation = useStopTreatment(treatment, onClose);
 
@@ -51,7 +53,7 @@ export function StopTreatmentSheet({
           <Button
             label={t('stop.confirm')}
             loading={stopMutation.isPending}
-            onPress={handleSubmit((stop) => stopMutation.mutate(stop))}
+            onPress={handleSubmit((stop) => stopMutation.mutate({ ...stop, stopDate }))}
           />
         </>
       }
@@ -67,10 +69,10 @@ export function StopTreatmentSheet({
       <DateField
         label={t('stop.date')}
         hint={t('stop.message')}
-        value={stopDate.field.value}
+        value={stopDate}
         minDate={minDate}
         maxDate={today}
-        onChange={stopDate.field.onChange}
+        onChange={dateField.onChange}
       />
       <FormTextField
         control={control}

@@ -55,7 +55,7 @@ export function TreatmentPage({ report }: { report: TreatmentReport }): ReactNod
               startDate={treatment.startDate}
             />
           </Section>
-          <SideEffectsSection treatmentId={treatment.id} notes={history.sideEffectNotes} />
+          <SideEffectsSection treatmentId={treatment.id} history={history} />
         </>
       )}
       {treatment.scheduleRevisions.length > 1 && <ScheduleHistorySection treatment={treatment} />}

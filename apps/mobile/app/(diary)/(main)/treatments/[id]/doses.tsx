@@ -1,14 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DoseHistoryPage } from '@/components/treatments/page/DoseHistoryPage';
-import { TreatmentReportLoader } from '@/components/treatments/page/TreatmentReportLoader';
+import { TreatmentQueryScreen } from '@/components/treatments/page/TreatmentQueryScreen';
+import { useTreatment } from '@/hooks/treatments/use-treatment-report';
 
 export default function DoseHistoryScreen(): ReactNode {
   const { t } = useTranslation('doses');
+  const query = useTreatment(String(useLocalSearchParams().id));
   return (
-    <TreatmentReportLoader title={t('history.showAll')} skeletonHeights={[70, 70, 70, 70]}>
-      {({ treatment }) => <DoseHistoryPage treatment={treatment} />}
-    </TreatmentReportLoader>
+    <TreatmentQueryScreen
+      title={t('history.showAll')}
+      query={query}
+      skeletonHeights={[70, 70, 70, 70]}
+    >
+      {(treatment) => <DoseHistoryPage treatment={treatment} />}
+    </TreatmentQueryScreen>
   );
 }

@@ -1,27 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryList } from '@/components/treatments/page/HistoryList';
 import { SideEffectRow } from '@/components/treatments/page/SideEffectRow';
-import { TreatmentReportLoader } from '@/components/treatments/page/TreatmentReportLoader';
+import { TreatmentQueryScreen } from '@/components/treatments/page/TreatmentQueryScreen';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useSideEffectHistory } from '@/hooks/treatments/use-treatment-report';
 
 export default function SideEffectsScreen(): ReactNode {
   const { t } = useTranslation('treatments');
+  const query = useSideEffectHistory(String(useLocalSearchParams().id));
   const title = t('sideEffects.title');
 
   return (
-    <TreatmentReportLoader title={title} skeletonHeights={[70, 70, 70, 70]}>
-      {({ treatment, history }) => (
+    <TreatmentQueryScreen title={title} query={query} skeletonHeights={[70, 70, 70, 70]}>
+      {({ treatment, notes }) => (
         <Screen eyebrow={treatment.name} title={title} scrollable={false}>
           <HistoryList
-            data={history?.sideEffectNotes}
+            data={notes}
             keyExtractor={(note) => note.date}
             renderRow={(note) => <SideEffectRow note={note} />}
             ListFooterComponent={
-              history?.sideEffectNotes.length ? (
+              notes.length > 0 ? (
                 <AppText variant="caption" color="textSecondary">
                   {t('sideEffects.source')}
                 </AppText>
@@ -37,6 +40,6 @@ export default function SideEffectsScreen(): ReactNode {
           />
         </Screen>
       )}
-    </TreatmentReportLoader>
+    </TreatmentQueryScreen>
   );
 }

@@ -1,26 +1,27 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useTreatmentReport } from '@/hooks/treatments/use-treatment-report';
-import type { TreatmentReport } from '@/services/treatments/treatment-report';
 
-interface TreatmentReportLoaderProps {
-  /** The title of the loading and error states. */
+interface TreatmentQueryScreenProps<Data> {
   title: string;
+  /** Its data is null for an unknown treatment. */
+  query: UseQueryResult<Data | null>;
   skeletonHeights: readonly number[];
-  children: (report: TreatmentReport) => ReactNode;
+  /** Renders the loaded state as a screen of its own. */
+  children: (data: Data) => ReactNode;
 }
 
-/** Loads the report of the treatment that the route's `id` names. */
-export function TreatmentReportLoader({
+/** The loading, error and not-found states of a screen about one treatment. */
+export function TreatmentQueryScreen<Data>({
   title,
+  query,
   skeletonHeights,
   children,
-}: TreatmentReportLoaderProps): ReactNode {
-  const query = useTreatmentReport(String(useLocalSearchParams().id));
+}: TreatmentQueryScreenProps<Data>): ReactNode {
   const isFocused = useIsFocused();
   if (query.isSuccess && query.data) return children(query.data);
   // The page of a deleted treatment is still visible, without focus, during its exit transition.
