@@ -1,4 +1,3 @@
-import { DIAGNOSES } from '@psolace/core/profile';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +8,8 @@ import {
   type ProfileFormValues,
   type PublicProfileFields,
 } from '@/api/input-schemas';
+import { DiagnosisField } from '@/components/profile/DiagnosisField';
 import { Card } from '@/components/ui/Card';
-import { ChoiceList } from '@/components/ui/ChoiceList';
-import { Column } from '@/components/ui/Column';
-import { FieldLabel } from '@/components/ui/FieldLabel';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 
@@ -21,7 +18,7 @@ interface OwnProfileFieldsProps {
 }
 
 export function OwnProfileFields({ control }: OwnProfileFieldsProps): ReactNode {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation('community');
   const { field: diagnosis } = useController({ control, name: 'diagnosis' });
   const { field: isEmailShown } = useController({ control, name: 'isEmailShown' });
   return (
@@ -36,15 +33,11 @@ export function OwnProfileFields({ control }: OwnProfileFieldsProps): ReactNode 
           autoCapitalize="words"
           returnKeyType="done"
         />
-        <Column gap="sm">
-          <FieldLabel label={t('ownProfile.diagnosis')} />
-          <ChoiceList
-            options={DIAGNOSES.map((value) => ({ value, label: t(`common:diagnoses.${value}`) }))}
-            label={t('ownProfile.diagnosis')}
-            value={diagnosis.value}
-            onChange={diagnosis.onChange}
-          />
-        </Column>
+        <DiagnosisField
+          label={t('ownProfile.diagnosis')}
+          value={diagnosis.value}
+          onChange={diagnosis.onChange}
+        />
         <FormTextField
           control={control}
           name="bio"

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ProfileFormValues } from '@/api/input-schemas';
 import type { OwnProfile } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { Notice } from '@/components/ui/Notice';
 import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -13,6 +15,7 @@ import { Section } from '@/components/ui/Section';
 import { useSaveOwnProfile } from '@/hooks/community/use-own-profile';
 import { useOwnProfileForm } from '@/hooks/community/use-own-profile-form';
 import { useScrollToError } from '@/hooks/use-scroll-to-error';
+import { PROFILE_DRAFT_KEY } from '@/services/community-profile';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
 
@@ -27,7 +30,7 @@ interface OwnProfileFormProps {
 
 export function OwnProfileForm({ profile, draft }: OwnProfileFormProps): ReactNode {
   const { t } = useTranslation('community');
-  const { form, isDraftRestored, discardDraft } = useOwnProfileForm(profile, draft);
+  const { form, storedValues } = useOwnProfileForm(profile, draft);
   const mutation = useSaveOwnProfile();
   const scrollRef = useScrollToError(mutation.error);
   // Fixed at mount, so that the screen does not change its layout while it closes after a save.
@@ -72,11 +75,10 @@ export function OwnProfileForm({ profile, draft }: OwnProfileFormProps): ReactNo
           message={t('ownProfile.hiddenMessage')}
         />
       )}
-      {isDraftRestored && (
-        <Notice
-          message={t('ownProfile.draftRestored')}
-          action={{ label: t('ownProfile.discardDraft'), onPress: discardDraft }}
-        />
+      {draft && (
+        <FormProvider {...form}>
+          <DraftNotice draftKey={PROFILE_DRAFT_KEY} storedValues={storedValues} />
+        </FormProvider>
       )}
       <OwnProfileFields control={form.control} />
       {wasPublished && profile && <UnpublishButton profile={profile} />}

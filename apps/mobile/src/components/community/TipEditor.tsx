@@ -1,20 +1,26 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TIP_MAX_LENGTH } from '@/api/input-schemas';
-import type { TipInput } from '@/api/types';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { CONTROL_HEIGHT } from '@/constants/layout';
-import { useInitialTip, useTipForm } from '@/hooks/community/use-tip-form';
+import {
+  getTipDraftKey,
+  type TipFormData,
+  useTipForm,
+  useTipFormData,
+} from '@/hooks/community/use-tip-form';
 import { useScrollToError } from '@/hooks/use-scroll-to-error';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
@@ -22,11 +28,11 @@ import { showSnackbar } from '@/store/snackbar';
 /** Edits the tip `editedTipId`, or without one writes a new tip. */
 export function TipEditor({ editedTipId }: { editedTipId?: string }): ReactNode {
   const { t } = useTranslation('community');
-  const query = useInitialTip(editedTipId);
+  const query = useTipFormData(editedTipId);
   const mode = editedTipId === undefined ? 'new' : 'edit';
 
   if (query.data === null) return <NotFoundScreen />;
-  if (query.data) return <TipForm mode={mode} initialTip={query.data} editedTipId={editedTipId} />;
+  if (query.data) return <TipForm mode={mode} {...query.data} editedTipId={editedTipId} />;
   return (
     <Screen title={t(`tipForm.${mode}.title`)}>
       <QueryView query={query} skeletonHeights={[240, 120]} />
@@ -34,13 +40,12 @@ export function TipEditor({ editedTipId }: { editedTipId?: string }): ReactNode 
   );
 }
 
-interface TipFormProps {
+interface TipFormProps extends TipFormData {
   mode: 'new' | 'edit';
-  initialTip: TipInput;
   editedTipId: string | undefined;
 }
 
-function TipForm({ mode, initialTip, editedTipId }: TipFormProps): ReactNode {
+function TipForm({ mode, initialTip, publishedTip, editedTipId }: TipFormProps): ReactNode {
   const { t } = useTranslation('community');
   const { form, mutation } = useTipForm(initialTip, editedTipId);
   const scrollRef = useScrollToError(mutation.error);
@@ -67,6 +72,11 @@ function TipForm({ mode, initialTip, editedTipId }: TipFormProps): ReactNode {
       }
     >
       <RequestErrorNotice error={mutation.error} onRetry={submitTip} />
+      {publishedTip && (
+        <FormProvider {...form}>
+          <DraftNotice draftKey={getTipDraftKey(editedTipId)} storedValues={publishedTip} />
+        </FormProvider>
+      )}
       <Card>
         <FormTextField
           control={form.control}

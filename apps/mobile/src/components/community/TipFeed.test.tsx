@@ -137,6 +137,18 @@ describe('failed post', () => {
   });
 });
 
+it('returns to the published text when an unsaved edit is discarded', async () => {
+  await openFeed();
+  await navigateTo(`/community/tips/${TIP.id}`);
+  await enterText('Your tip', NEW_TEXT);
+  await pressControl('Back');
+  await navigateTo(`/community/tips/${TIP.id}`);
+
+  await pressControl('Discard changes');
+
+  expect(screen.getByLabelText('Your tip')).toHaveDisplayValue(TIP.text);
+});
+
 it('opens one editor on a double tap', async () => {
   await openFeed();
   const button = screen.getByRole('button', { name: 'Share what helps you' });

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import {
@@ -8,8 +7,7 @@ import {
   type PublicProfileFields,
 } from '@/api/input-schemas';
 import type { OwnProfile } from '@/api/types';
-import { deleteDraft, findDraft } from '@/db/repositories/key-value';
-import { useDiaryMutation } from '@/hooks/use-diary-mutation';
+import { findDraft } from '@/db/repositories/key-value';
 import { useDiarySnapshot } from '@/hooks/use-diary-query';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useProfile } from '@/hooks/use-profile';
@@ -18,8 +16,7 @@ import { PROFILE_DRAFT_KEY } from '@/services/community-profile';
 
 interface OwnProfileForm {
   form: UseFormReturn<ProfileFormValues, unknown, PublicProfileFields>;
-  isDraftRestored: boolean;
-  discardDraft: () => void;
+  storedValues: ProfileFormValues;
 }
 
 export function useOwnProfileDraft(): UseQueryResult<ProfileFormValues | null> {
@@ -36,7 +33,7 @@ export function useOwnProfileForm(
   const diaryProfile = useProfile();
   const { displayName, diagnosis } = profile ?? diaryProfile;
   const email = profile?.email ?? '';
-  const savedValues = {
+  const storedValues = {
     displayName,
     diagnosis,
     bio: profile?.bio ?? '',
@@ -44,18 +41,7 @@ export function useOwnProfileForm(
     isEmailShown: email !== '',
   };
 
-  const form = useSchemaForm(profileFormSchema, draft ?? savedValues);
+  const form = useSchemaForm(profileFormSchema, draft ?? storedValues);
   useFormDraft(form, PROFILE_DRAFT_KEY);
-  const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
-  const discardMutation = useDiaryMutation((database) => deleteDraft(database, PROFILE_DRAFT_KEY));
-
-  return {
-    form,
-    isDraftRestored,
-    discardDraft() {
-      form.reset(savedValues);
-      discardMutation.mutate();
-      setIsDraftRestored(false);
-    },
-  };
+  return { form, storedValues };
 }

@@ -1,4 +1,9 @@
-import { type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  type UseMutationResult,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { UseFormReturn } from 'react-hook-form';
 
@@ -13,28 +18,41 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { findCachedTip, updateCachedTips } from './tip-cache';
 import { useCommunityMutation } from './use-community-data';
 
-function getDraftKey(editedTipId: string | undefined): string {
+export interface TipFormData {
+  initialTip: TipInput;
+  /** The published tip, when `initialTip` holds unsaved changes to it. */
+  publishedTip?: TipInput;
+}
+
+export function getTipDraftKey(editedTipId: string | undefined): string {
   return `tip:${editedTipId ?? 'new'}`;
 }
 
-/**
- * The data is null when `editedTipId` is in no loaded list. The draft of a new tip includes its
- * id, so that a retry after a restart cannot post it twice.
- */
-export function useInitialTip(editedTipId: string | undefined): UseQueryResult<TipInput | null> {
-  const queryClient = useQueryClient();
-  return useDiarySnapshot(['tip', editedTipId], async (database) => {
-    const draft = await findDraft<TipInput>(database, getDraftKey(editedTipId));
-    if (editedTipId !== undefined) {
-      const tip = findCachedTip(queryClient, editedTipId);
-      return tip ? { id: tip.id, text: draft?.text ?? tip.text } : null;
-    }
-    if (!draft) return { id: randomUUID(), text: '' };
+/** The draft of a new tip includes its id, so that a retry after a restart cannot post it twice. */
+function getNewTip(queryClient: QueryClient, draft: TipInput | null): TipInput {
+  if (!draft) return { id: randomUUID(), text: '' };
 
-    const postedTip = findCachedTip(queryClient, draft.id);
-    if (!postedTip) return draft;
-    // A post that seemed to fail is in the feed. Reusing its id would overwrite it.
-    return { id: randomUUID(), text: postedTip.text === draft.text.trim() ? '' : draft.text };
+  const postedTip = findCachedTip(queryClient, draft.id);
+  if (!postedTip) return draft;
+  // A post that seemed to fail is in the feed. Reusing its id would overwrite it.
+  return { id: randomUUID(), text: postedTip.text === draft.text.trim() ? '' : draft.text };
+}
+
+/** The data is null when `editedTipId` is in no loaded list. */
+export function useTipFormData(
+  editedTipId: string | undefined,
+): UseQueryResult<TipFormData | null> {
+  const queryClient = useQueryClient();
+  return useDiarySnapshot(['tip', editedTipId], async (database): Promise<TipFormData | null> => {
+    const draft = await findDraft<TipInput>(database, getTipDraftKey(editedTipId));
+    if (editedTipId === undefined) return { initialTip: getNewTip(queryClient, draft) };
+
+    const tip = findCachedTip(queryClient, editedTipId);
+    if (!tip) return null;
+    const publishedTip = { id: tip.id, text: tip.text };
+    return draft && draft.text !== tip.text
+      ? { initialTip: draft, publishedTip }
+      : { initialTip: publishedTip };
   });
 }
 
@@ -45,14 +63,14 @@ export function useTipForm(
   const { database } = useDiary();
   const queryClient = useQueryClient();
   const form = useSchemaForm(tipFormSchema, initialTip);
-  useFormDraft(form, getDraftKey(editedTipId));
+  useFormDraft(form, getTipDraftKey(editedTipId));
 
   const mutation = useCommunityMutation(async (api, { id, text }: TipInput) => {
     const savedTip = await (editedTipId === undefined
       ? api.sendRequest('post', '/tips', { body: { id, text } })
       : api.sendRequest('put', '/tips/{id}', { path: { id }, body: { text } }));
     updateCachedTips(queryClient, (tips) => tips.map((tip) => (tip.id === id ? savedTip : tip)));
-    await deleteDraft(database, getDraftKey(editedTipId));
+    await deleteDraft(database, getTipDraftKey(editedTipId));
   });
   return { form, mutation };
 }

@@ -89,8 +89,6 @@ export const community = {
     showEmailHint: 'Lets members contact you',
     email: 'Public e-mail address',
     emailHint: 'Every member can see it.',
-    draftRestored: 'These changes are not saved yet, so other members do not see them.',
-    discardDraft: 'Discard changes',
     publish: 'Publish profile',
     agreement: 'By publishing, you agree to the community guidelines.',
     published: 'Welcome! Your profile is published.',
