@@ -1,4 +1,5 @@
 import { addDays, type DateRange } from '../dates';
+import { LIFESTYLE_FIELDS } from '../entries';
 import {
   type FactorSeriesName,
   MIN_CORRELATION_PAIR_COUNT,
@@ -17,15 +18,7 @@ export type LaggedFactor = FactorSelection & { lagDays: number };
 export type ComparisonSelection = LaggedFactor & { symptom: SymptomSeriesName };
 
 /** In order of preference. */
-const DEFAULT_FACTORS = [
-  'stress',
-  'sleepHours',
-  'sleepQuality',
-  'alcoholUnits',
-  'exerciseMinutes',
-  'smoked',
-  'mood',
-] as const;
+const DEFAULT_FACTORS = [...LIFESTYLE_FIELDS, 'mood'] as const;
 
 /** The number of entries in which each factor is answered. */
 export type AnswerCounts = Record<(typeof DEFAULT_FACTORS)[number], number>;

@@ -22,7 +22,6 @@ export {
 export { findFlareEpisodes, type FlareEpisode, listFlareDates } from './flare-episodes';
 export {
   compareFirstAndLastPeriods,
-  comparePeriods,
   COMPARISON_PERIOD_DAYS,
   createPeriodMean,
   getTrend,
@@ -37,6 +36,5 @@ export {
   findValue,
   type Series,
   type SeriesPoint,
-  shiftSeries,
   sliceSeries,
 } from './series';

@@ -41,7 +41,7 @@ function calculatePeriodMean(series: Series, range: DateRange): PeriodMean | nul
 }
 
 /** Returns null when the ranges overlap or either has fewer than `MIN_PERIOD_DAY_COUNT` values. */
-export function comparePeriods(
+function comparePeriods(
   series: Series,
   earlierRange: DateRange,
   laterRange: DateRange,

@@ -1,4 +1,4 @@
-import { addDays, type DateRange, type LocalDate } from '../dates';
+import type { DateRange, LocalDate } from '../dates';
 
 export interface SeriesPoint {
   date: LocalDate;
@@ -37,12 +37,6 @@ export function findAdjacentDates(
     previousDate: series[countPointsBefore(series, date, false) - 1]?.date ?? null,
     nextDate: series[countPointsBefore(series, date, true)]?.date ?? null,
   };
-}
-
-/** Moves each point `dayCount` days later. */
-export function shiftSeries(series: Series, dayCount: number): Series {
-  if (dayCount === 0) return series;
-  return series.map((point) => ({ date: addDays(point.date, dayCount), value: point.value }));
 }
 
 /** Returns the value on `date`; of several, the last. */

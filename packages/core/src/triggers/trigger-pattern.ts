@@ -1,12 +1,11 @@
-export const TRIGGER_FIELDS = [
-  'stress',
-  'sleepHours',
-  'sleepQuality',
-  'alcoholUnits',
-  'exerciseMinutes',
-  'smoked',
-] as const;
+import { type DailyEntry, LIFESTYLE_FIELDS } from '../entries';
+import type { SymptomEntry } from '../statistics';
+
+export const TRIGGER_FIELDS = LIFESTYLE_FIELDS;
 export type TriggerField = (typeof TRIGGER_FIELDS)[number];
+
+/** The entry fields that the search reads. */
+export type TriggerEntry = SymptomEntry & Pick<DailyEntry, TriggerField | 'triggerTags'>;
 
 /** `source` tells the field `stress` from a user's tag of the same name. */
 export type TriggerFactor =

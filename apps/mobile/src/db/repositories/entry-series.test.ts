@@ -19,7 +19,7 @@ async function createDiary(days: Partial<DailyEntry>[]) {
 }
 
 async function readSeries(selection: FactorSelection, days: Partial<DailyEntry>[]) {
-  return getFactorSeries(await createDiary(days), selection, RANGE);
+  return getFactorSeries(await createDiary(days), { ...selection, lagDays: 0 }, RANGE);
 }
 
 describe('listSymptomEntries', () => {
@@ -46,6 +46,19 @@ describe('getFactorSeries', () => {
     const series = await readSeries({ source: 'field', factor: 'stress' }, days);
 
     expect(series).toEqual(buildSeries(RANGE.startDate, [1, 2, 3]));
+  });
+
+  it('moves each value lagDays later, also from before the range', async () => {
+    const database = await createDiary([1, 2, 3].map((stress) => ({ stress })));
+    const range = { startDate: '2027-01-31', endDate: '2027-02-01' };
+
+    const series = await getFactorSeries(
+      database,
+      { source: 'field', factor: 'stress', lagDays: 30 },
+      range,
+    );
+
+    expect(series).toEqual(buildSeries(range.startDate, [1, 2]));
   });
 
   it('distinguishes no from unanswered', async () => {
@@ -95,7 +108,7 @@ describe('getFactorSeries', () => {
 
     const series = await getFactorSeries(
       database,
-      { source: 'field', factor: 'treatmentTaken' },
+      { source: 'field', factor: 'treatmentTaken', lagDays: 0 },
       RANGE,
     );
 

@@ -1,20 +1,34 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
-import type { AnswerCounts, FactorSelection } from '@psolace/core/overview';
-import type { FactorSeriesName, Series, SeriesPoint, SymptomEntry } from '@psolace/core/statistics';
-import { and, between, count, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import {
+  type AnswerCounts,
+  type FactorSelection,
+  getFactorRange,
+  type LaggedFactor,
+} from '@psolace/core/overview';
+import type { FactorSeriesName, Series, SymptomEntry } from '@psolace/core/statistics';
+import {
+  and,
+  between,
+  count,
+  eq,
+  isNotNull,
+  type SQL,
+  sql,
+  type SQLWrapper,
+  type Subquery,
+} from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { selectJsonRows } from '@/db/json-rows';
 import { dailyEntries } from '@/db/schema/entries';
 import { doses } from '@/db/schema/treatments';
 
-type SymptomTuple = [LocalDate, number, number, number, number, number, 0 | 1];
-
-/** A `SeriesPoint` from the `date` and `value` columns of a subquery. */
-const SERIES_POINT_JSON = sql`json_object('date', date, 'value', value)`;
-
 function buildRangeCondition({ startDate, endDate }: DateRange): SQL {
   return between(dailyEntries.date, startDate, endDate);
+}
+
+/** For thousands of numeric rows, one JSON array per column takes half the time of one per row. */
+function aggregateColumn<Value = number>(column: SQLWrapper): SQL<Value[]> {
+  return sql`json_group_array(${column})`.mapWith((json: string) => JSON.parse(json) as Value[]);
 }
 
 /** Returns the symptom columns of the entries in `range`, oldest first. */
@@ -29,19 +43,26 @@ export async function listSymptomEntries(
     .where(buildRangeCondition(range))
     .orderBy(date)
     .as('entries');
-  const tuples = await selectJsonRows<SymptomTuple>(
-    database,
-    rows,
-    sql`json_array(date, redness, scaling, itching, skin_pain, joint_pain, joint_swelling)`,
-  );
-  return tuples.map((tuple) => ({
-    date: tuple[0],
-    redness: tuple[1],
-    scaling: tuple[2],
-    itching: tuple[3],
-    skinPain: tuple[4],
-    jointPain: tuple[5],
-    jointSwelling: tuple[6] === 1,
+  const [columns] = await database
+    .select({
+      dates: aggregateColumn<LocalDate>(rows.date),
+      redness: aggregateColumn(rows.redness),
+      scaling: aggregateColumn(rows.scaling),
+      itching: aggregateColumn(rows.itching),
+      skinPain: aggregateColumn(rows.skinPain),
+      jointPain: aggregateColumn(rows.jointPain),
+      jointSwelling: aggregateColumn(rows.jointSwelling),
+    })
+    .from(rows);
+  if (!columns) return [];
+  return columns.dates.map((entryDate, index) => ({
+    date: entryDate,
+    redness: columns.redness[index] ?? 0,
+    scaling: columns.scaling[index] ?? 0,
+    itching: columns.itching[index] ?? 0,
+    skinPain: columns.skinPain[index] ?? 0,
+    jointPain: columns.jointPain[index] ?? 0,
+    jointSwelling: columns.jointSwelling[index] === 1,
   }));
 }
 
@@ -62,27 +83,25 @@ export async function countAnswers(database: Database, range: DateRange): Promis
   return answerCounts as AnswerCounts;
 }
 
-/** Returns `value` for each entry in `range` where it is not NULL. */
-function getEntrySeries(database: Database, value: SQL, range: DateRange): Promise<Series> {
-  const points = database
+/** Selects `value` for each entry in `range` where it is not NULL. */
+function selectEntryPoints(database: Database, value: SQL, range: DateRange): Subquery {
+  return database
     .select({ date: dailyEntries.date, value: value.as('value') })
     .from(dailyEntries)
     .where(and(buildRangeCondition(range), isNotNull(value)))
     .orderBy(dailyEntries.date)
     .as('points');
-  return selectJsonRows<SeriesPoint>(database, points, SERIES_POINT_JSON);
 }
 
-/** Returns `getTreatmentTaken` for each date in `range` that has a recorded dose. */
-function getTreatmentTakenSeries(database: Database, range: DateRange): Promise<Series> {
-  const points = database
+/** Selects `getTreatmentTaken` for each date in `range` that has a recorded dose. */
+function selectTreatmentTakenPoints(database: Database, range: DateRange): Subquery {
+  return database
     .select({ date: doses.date, value: sql`max(${eq(doses.status, 'taken')})`.as('value') })
     .from(doses)
     .where(between(doses.date, range.startDate, range.endDate))
     .groupBy(doses.date)
     .orderBy(doses.date)
     .as('points');
-  return selectJsonRows<SeriesPoint>(database, points, SERIES_POINT_JSON);
 }
 
 function buildAnswerValue(name: Exclude<FactorSeriesName, 'treatmentTaken'>): SQL {
@@ -104,13 +123,30 @@ function buildTagValue(tag: string): SQL {
   return sql`exists (select 1 from json_each(${dailyEntries.triggerTags}) where atom = ${tag})`;
 }
 
-/** A tag's series is 1 on the days that have the tag and 0 on the other logged days. */
-export function getFactorSeries(
+/** Selects the columns `date` and `value`, oldest first. */
+function selectFactorPoints(
   database: Database,
   { source, factor }: FactorSelection,
   range: DateRange,
+): Subquery {
+  if (source === 'tag') return selectEntryPoints(database, buildTagValue(factor), range);
+  if (factor === 'treatmentTaken') return selectTreatmentTakenPoints(database, range);
+  return selectEntryPoints(database, buildAnswerValue(factor), range);
+}
+
+/**
+ * Returns, for each date in `range`, the value that the factor had `lagDays` earlier. A tag is 1 on
+ * the days that have it and 0 on the other logged days.
+ */
+export async function getFactorSeries(
+  database: Database,
+  selection: LaggedFactor,
+  range: DateRange,
 ): Promise<Series> {
-  if (source === 'tag') return getEntrySeries(database, buildTagValue(factor), range);
-  if (factor === 'treatmentTaken') return getTreatmentTakenSeries(database, range);
-  return getEntrySeries(database, buildAnswerValue(factor), range);
+  const { lagDays } = selection;
+  const shiftedDate = lagDays === 0 ? sql`date` : sql`date(date, ${`+${lagDays} days`})`;
+  const [columns] = await database
+    .select({ dates: aggregateColumn<LocalDate>(shiftedDate), values: aggregateColumn(sql`value`) })
+    .from(selectFactorPoints(database, selection, getFactorRange(range, lagDays)));
+  return columns?.dates.map((date, index) => ({ date, value: columns.values[index] ?? 0 })) ?? [];
 }

@@ -3,12 +3,11 @@ import {
   type ComparisonSelection,
   getDefaultComparison,
   getDefaultPreset,
-  getFactorRange,
   getPresetRange,
   type LaggedFactor,
   type RangePreset,
 } from '@psolace/core/overview';
-import { type Series, shiftSeries, type SymptomEntry } from '@psolace/core/statistics';
+import type { Series, SymptomEntry } from '@psolace/core/statistics';
 import type { Treatment } from '@psolace/core/treatments';
 import { useIsFetching, type UseQueryResult } from '@tanstack/react-query';
 
@@ -70,10 +69,11 @@ export function useFactorSeries<Selection extends LaggedFactor>(
   const { source, factor, lagDays } = selection;
   return useDiaryQuery(
     [CHART_QUERY_KEY, source, factor, lagDays, range],
-    async (database) => {
-      const series = await getFactorSeries(database, selection, getFactorRange(range, lagDays));
-      return { selection, range, series: shiftSeries(series, lagDays) };
-    },
+    async (database) => ({
+      selection,
+      range,
+      series: await getFactorSeries(database, selection, range),
+    }),
     { keepsPreviousData: true },
   );
 }

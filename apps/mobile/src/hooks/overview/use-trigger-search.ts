@@ -1,8 +1,7 @@
 import { getTrailingRange } from '@psolace/core/dates';
-import type { DailyEntry } from '@psolace/core/entries';
+import { type DailyEntry, LIFESTYLE_FIELDS } from '@psolace/core/entries';
 import {
   findTriggerPatterns,
-  TRIGGER_FIELDS,
   TRIGGER_WINDOW_DAYS,
   type TriggerPattern,
 } from '@psolace/core/triggers';
@@ -24,7 +23,7 @@ interface TriggerSearchResult {
 }
 
 function hasFactorAnswer(entry: DailyEntry): boolean {
-  return entry.triggerTags.length > 0 || TRIGGER_FIELDS.some((field) => entry[field] !== null);
+  return entry.triggerTags.length > 0 || LIFESTYLE_FIELDS.some((field) => entry[field] !== null);
 }
 
 /** True once the screen is focused, its charts have loaded, and rendering them has finished. */
