@@ -1,13 +1,45 @@
-import type { Note, NoteValues } from '@psolace/core/notes';
+import {
+  type DiaryNote,
+  filterNotes,
+  listAsciiTerms,
+  type Note,
+  type NoteValues,
+} from '@psolace/core/notes';
 
 import type { Database } from '@/db/database';
 import { deleteDraft, findDraft } from '@/db/repositories/key-value';
-import { deleteNote, findNote, insertNote, updateNote } from '@/db/repositories/notes';
+import {
+  deleteNote,
+  findNote,
+  insertNote,
+  listLatestDiaryNotes,
+  updateNote,
+} from '@/db/repositories/notes';
+
+const CANDIDATE_GROWTH_FACTOR = 8;
 
 export interface NoteFormData {
   /** Null for a new note. */
   note: Note | null;
   draft: NoteValues | null;
+}
+
+/**
+ * Returns the newest `limit` notes and entry notes that match `searchText`, newest first. SQLite
+ * selects candidates, so that few rows are read, and `filterNotes` decides which of them match.
+ */
+export async function searchDiaryNotes(
+  database: Database,
+  searchText: string,
+  limit: number,
+): Promise<DiaryNote[]> {
+  const terms = listAsciiTerms(searchText);
+  for (let candidateLimit = limit; ; candidateLimit *= CANDIDATE_GROWTH_FACTOR) {
+    const candidates = await listLatestDiaryNotes(database, { terms, limit: candidateLimit });
+    const matches = filterNotes(candidates, searchText);
+    const isExhausted = candidates.length < candidateLimit;
+    if (isExhausted || matches.length >= limit) return matches.slice(0, limit);
+  }
 }
 
 export function getNoteDraftKey(note: Note | null): string {

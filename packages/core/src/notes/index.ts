@@ -6,4 +6,4 @@ export {
   type NoteValues,
   noteValuesSchema,
 } from './note';
-export { createNoteSearch, splitAtMatches } from './note-search';
+export { filterNotes, listAsciiTerms, splitAtMatches } from './note-search';

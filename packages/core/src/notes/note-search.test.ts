@@ -1,16 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildNote } from '../../test/notes';
-import { createNoteSearch, splitAtMatches } from './note-search';
+import { filterNotes, listAsciiTerms, splitAtMatches } from './note-search';
 
 function searchTexts(texts: string[], searchText: string): string[] {
-  const searchNotes = createNoteSearch(
-    texts.map((text) => ({ ...buildNote({ text }), source: 'note' })),
-  );
-  return searchNotes(searchText).map((note) => note.text);
+  const notes = texts.map((text) => ({ ...buildNote({ text }), source: 'note' as const }));
+  return filterNotes(notes, searchText).map((note) => note.text);
 }
 
-describe('createNoteSearch', () => {
+describe('filterNotes', () => {
   it('returns every note for blank search text', () => {
     expect(searchTexts(['Elbow', 'Knee'], '  ')).toEqual(['Elbow', 'Knee']);
   });
@@ -39,6 +37,12 @@ describe('createNoteSearch', () => {
     const matchingText = `Urea 10${searchText}`;
 
     expect(searchTexts([matchingText, 'Home'], searchText)).toEqual([matchingText]);
+  });
+});
+
+describe('listAsciiTerms', () => {
+  it('splits the normalized text at every other character', () => {
+    expect(listAsciiTerms('Crème 10% søvn')).toEqual(['creme', '10', 's', 'vn']);
   });
 });
 

@@ -21,20 +21,20 @@ function listSearchWords(searchText: string): string[] {
   return normalizeSearchText(searchText).match(/\S+/g) ?? [];
 }
 
-/**
- * Returns a function that finds the `notes` containing every word of `searchText`, ignoring letter
- * case and accents. The notes are normalized once, by the first search and not on each keystroke.
- */
-export function createNoteSearch(notes: DiaryNote[]): (searchText: string) => DiaryNote[] {
-  let normalizedTexts: string[] | undefined;
+/** Returns the `notes` that contain every word of `searchText`, ignoring letter case and accents. */
+export function filterNotes(notes: DiaryNote[], searchText: string): DiaryNote[] {
+  const words = listSearchWords(searchText);
+  if (words.length === 0) return notes;
 
-  return (searchText) => {
-    const words = listSearchWords(searchText);
-    if (words.length === 0) return notes;
+  return notes.filter((note) => {
+    const normalizedText = normalizeSearchText(note.text);
+    return words.every((word) => normalizedText.includes(word));
+  });
+}
 
-    const texts = (normalizedTexts ??= notes.map((note) => normalizeSearchText(note.text)));
-    return notes.filter((_, index) => words.every((word) => texts[index]?.includes(word)));
-  };
+/** Returns the runs of ASCII letters and digits in the normalized `searchText`. */
+export function listAsciiTerms(searchText: string): string[] {
+  return normalizeSearchText(searchText).match(/[a-z\d]+/g) ?? [];
 }
 
 /** Splits `text` into the words that match a word of `searchText` and the runs between them. */

@@ -7,6 +7,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextBox } from '@/components/ui/TextBox';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
 
+/** Keeps the search within SQLite's limits on pattern length and expression depth. */
+const MAX_LENGTH = 200;
+
 interface NoteSearchBoxProps {
   value: string;
   onChange: (value: string) => void;
@@ -23,6 +26,7 @@ export function NoteSearchBox({ value, onChange }: NoteSearchBoxProps): ReactNod
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
+        maxLength={MAX_LENGTH}
         value={value}
         onChangeText={onChange}
         style={styles.input}

@@ -1,6 +1,6 @@
 import type { DiaryNote } from '@psolace/core/notes';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useRef } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,9 +8,8 @@ import { Column } from '@/components/ui/Column';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SCREEN_PADDING } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/layout';
-import type { NoteList } from '@/hooks/notes/use-note-list';
+import type { NoteList, NoteMatches } from '@/hooks/notes/use-note-list';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { formatDate } from '@/i18n/format';
 
@@ -21,48 +20,54 @@ function isInSameMonth(note: DiaryNote, otherNote: DiaryNote | undefined): boole
   return note.date.slice(0, 7) === otherNote?.date.slice(0, 7);
 }
 
-export function SearchableNotes({ noteList }: { noteList: NoteList }): ReactNode {
+interface SearchableNotesProps {
+  noteList: NoteList;
+  matches: NoteMatches;
+}
+
+export function SearchableNotes({ noteList, matches }: SearchableNotesProps): ReactNode {
   const { t } = useTranslation('notes');
   const listRef = useRef<FlashListRef<DiaryNote>>(null);
-  const { query, searchText, matchCount, visibleNotes } = noteList;
+  const { searchText, notes, isComplete } = matches;
   useAnnouncement(
-    query.isPlaceholderData
-      ? undefined
-      : searchText && t('search.matchCount', { count: matchCount }),
+    searchText &&
+      (isComplete ? t('search.matchCount', { count: notes.length }) : t('search.manyMatches')),
   );
 
-  const changeSearchText = (text: string): void => {
-    noteList.changeSearchText(text);
+  const changeInputText = (text: string): void => {
+    noteList.changeInputText(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
+  // Memoized, so that a keystroke or a change of focus renders no row.
+  const renderNote = useCallback<ListRenderItem<DiaryNote>>(
+    ({ item: note, index }) => (
+      <Column gap="md" style={styles.item}>
+        {!isInSameMonth(note, notes[index - 1]) && (
+          <Section title={formatDate(note.date, 'longMonthYear')} />
+        )}
+        <NoteCard note={note} searchText={searchText} />
+      </Column>
+    ),
+    [notes, searchText],
+  );
+
   return (
     <>
-      <NoteSearchBox value={searchText} onChange={changeSearchText} />
+      <NoteSearchBox value={noteList.inputText} onChange={changeInputText} />
       <FlashList
         ref={listRef}
-        data={visibleNotes}
-        onEndReached={noteList.loadNextPage}
-        onEndReachedThreshold={3}
+        data={notes}
+        onEndReached={noteList.loadOlderNotes}
+        onEndReachedThreshold={1.5}
         keyExtractor={(note) => note.id}
-        renderItem={({ item: note, index }) => (
-          <Column gap="md" style={styles.item}>
-            {!isInSameMonth(note, visibleNotes[index - 1]) && (
-              <Section title={formatDate(note.date, 'longMonthYear')} />
-            )}
-            <NoteCard note={note} searchText={searchText.trim()} />
-          </Column>
-        )}
+        renderItem={renderNote}
         ListEmptyComponent={
-          query.isPlaceholderData ? (
-            <Skeleton heights={[104, 104]} />
-          ) : (
-            <EmptyState
-              icon="search"
-              title={t('search.emptyTitle')}
-              message={t('search.emptyMessage')}
-            />
-          )
+          <EmptyState
+            icon="search"
+            title={t('search.emptyTitle')}
+            message={t('search.emptyMessage')}
+          />
         }
         // Otherwise a new note is inserted above the visible ones, out of view.
         maintainVisibleContentPosition={{ disabled: true }}

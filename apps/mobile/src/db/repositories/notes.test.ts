@@ -5,9 +5,9 @@ import { openTestDatabase } from '@test/test-diary';
 import type { Database } from '@/db/database';
 import { dailyEntries, notes } from '@/db/schema';
 
-import { insertNote, listDiaryNotes } from './notes';
+import { countDiaryNotes, insertNote, listDiaryNotes } from './notes';
 
-describe('listDiaryNotes', () => {
+describe('notes of both sources', () => {
   let database: Database;
 
   beforeEach(async () => {
@@ -28,7 +28,7 @@ describe('listDiaryNotes', () => {
       ]);
   });
 
-  it('merges notes and entry notes by date, then by creation time', async () => {
+  it('lists notes and entry notes by date, then by creation time', async () => {
     expect(await listDiaryNotes(database)).toMatchObject([
       { source: 'note', text: 'Backdated' },
       { source: 'entry', text: 'Saturday' },
@@ -45,6 +45,12 @@ describe('listDiaryNotes', () => {
     });
 
     expect(diaryNotes.map((note) => note.text)).toEqual(['Saturday', 'Morning', 'Evening']);
+  });
+
+  it('counts both sources in the range', async () => {
+    const range = { startDate: '2027-01-01', endDate: '2027-01-02' };
+
+    expect(await countDiaryNotes(database, range)).toBe(4);
   });
 });
 

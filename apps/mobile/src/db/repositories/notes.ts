@@ -1,7 +1,7 @@
 import type { DateRange } from '@psolace/core/dates';
 import type { DiaryNote, Note, NoteValues } from '@psolace/core/notes';
-import { and, asc, between, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/sqlite-core';
+import { and, asc, between, desc, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { type SQLiteColumn, unionAll } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
 import { createRecordFields, getCurrentTimestamp } from '@/db/record-fields';
@@ -10,10 +10,37 @@ import { notes } from '@/db/schema/notes';
 
 const NO_LIMIT = -1;
 
+const NON_ASCII_RANGE = '\u0080-\uffff';
+const COMBINING_MARK_PATTERN = '*[\u0300-\u036f]*';
+
+interface NoteSelection {
+  range?: DateRange;
+  limit?: number;
+  /** From `listAsciiTerms`. Leaves out notes that cannot contain them all, and keeps some others. */
+  terms?: string[];
+}
+
+function buildRangeCondition(column: SQLiteColumn, range?: DateRange): SQL | undefined {
+  return range && between(column, range.startDate, range.endDate);
+}
+
+// SQLite ignores neither accents nor the case of non-ASCII letters. So a non-ASCII character matches
+// any letter, and a text with a combining mark, which can stand between two letters, always matches.
+function buildTermCondition(column: SQLiteColumn, terms: string[]): SQL | undefined {
+  if (terms.length === 0) return undefined;
+  const termConditions = terms.map((term) => {
+    const classes = [...term].map(
+      (letter) => `[${letter}${letter.toUpperCase()}${NON_ASCII_RANGE}]`,
+    );
+    return sql`${column} GLOB ${`*${classes.join('')}*`}`;
+  });
+  return or(and(...termConditions), sql`${column} GLOB ${COMBINING_MARK_PATTERN}`);
+}
+
 async function selectDiaryNotes(
   database: Database,
   sortBy: typeof asc,
-  { range, limit = NO_LIMIT }: { range?: DateRange; limit?: number },
+  { range, limit = NO_LIMIT, terms = [] }: NoteSelection,
 ): Promise<DiaryNote[]> {
   const standaloneNotes = database
     .select({
@@ -24,7 +51,7 @@ async function selectDiaryNotes(
       createdAt: notes.createdAt,
     })
     .from(notes)
-    .where(range && between(notes.date, range.startDate, range.endDate));
+    .where(and(buildRangeCondition(notes.date, range), buildTermCondition(notes.text, terms)));
   const entryNotes = database
     .select({
       id: dailyEntries.id,
@@ -37,7 +64,8 @@ async function selectDiaryNotes(
     .where(
       and(
         isNotNull(dailyEntries.note),
-        range && between(dailyEntries.date, range.startDate, range.endDate),
+        buildRangeCondition(dailyEntries.date, range),
+        buildTermCondition(dailyEntries.note, terms),
       ),
     );
 
@@ -52,18 +80,28 @@ async function selectDiaryNotes(
  * Returns the notes and the daily entries' notes in `range`, or all of them without one, oldest
  * first. An entry's note precedes the other notes of its date.
  */
-export function listDiaryNotes(database: Database, range?: DateRange): Promise<DiaryNote[]> {
-  return selectDiaryNotes(database, asc, { range });
+export function listDiaryNotes(
+  database: Database,
+  range?: DateRange,
+  limit?: number,
+): Promise<DiaryNote[]> {
+  return selectDiaryNotes(database, asc, { range, limit });
 }
 
-/** Returns the newest `limit` notes and entry notes, newest first. */
-export function listLatestDiaryNotes(database: Database, limit: number): Promise<DiaryNote[]> {
-  return selectDiaryNotes(database, desc, { limit });
+/** Returns the notes and entry notes of `selection`, newest first. */
+export function listLatestDiaryNotes(
+  database: Database,
+  selection: NoteSelection,
+): Promise<DiaryNote[]> {
+  return selectDiaryNotes(database, desc, selection);
 }
 
-export async function countDiaryNotes(database: Database): Promise<number> {
-  const entryNoteCount = await database.$count(dailyEntries, isNotNull(dailyEntries.note));
-  return entryNoteCount + (await database.$count(notes));
+export async function countDiaryNotes(database: Database, range?: DateRange): Promise<number> {
+  const entryNoteCount = await database.$count(
+    dailyEntries,
+    and(isNotNull(dailyEntries.note), buildRangeCondition(dailyEntries.date, range)),
+  );
+  return entryNoteCount + (await database.$count(notes, buildRangeCondition(notes.date, range)));
 }
 
 export async function findNote(database: Database, id: string): Promise<Note | null> {

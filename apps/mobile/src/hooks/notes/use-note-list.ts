@@ -1,51 +1,57 @@
-import { createNoteSearch, type DiaryNote } from '@psolace/core/notes';
+import type { DiaryNote } from '@psolace/core/notes';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
-import { countDiaryNotes, listLatestDiaryNotes } from '@/db/repositories/notes';
+import { countDiaryNotes } from '@/db/repositories/notes';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
+import { searchDiaryNotes } from '@/services/notes';
 
-const PAGE_SIZE = 50;
+const INITIAL_LIMIT = 20;
 
-export interface NoteList {
-  query: UseQueryResult<{ totalCount: number }>;
+export interface NoteMatches {
+  /** The trimmed text that `notes` match. It lags behind the search box while a search runs. */
   searchText: string;
-  matchCount: number;
-  /** The loaded pages of the matching notes, newest first. */
-  visibleNotes: DiaryNote[];
-  changeSearchText: (searchText: string) => void;
-  loadNextPage: () => void;
+  /** Newest first. */
+  notes: DiaryNote[];
+  /** False when older matches may follow. */
+  isComplete: boolean;
 }
 
-/** Reads notes and entry notes a page at a time. Only a search reads all of them. */
+export interface NoteList {
+  query: UseQueryResult<NoteMatches>;
+  inputText: string;
+  changeInputText: (inputText: string) => void;
+  loadOlderNotes: () => void;
+}
+
+/** Reads the newest matching notes and entry notes, and twice as many at each `loadOlderNotes`. */
 export function useNoteList(): NoteList {
-  const [searchText, setSearchText] = useState('');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const rowLimit = searchText.trim() === '' ? visibleCount : null;
+  const [inputText, setInputText] = useState('');
+  const [limit, setLimit] = useState(INITIAL_LIMIT);
+  const searchText = inputText.trim();
 
   const query = useDiaryQuery(
-    ['diaryNotes', rowLimit],
+    ['diaryNotes', searchText, limit],
     async (database) => {
-      const totalCount = await countDiaryNotes(database);
-      return { totalCount, notes: await listLatestDiaryNotes(database, rowLimit ?? totalCount) };
+      const notes = await searchDiaryNotes(database, searchText, limit);
+      return { searchText, notes, isComplete: notes.length < limit };
     },
     { keepsPreviousData: true },
   );
-  const searchNotes = useMemo(() => createNoteSearch(query.data?.notes ?? []), [query.data]);
-  const matches = useMemo(() => searchNotes(searchText), [searchNotes, searchText]);
-  const visibleNotes = useMemo(() => matches.slice(0, visibleCount), [matches, visibleCount]);
 
   return {
     query,
-    searchText,
-    matchCount: matches.length,
-    visibleNotes,
-    changeSearchText(text) {
-      setSearchText(text);
-      setVisibleCount(PAGE_SIZE);
+    inputText,
+    changeInputText(text) {
+      setInputText(text);
+      setLimit(INITIAL_LIMIT);
     },
-    loadNextPage() {
-      if (visibleNotes.length === visibleCount) setVisibleCount(visibleCount + PAGE_SIZE);
+    loadOlderNotes() {
+      if (query.data?.isComplete === false && !query.isPlaceholderData) setLimit(2 * limit);
     },
   };
+}
+
+export function useNoteCount(): number | undefined {
+  return useDiaryQuery(['diaryNoteCount'], (database) => countDiaryNotes(database)).data;
 }

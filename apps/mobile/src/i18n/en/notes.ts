@@ -15,6 +15,7 @@ export const notes = {
     clear: 'Clear search',
     matchCount_one: '{{count}} note found',
     matchCount_other: '{{count}} notes found',
+    manyMatches: 'Many notes found',
     emptyTitle: 'No notes found',
     emptyMessage: 'Try fewer or shorter words.',
   },

@@ -7,33 +7,33 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useNoteList } from '@/hooks/notes/use-note-list';
+import { useNoteCount, useNoteList } from '@/hooks/notes/use-note-list';
 import { formatNumber } from '@/i18n/format';
 
 export default function NotesScreen(): ReactNode {
   const { t } = useTranslation('notes');
   const noteList = useNoteList();
+  const count = useNoteCount();
   const { query } = noteList;
   const addAction = {
     icon: 'add',
     label: t('add'),
     onPress: () => {
       // A search would hide the new note.
-      noteList.changeSearchText('');
+      noteList.changeInputText('');
       router.navigate('/notes/new');
     },
   } as const;
 
-  if (query.isSuccess && query.data.totalCount > 0) {
-    const count = query.data.totalCount;
+  if (query.isSuccess && (query.data.notes.length > 0 || query.data.searchText !== '')) {
     return (
       <Screen
-        eyebrow={t('count', { count, formattedCount: formatNumber(count) })}
+        eyebrow={count ? t('count', { count, formattedCount: formatNumber(count) }) : undefined}
         title={t('title')}
         scrollable={false}
         footer={<Button {...addAction} />}
       >
-        <SearchableNotes noteList={noteList} />
+        <SearchableNotes noteList={noteList} matches={query.data} />
       </Screen>
     );
   }
