@@ -4,8 +4,10 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { BodyOutline } from '@/components/photos/BodyOutline';
+import type { Database } from '@/db/database';
 
-import { flushUpdates } from './render-app';
+import { pressControl } from './interactions';
+import { flushUpdates, launchDiary } from './render-app';
 
 export async function tapFigure({ side, x, y }: BodyPosition): Promise<void> {
   const width: number = screen.UNSAFE_getAllByType(BodyOutline)[0]!.props.width;
@@ -16,4 +18,16 @@ export async function tapFigure({ side, x, y }: BodyPosition): Promise<void> {
     ]),
   );
   await flushUpdates();
+}
+
+export async function openCameraForNewPoint(): Promise<Database> {
+  const database = await launchDiary({ href: '/photos' });
+  await tapFigure({ side: 'front', x: 0.74, y: 0.36 });
+  await pressControl('Add photo');
+  return database;
+}
+
+export async function acceptAndSavePhoto(): Promise<void> {
+  await pressControl('Use photo');
+  await pressControl('Save photo');
 }

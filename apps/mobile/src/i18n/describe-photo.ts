@@ -1,8 +1,9 @@
-import { type LocalDate, toLocalTime } from '@psolace/core/dates';
+import type { LocalDate } from '@psolace/core/dates';
 import {
   type BodyPoint,
   type BodySite,
   type CaptureTime,
+  getCaptureClockTime,
   getDateInterval,
 } from '@psolace/core/photos';
 
@@ -21,12 +22,16 @@ export function describeBodyPoint({ label }: Pick<BodyPoint, 'label'>): string {
   return label ?? i18n.t('photos:unnamedSpot');
 }
 
-export function formatPhotoTime({ takenAt }: CaptureTime): string {
-  return formatTime(toLocalTime(new Date(takenAt)));
+/** Returns null when the time in the device's time zone would contradict the photo's date. */
+export function formatPhotoTime(photo: CaptureTime): string | null {
+  const time = getCaptureClockTime(photo);
+  return time && formatTime(time);
 }
 
 export function formatPhotoDateTime(photo: CaptureTime): string {
-  return `${formatDate(photo.date, 'dayMonthYear')}, ${formatPhotoTime(photo)}`;
+  return [formatDate(photo.date, 'dayMonthYear'), formatPhotoTime(photo)]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function describeSkinScore(skinScore: number | null): string {

@@ -1,4 +1,7 @@
+import dayjs from 'dayjs';
+
 import {
+  countDaysBetween,
   type LocalDate,
   localDateSchema,
   type LocalTime,
@@ -30,17 +33,29 @@ export function getCaptureTime(exifDateTime: string | null, now: Date): CaptureT
 }
 
 /**
+ * Returns the device's clock time at `takenAt`, or null when that time belongs to another date than
+ * `date`, as it can after a change of time zone. The zone of the capture is not stored.
+ */
+export function getCaptureClockTime({ takenAt, date }: CaptureTime): LocalTime | null {
+  const instant = new Date(takenAt);
+  return toLocalDate(instant) === date ? toLocalTime(instant) : null;
+}
+
+/**
  * Applies an edited `date` and `time`, or returns null when they are after `now`. Unedited values
- * keep `current`, whose seconds order the photos of one minute.
+ * keep `current`, whose seconds order the photos of one minute. A null `time` keeps the time of day.
  */
 export function editCaptureTime(
   current: CaptureTime,
-  { date, time }: { date: LocalDate; time: LocalTime },
+  { date, time }: { date: LocalDate; time: LocalTime | null },
   now: Date,
 ): CaptureTime | null {
-  if (date === current.date && time === toLocalTime(new Date(current.takenAt))) {
+  if (date === current.date && time === getCaptureClockTime(current)) {
     return { takenAt: current.takenAt, date };
   }
-  const instant = toInstant(date, time);
+  const dayCount = countDaysBetween(current.date, date);
+  const instant = time
+    ? toInstant(date, time)
+    : dayjs(current.takenAt).add(dayCount, 'day').toDate();
   return instant > now ? null : { takenAt: instant.toISOString(), date };
 }

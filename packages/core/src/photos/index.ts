@@ -19,7 +19,12 @@ export {
   isPairedSite,
   LATERALITIES,
 } from './body-sites';
-export { type CaptureTime, editCaptureTime, getCaptureTime } from './capture-time';
+export {
+  type CaptureTime,
+  editCaptureTime,
+  getCaptureClockTime,
+  getCaptureTime,
+} from './capture-time';
 export {
   type CropCorner,
   type CropOffset,

@@ -5,7 +5,7 @@ import { photoSchema } from './photo';
 
 export const photoFormSchema = z.object({
   date: localDateSchema,
-  time: localTimeSchema,
+  time: localTimeSchema.nullable(),
   caption: photoSchema.shape.caption,
 });
 export type PhotoFormValues = z.infer<typeof photoFormSchema>;

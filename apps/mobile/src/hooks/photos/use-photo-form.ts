@@ -1,6 +1,6 @@
-import { toLocalTime } from '@psolace/core/dates';
 import {
   editCaptureTime,
+  getCaptureClockTime,
   type PhotoDetails,
   photoFormSchema,
   type PhotoFormValues,
@@ -21,7 +21,7 @@ export function usePhotoForm(initialDetails: PhotoDetails): PhotoForm {
   const { t } = useTranslation('photos');
   const { control, formState, handleSubmit, setError } = useSchemaForm(photoFormSchema, {
     date: initialDetails.date,
-    time: toLocalTime(new Date(initialDetails.takenAt)),
+    time: getCaptureClockTime(initialDetails),
     caption: initialDetails.caption,
   });
 

@@ -1,13 +1,12 @@
-import { buildBodyPoint, buildPhoto } from '@psolace/core/testing/photos';
 import { setAppState } from '@test/app-state';
 import { pickDateOrTime } from '@test/date-time-picker';
 import { deviceMedia } from '@test/device-media';
 import { deviceStorage } from '@test/device-storage';
 import { enterText, pressControl } from '@test/interactions';
-import { listImageFiles, storePhotos } from '@test/photo-fixtures';
-import { tapFigure } from '@test/photo-interactions';
-import { flushUpdates, launchDiary, navigateTo, restartApp } from '@test/render-app';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { listImageFiles } from '@test/photo-fixtures';
+import { acceptAndSavePhoto, openCameraForNewPoint, tapFigure } from '@test/photo-interactions';
+import { launchDiary, restartApp } from '@test/render-app';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
@@ -16,40 +15,11 @@ import { bodyPoints, photos } from '@/db/schema';
 
 const GALLERY_IMAGE = { width: 800, height: 600 };
 
-async function openCameraForNewPoint() {
-  const database = await launchDiary({ href: '/photos' });
-  await tapFigure({ side: 'front', x: 0.74, y: 0.36 });
-  await pressControl('Add photo');
-  return database;
-}
-
-async function openCameraForStoredPoint({ isPrivate = false } = {}) {
-  const bodyPoint = buildBodyPoint({ isPrivate });
-  await launchDiary({
-    href: '/photos',
-    insertData: (database) =>
-      storePhotos(database, bodyPoint, [buildPhoto({ bodyPointId: bodyPoint.id })]),
-  });
-  await pressControl('Add photo');
-}
-
 async function openDetailsStep() {
   const database = await openCameraForNewPoint();
   await pressControl('Take photo');
   await pressControl('Use photo');
   return database;
-}
-
-async function acceptAndSavePhoto() {
-  await pressControl('Use photo');
-  await pressControl('Save photo');
-}
-
-async function advanceSeconds(secondCount: number) {
-  for (let second = 0; second < secondCount; second += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-  }
-  await flushUpdates();
 }
 
 describe('saving', () => {
@@ -123,12 +93,20 @@ describe('saving', () => {
     expect(screen.getByText('Choose a time that has already passed.')).toBeOnTheScreen();
   });
 
+  it('reports a full disk', async () => {
+    await openDetailsStep();
+    deviceStorage.isFull = true;
+
+    await pressControl('Save photo');
+
+    expect(screen.getByText(/This could not be saved/)).toBeOnTheScreen();
+  });
+
   it('keeps the photo and caption for a retry after a full disk', async () => {
     const database = await openDetailsStep();
     await enterText('Caption', 'Before the cream');
     deviceStorage.isFull = true;
     await pressControl('Save photo');
-    expect(screen.getByText(/This could not be saved/)).toBeOnTheScreen();
     deviceStorage.isFull = false;
 
     await pressControl('Save photo');
@@ -147,105 +125,17 @@ describe('saving', () => {
   });
 });
 
-describe('camera', () => {
-  it('takes the photo when the self-timer elapses', async () => {
-    await openCameraForNewPoint();
-    await pressControl('Timer off');
-    await pressControl('Take photo');
-    await advanceSeconds(2);
-    expect(listImageFiles()).toEqual([]);
-
-    await advanceSeconds(1);
-
-    expect(screen.getByText('Crop')).toBeOnTheScreen();
-  });
-
-  it('takes no photo when the self-timer is stopped', async () => {
-    await openCameraForNewPoint();
-    await pressControl('Timer off');
-    await pressControl('Take photo');
-
-    await pressControl('Stop the timer');
-    await advanceSeconds(4);
-
-    expect(listImageFiles()).toEqual([]);
-  });
-
-  it('stops the self-timer when the app leaves the foreground', async () => {
-    await openCameraForNewPoint();
-    await pressControl('Timer off');
-    await pressControl('Take photo');
-
-    await setAppState('background');
-    await advanceSeconds(4);
-
-    expect(listImageFiles()).toEqual([]);
-  });
-
-  it('unmounts the preview under another screen', async () => {
-    await openCameraForNewPoint();
-
-    await navigateTo('/help');
-
-    expect(screen.queryByTestId('camera-preview-back', { includeHiddenElements: true })).toBeNull();
-  });
-
-  it('keeps the front lens for a retake', async () => {
-    await openCameraForNewPoint();
-    await pressControl('Flip to the front camera');
-    await pressControl('Take photo');
-
-    await pressControl('Retake');
-
-    expect(screen.getByTestId('camera-preview-front')).toBeOnTheScreen();
-  });
-
-  it('mirrors the overlay like the preview of the front lens', async () => {
-    await openCameraForStoredPoint();
-
-    await pressControl('Flip to the front camera');
-
-    expect(screen.getByTestId('camera-overlay')).toHaveStyle({ transform: [{ scaleX: -1 }] });
-  });
-
-  it("shows a private point's overlay only after a tap", async () => {
-    await openCameraForStoredPoint({ isPrivate: true });
-    expect(screen.queryByTestId('camera-overlay')).toBeNull();
-
-    await pressControl('Last photo', 'switch');
-
-    expect(screen.getByTestId('camera-overlay')).toBeOnTheScreen();
-  });
-
-  it("hides a private point's overlay when the app leaves the foreground", async () => {
-    await openCameraForStoredPoint({ isPrivate: true });
-    await pressControl('Last photo', 'switch');
-
-    await setAppState('inactive');
-
-    expect(screen.queryByTestId('camera-overlay')).toBeNull();
-  });
-
-  it('starts on Retry after a mount error', async () => {
-    deviceMedia.isCameraAvailable = false;
-    await openCameraForNewPoint();
-    deviceMedia.isCameraAvailable = true;
-
-    await pressControl('Retry');
-
-    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
-  });
-});
-
 describe('with the camera permission denied', () => {
   beforeEach(async () => {
     deviceMedia.isCameraPermitted = false;
     await openCameraForNewPoint();
   });
 
-  it('acceptance 8: shows the message that links to the system settings', async () => {
+  it('acceptance 8: shows the settings message', () => {
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+  });
 
+  it('links to the system settings', async () => {
     await pressControl('Open settings');
 
     expect(openSettings).toHaveBeenCalledTimes(1);

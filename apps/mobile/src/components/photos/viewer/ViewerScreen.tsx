@@ -41,7 +41,7 @@ export function ViewerScreen({
     <>
       <DarkScreen
         navigation="close"
-        eyebrow={`${formatPhotoTime(photo)} · ${positionText}`}
+        eyebrow={[formatPhotoTime(photo), positionText].filter(Boolean).join(' · ')}
         title={formatDate(photo.date, 'dayMonthYear')}
         headerAction={
           <Row>
