@@ -1,7 +1,7 @@
 import type { DateRange } from '@psolace/core/dates';
 import { calculateSkinScore } from '@psolace/core/entries';
 import type { BodyPoint, Photo, PhotoDetails } from '@psolace/core/photos';
-import { between, desc, eq } from 'drizzle-orm';
+import { between, desc, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { getCurrentTimestamp } from '@/db/record-fields';
@@ -21,17 +21,23 @@ export interface ScoredPhoto extends Photo {
 // SQLite treats a negative LIMIT as no limit.
 const NO_LIMIT = -1;
 
-/** Returns the photos dated in `range`, oldest first. */
-export async function listPhotos(
-  database: Database,
-  range: DateRange,
-): Promise<PhotoWithBodyPoint[]> {
+async function selectPhotos(database: Database, condition: SQL): Promise<PhotoWithBodyPoint[]> {
   return database
     .select({ photo: photos, bodyPoint: bodyPoints })
     .from(photos)
     .innerJoin(bodyPoints, eq(photos.bodyPointId, bodyPoints.id))
-    .where(between(photos.date, range.startDate, range.endDate))
+    .where(condition)
     .orderBy(photos.date, photos.takenAt);
+}
+
+/** Returns the photos dated in `range`, oldest first. */
+export function listPhotos(database: Database, range: DateRange): Promise<PhotoWithBodyPoint[]> {
+  return selectPhotos(database, between(photos.date, range.startDate, range.endDate));
+}
+
+/** Returns the stored photos among `ids`, oldest first. */
+export function listPhotosByIds(database: Database, ids: string[]): Promise<PhotoWithBodyPoint[]> {
+  return selectPhotos(database, inArray(photos.id, ids));
 }
 
 /** Returns the photos of one body point, newest first. */
@@ -62,6 +68,11 @@ export async function findLatestPhoto(database: Database): Promise<PhotoWithBody
     .orderBy(desc(photos.date), desc(photos.takenAt))
     .limit(1);
   return row ?? null;
+}
+
+export async function listPhotoFileUris(database: Database): Promise<string[]> {
+  const rows = await database.select({ fileUri: photos.fileUri }).from(photos);
+  return rows.map((row) => row.fileUri);
 }
 
 /** Inserts `photo`, and `bodyPoint` with it when this is the point's first photo. */

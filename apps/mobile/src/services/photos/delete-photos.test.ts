@@ -9,8 +9,7 @@ import {
 import { sqliteEngine } from '@test/sqlite-engine';
 
 import type { FileSystem } from '@/adapters/file-system';
-import { listPhotoFileUris } from '@/db/repositories/photo-files';
-import { deletePhotoRow } from '@/db/repositories/photos';
+import { deletePhotoRow, listPhotoFileUris } from '@/db/repositories/photos';
 
 import { deleteBodyPoint, deleteOrphanFiles, deletePhoto } from './delete-photos';
 import { getPhotoUri } from './photo-paths';

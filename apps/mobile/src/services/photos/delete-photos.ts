@@ -1,8 +1,7 @@
 import type { Photo } from '@psolace/core/photos';
 
 import { deleteBodyPointRow } from '@/db/repositories/body-points';
-import { listPhotoFileUris } from '@/db/repositories/photo-files';
-import { deletePhotoRow, listBodyPointPhotos } from '@/db/repositories/photos';
+import { deletePhotoRow, listBodyPointPhotos, listPhotoFileUris } from '@/db/repositories/photos';
 
 import { photoFileMutex } from './photo-file-mutex';
 import {
