@@ -1,5 +1,5 @@
 import type { DlqiResult } from '@psolace/core/dlqi';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,7 +10,11 @@ import { DlqiScoreCard } from './DlqiScoreCard';
 import { DlqiSubscales } from './DlqiSubscales';
 
 /** The latest result and the history, or an introduction before the first result. */
-export function DlqiResults({ history }: { history: DlqiResult[] }): ReactNode {
+export const DlqiResults = memo(function DlqiResults({
+  history,
+}: {
+  history: DlqiResult[];
+}): ReactNode {
   const { t } = useTranslation('dlqi');
   const [latestResult] = history;
   if (!latestResult) return <DlqiIntro />;
@@ -24,4 +28,4 @@ export function DlqiResults({ history }: { history: DlqiResult[] }): ReactNode {
       </AppText>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { BodyPoint } from '@psolace/core/photos';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useOnScreenHidden } from './use-on-screen-hidden';
 
@@ -13,5 +13,6 @@ export function usePhotoCover(bodyPoint: BodyPoint, isInitiallyRevealed = false)
   const [isRevealed, setIsRevealed] = useState(isInitiallyRevealed);
   useOnScreenHidden(useCallback(() => setIsRevealed(false), []));
 
-  return { isCovered: bodyPoint.isPrivate && !isRevealed, revealPhotos: () => setIsRevealed(true) };
+  const isCovered = bodyPoint.isPrivate && !isRevealed;
+  return useMemo(() => ({ isCovered, revealPhotos: () => setIsRevealed(true) }), [isCovered]);
 }

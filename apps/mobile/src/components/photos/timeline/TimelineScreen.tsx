@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Screen, SCREEN_PADDING } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
+import type { ScoredPhoto } from '@/db/repositories/photos';
 import type { Timeline } from '@/hooks/photos/use-body-points';
 import { usePhotoCover } from '@/hooks/photos/use-photo-cover';
 import { describeBodyPoint } from '@/i18n/describe-photo';
@@ -23,6 +24,11 @@ export function TimelineScreen({ bodyPoint, photos }: Timeline): ReactNode {
   const [openSheet, setOpenSheet] = useState<'edit' | 'delete'>();
   const cover = usePhotoCover(bodyPoint);
   const closeSheet = (): void => setOpenSheet(undefined);
+  // Memoized, so that a sheet or a change of focus renders no row.
+  const renderPhoto = useCallback<ListRenderItem<ScoredPhoto>>(
+    ({ item }) => <TimelineRow photo={item} cover={cover} />,
+    [cover],
+  );
 
   return (
     <Screen
@@ -55,7 +61,7 @@ export function TimelineScreen({ bodyPoint, photos }: Timeline): ReactNode {
         <FlashList
           data={photos}
           keyExtractor={(photo) => photo.id}
-          renderItem={({ item }) => <TimelineRow photo={item} cover={cover} />}
+          renderItem={renderPhoto}
           // A new photo is inserted at the top, where it must be visible.
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={bodyPoint.isPrivate ? CoverNotice : null}
