@@ -1,3 +1,4 @@
+import type { DailyEntry } from '../src/entries';
 import {
   buildDoctorSummary,
   type DoctorSummary,
@@ -9,11 +10,17 @@ import { buildProfile } from './profile';
 
 export const SUMMARY_RANGE = { startDate: '2026-11-15', endDate: '2027-01-09' };
 
-export function buildSummaryRecords(overrides: Partial<SummaryRecords> = {}): SummaryRecords {
+/** Whole entries, which supply the findings too. */
+export type RecordOverrides = Partial<Omit<SummaryRecords, 'entries'>> & { entries?: DailyEntry[] };
+
+export function buildSummaryRecords(overrides: RecordOverrides = {}): SummaryRecords {
   return {
     range: SUMMARY_RANGE,
     entries: [],
+    findings: overrides.entries ?? [],
+    answerTotals: {},
     notes: [],
+    noteCount: overrides.notes?.length ?? 0,
     dlqiResponses: [],
     photos: [],
     doses: [],
@@ -26,7 +33,7 @@ export function buildSummaryRecords(overrides: Partial<SummaryRecords> = {}): Su
 
 /** Builds the summary as of the last day of `SUMMARY_RANGE`. */
 export function buildSummary(
-  records: Partial<SummaryRecords> = {},
+  records: RecordOverrides = {},
   options: Partial<SummaryOptions> = {},
 ): DoctorSummary {
   return buildDoctorSummary(

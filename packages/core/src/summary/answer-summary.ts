@@ -1,29 +1,34 @@
-import type { DailyEntry } from '../entries';
-import type { AnswerSeriesName } from '../statistics';
+import { JOINT_QUESTIONS } from '../programs';
+import { LIFESTYLE_SERIES_NAMES, WELLBEING_SERIES_NAMES } from '../statistics';
 
-type ScalarAnswerName = Exclude<AnswerSeriesName, 'highImpactSites'>;
+export const SUMMARY_ANSWER_NAMES = [
+  ...JOINT_QUESTIONS,
+  ...WELLBEING_SERIES_NAMES,
+  ...LIFESTYLE_SERIES_NAMES,
+  'nailChanges',
+] as const;
+type AnswerName = (typeof SUMMARY_ANSWER_NAMES)[number];
 
-export interface AnswerSummary<Name extends ScalarAnswerName> {
-  name: Name;
+interface AnswerTotal {
   answeredDayCount: number;
   /** For a yes/no question, the number of days with yes. */
   sum: number;
+}
+
+export type AnswerTotals = Partial<Record<AnswerName, AnswerTotal>>;
+
+export interface AnswerSummary<Name extends AnswerName> extends AnswerTotal {
+  name: Name;
   mean: number;
 }
 
 /** Returns a summary of each of `names` that was answered at least once. */
-export function summarizeAnswers<Name extends ScalarAnswerName>(
-  entries: DailyEntry[],
+export function summarizeAnswers<Name extends AnswerName>(
+  totals: AnswerTotals,
   names: readonly Name[],
 ): AnswerSummary<Name>[] {
   return names.flatMap((name) => {
-    let answeredDayCount = 0;
-    let sum = 0;
-    for (const entry of entries) {
-      if (entry[name] === null) continue;
-      answeredDayCount += 1;
-      sum += Number(entry[name]);
-    }
+    const { answeredDayCount = 0, sum = 0 } = totals[name] ?? {};
     return answeredDayCount === 0
       ? []
       : { name, answeredDayCount, sum, mean: sum / answeredDayCount };

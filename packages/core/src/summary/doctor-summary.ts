@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '../dates';
+import { type DateRange, isDateInRange, type LocalDate } from '../dates';
 import { countNotRelevantAnswers, type DlqiResponse } from '../dlqi';
 import type { DiaryNote } from '../notes';
 import type { Diagnosis, Profile } from '../profile';
@@ -40,7 +40,9 @@ export interface DoctorSummary {
   /** The first and the latest response. */
   dlqiAnswers: DlqiResponse[];
   photoGroups: PhotoGroup[];
+  /** The first of `noteCount` notes. */
   notes: DiaryNote[];
+  noteCount: number;
 }
 
 function getPatternSection({ source, factor }: TriggerPattern): SummarySection {
@@ -63,7 +65,7 @@ export function buildDoctorSummary(
   profile: Profile,
   today: LocalDate,
 ): DoctorSummary {
-  const { range, entries, dlqiResponses } = records;
+  const { range, entries, answerTotals, dlqiResponses } = records;
   const sections = new Set(options.sections);
   return {
     patient: {
@@ -74,21 +76,26 @@ export function buildDoctorSummary(
     range,
     loggedDayCount: entries.length,
     topics: options.topics.filter((topic) => topic !== null),
-    symptoms: summarizeSymptoms(entries, range),
+    symptoms: summarizeSymptoms(records),
     treatments: summarizeTreatments(records, today),
-    sideEffects: listSideEffects(entries),
+    sideEffects: listSideEffects(records.findings),
     programs: summarizePrograms(records, today),
-    jointAnswers: summarizeAnswers(entries, JOINT_QUESTIONS),
-    wellbeing: sections.has('mood') ? summarizeAnswers(entries, WELLBEING_SERIES_NAMES) : [],
-    lifestyle: sections.has('lifestyle') ? summarizeAnswers(entries, LIFESTYLE_SERIES_NAMES) : [],
+    jointAnswers: summarizeAnswers(answerTotals, JOINT_QUESTIONS),
+    wellbeing: sections.has('mood') ? summarizeAnswers(answerTotals, WELLBEING_SERIES_NAMES) : [],
+    lifestyle: sections.has('lifestyle')
+      ? summarizeAnswers(answerTotals, LIFESTYLE_SERIES_NAMES)
+      : [],
     triggerPatterns: records.triggerPatterns.filter((pattern) =>
       sections.has(getPatternSection(pattern)),
     ),
     dlqiScores: dlqiResponses.map(toDlqiScore),
     dlqiAnswers: sections.has('dlqiAnswers') ? selectFirstAndLast(dlqiResponses) : [],
     photoGroups: groupPhotosByBodyPoint(
-      records.photos.filter(({ photo }) => options.photoIds.includes(photo.id)),
+      records.photos.filter(
+        ({ photo }) => options.photoIds.includes(photo.id) && isDateInRange(photo.date, range),
+      ),
     ),
     notes: sections.has('notes') ? records.notes : [],
+    noteCount: sections.has('notes') ? records.noteCount : 0,
   };
 }

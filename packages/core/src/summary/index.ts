@@ -1,3 +1,4 @@
+export { type AnswerTotals, SUMMARY_ANSWER_NAMES } from './answer-summary';
 export { buildDoctorSummary, type DoctorSummary, selectFirstAndLast } from './doctor-summary';
 export { getPageLayout, type PageLayout } from './page-layout';
 export { groupPhotosByBodyPoint, type PhotoGroup } from './photo-groups';
@@ -14,6 +15,6 @@ export {
   togglePhotoChoice,
   TOPIC_MAX_LENGTH,
 } from './summary-options';
-export { hasSummaryRecords, type SummaryRecords } from './summary-records';
+export type { EntryFindings, SummaryRecords } from './summary-records';
 export type { SymptomStatistics, SymptomSummary } from './symptom-summary';
 export type { SideEffect, TreatmentSummary } from './treatment-summary';

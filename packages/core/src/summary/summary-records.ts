@@ -1,33 +1,38 @@
-import { type DateRange, isDateInRange, type LocalDate } from '../dates';
+import type { DateRange, LocalDate } from '../dates';
 import type { DlqiResponse } from '../dlqi';
 import type { DailyEntry } from '../entries';
 import type { DiaryNote } from '../notes';
 import type { BodyPoint, Photo } from '../photos';
 import type { ProgramRun } from '../programs';
-import type { Dose, Treatment } from '../treatments';
+import type { SymptomEntry } from '../statistics';
+import type { CountedDose, Treatment } from '../treatments';
 import type { TriggerPattern } from '../triggers';
+import type { AnswerTotals } from './answer-summary';
+
+/** The fields that most entries leave empty. */
+export type EntryFindings = Pick<
+  DailyEntry,
+  'date' | 'swollenJoints' | 'bodySurfaceAreaPercent' | 'highImpactSites' | 'sideEffects'
+>;
 
 /** Unless stated otherwise, each list holds the records of `range`, oldest first. */
 export interface SummaryRecords {
   range: DateRange;
-  entries: DailyEntry[];
+  entries: SymptomEntry[];
+  /** May omit an entry without findings. */
+  findings: EntryFindings[];
+  answerTotals: AnswerTotals;
+  /** The first of the `noteCount` notes in `range`. */
   notes: DiaryNote[];
+  noteCount: number;
   dlqiResponses: DlqiResponse[];
+  /** The chosen photos, of any date. */
   photos: { photo: Photo; bodyPoint: BodyPoint }[];
-  /** The doses whose `date` or `dueDate` is in `range`. */
-  doses: Dose[];
+  /** The doses whose `date` or `dueDate` is in `range`, in any order. */
+  doses: CountedDose[];
   /** All treatments. */
   treatments: Treatment[];
-  /** All runs, newest first, with all their logged dates: adherence covers a whole run. */
+  /** Newest first, with all their logged dates: adherence covers a whole run. */
   programRuns: (ProgramRun & { entryDates: LocalDate[] })[];
-  /** The patterns in `entries`. */
   triggerPatterns: TriggerPattern[];
-}
-
-export function hasSummaryRecords(records: SummaryRecords): boolean {
-  const { range, entries, notes, dlqiResponses, photos, doses } = records;
-  return (
-    [entries, notes, dlqiResponses, photos].some((list) => list.length > 0) ||
-    doses.some((dose) => isDateInRange(dose.date, range))
-  );
 }

@@ -1,18 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildDailyEntries, buildSymptomRatings } from '../../test/entries';
-import { SUMMARY_RANGE } from '../../test/summary';
+import { buildSummaryRecords } from '../../test/summary';
 import type { DailyEntry } from '../entries';
 import { summarizeSymptoms } from './symptom-summary';
 
 function summarizeDays(days: Partial<DailyEntry>[]) {
   const entries = buildDailyEntries('2026-11-15', days.length, (dayIndex) => days[dayIndex]!);
-  return summarizeSymptoms(entries, SUMMARY_RANGE)!;
+  return summarizeSymptoms(buildSummaryRecords({ entries }))!;
 }
 
 describe('summarizeSymptoms', () => {
   it('returns null without entries', () => {
-    expect(summarizeSymptoms([], SUMMARY_RANGE)).toBeNull();
+    expect(summarizeSymptoms(buildSummaryRecords())).toBeNull();
   });
 
   it('averages a symptom over the logged days only', () => {

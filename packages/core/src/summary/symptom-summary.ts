@@ -1,7 +1,6 @@
 import type { DateRange, LocalDate } from '../dates';
 import {
   calculateSymptomScore,
-  type DailyEntry,
   getFlareReason,
   type HighImpactSite,
   type JointId,
@@ -19,7 +18,9 @@ import {
   type PeriodComparison,
   type Series,
   type SeriesPoint,
+  type SymptomEntry,
 } from '../statistics';
+import type { EntryFindings, SummaryRecords } from './summary-records';
 
 export interface SymptomStatistics {
   name: Symptom | 'symptomScore';
@@ -53,7 +54,7 @@ export interface SymptomSummary {
 
 /** One pass without a series: over ten years, building the series is most of the summary's cost. */
 function calculateStatistics(
-  entries: DailyEntry[],
+  entries: SymptomEntry[],
   name: SymptomStatistics['name'],
   range: DateRange,
 ): SymptomStatistics {
@@ -71,8 +72,8 @@ function calculateStatistics(
   return { name, mean: sum / entries.length, peak, comparison };
 }
 
-function summarizeSites(entries: DailyEntry[]): SiteSummary | null {
-  const answeredEntries = entries.filter((entry) => entry.highImpactSites !== null);
+function summarizeSites(findings: EntryFindings[]): SiteSummary | null {
+  const answeredEntries = findings.filter((entry) => entry.highImpactSites !== null);
   const latestEntry = answeredEntries.at(-1);
   const currentSites = latestEntry?.highImpactSites;
   if (!currentSites) return null;
@@ -83,11 +84,15 @@ function summarizeSites(entries: DailyEntry[]): SiteSummary | null {
 }
 
 /** Returns null without entries. */
-export function summarizeSymptoms(entries: DailyEntry[], range: DateRange): SymptomSummary | null {
+export function summarizeSymptoms({
+  range,
+  entries,
+  findings,
+  answerTotals,
+}: SummaryRecords): SymptomSummary | null {
   if (entries.length === 0) return null;
 
   const flareEntries = entries.filter((entry) => getFlareReason(entry) !== null);
-  const swellingEntries = flareEntries.filter((entry) => entry.jointSwelling);
   return {
     score: calculateStatistics(entries, 'symptomScore', range),
     ratings: SYMPTOMS.map((name) => calculateStatistics(entries, name, range)),
@@ -95,10 +100,12 @@ export function summarizeSymptoms(entries: DailyEntry[], range: DateRange): Symp
     jointPainSeries: extractSeries(entries, 'jointPain'),
     flareDates: flareEntries.map(({ date }) => date),
     flareEpisodes: findFlareEpisodes(flareEntries),
-    swellingDayCount: swellingEntries.length,
-    swollenJoints: countOccurrences(swellingEntries.flatMap((entry) => entry.swollenJoints)),
-    nailChangeDayCount: entries.filter((entry) => entry.nailChanges).length,
-    bodySurfaceArea: extractSeries(entries, 'bodySurfaceAreaPercent'),
-    highImpactSites: summarizeSites(entries),
+    swellingDayCount: flareEntries.filter((entry) => entry.jointSwelling).length,
+    swollenJoints: countOccurrences(findings.flatMap(({ swollenJoints }) => swollenJoints)),
+    nailChangeDayCount: answerTotals.nailChanges?.sum ?? 0,
+    bodySurfaceArea: findings.flatMap(({ date, bodySurfaceAreaPercent: value }) =>
+      value === null ? [] : { date, value },
+    ),
+    highImpactSites: summarizeSites(findings),
   };
 }

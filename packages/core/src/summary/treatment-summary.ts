@@ -1,5 +1,4 @@
 import { type DateRange, isDateInRange, type LocalDate } from '../dates';
-import type { DailyEntry } from '../entries';
 import {
   countDoses,
   type DoseCounts,
@@ -9,7 +8,7 @@ import {
   type Schedule,
   type Treatment,
 } from '../treatments';
-import type { SummaryRecords } from './summary-records';
+import type { EntryFindings, SummaryRecords } from './summary-records';
 
 /** The range runs from the first day with this text to the last. */
 export interface SideEffect extends DateRange {
@@ -28,10 +27,10 @@ export interface TreatmentSummary {
   sideEffects: SideEffect[];
 }
 
-/** Groups the side effects of `entries` (oldest first) by text, ignoring letter case. */
-export function listSideEffects(entries: DailyEntry[]): SideEffect[] {
+/** Groups the side effects of `findings` (oldest first) by text, ignoring letter case. */
+export function listSideEffects(findings: EntryFindings[]): SideEffect[] {
   const sideEffects = new Map<string, SideEffect>();
-  for (const { date, sideEffects: text } of entries) {
+  for (const { date, sideEffects: text } of findings) {
     if (text === null) continue;
     const key = text.toLowerCase();
     const group = sideEffects.get(key) ?? { text, startDate: date, dayCount: 0 };
@@ -42,10 +41,9 @@ export function listSideEffects(entries: DailyEntry[]): SideEffect[] {
 
 /** Returns the treatments in use during the range: continuing ones first, then the latest start. */
 export function summarizeTreatments(
-  { range, entries, treatments, doses }: SummaryRecords,
+  { range, findings, treatments, doses }: SummaryRecords,
   today: LocalDate,
 ): TreatmentSummary[] {
-  const sideEffectEntries = entries.filter((entry) => entry.sideEffects !== null);
   return treatments
     .flatMap((treatment) => {
       const period = getTreatmentPeriod(treatment, range);
@@ -56,9 +54,7 @@ export function summarizeTreatments(
         endDate: hasEnded ? period.endDate : null,
         schedule: getScheduleRevision(treatment, period.endDate).schedule,
         doseCounts: countDoses(treatment, doses, range, today),
-        sideEffects: listSideEffects(
-          sideEffectEntries.filter(({ date }) => isDateInRange(date, period)),
-        ),
+        sideEffects: listSideEffects(findings.filter(({ date }) => isDateInRange(date, period))),
       };
     })
     .sort(

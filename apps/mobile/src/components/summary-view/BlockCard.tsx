@@ -2,11 +2,10 @@ import { type ReactNode, useContext } from 'react';
 
 import { Chart } from '@/components/charts/Chart';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Column';
-import { formatDate } from '@/i18n/format';
 import type { SummaryBlock } from '@/i18n/summary/summary-document';
 
 import { ExpandableList } from './ExpandableList';
+import { NoteList } from './NoteList';
 import { PhotoGroupView } from './PhotoGroupView';
 import { PresentationContext, SummaryText } from './SummaryText';
 import { TableView } from './TableView';
@@ -33,20 +32,8 @@ function BlockBody({ block }: { block: SummaryBlock }): ReactNode {
         />
       );
     case 'notes':
-      return (
-        <ExpandableList
-          title={block.title}
-          items={block.notes}
-          renderItem={({ date, text }) => (
-            <Column>
-              <SummaryText variant="caption" weight="semiBold" color="textSecondary">
-                {formatDate(date, 'dayMonthYear')}
-              </SummaryText>
-              <SummaryText variant="secondary">{text}</SummaryText>
-            </Column>
-          )}
-        />
-      );
+      // The key discards the expanded notes of the previous range.
+      return <NoteList key={JSON.stringify(block.range)} title={block.title} block={block} />;
   }
 }
 

@@ -1,5 +1,5 @@
 import type { DoctorSummary } from '@psolace/core/summary';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { describeSummary } from '@/i18n/summary/describe-summary';
 
@@ -14,8 +14,11 @@ interface SummaryViewProps {
   isPresented?: boolean;
 }
 
-export function SummaryView({ summary, isPresented = false }: SummaryViewProps): ReactNode {
-  const content = useMemo(() => describeSummary(summary), [summary]);
+export const SummaryView = memo(function SummaryView({
+  summary,
+  isPresented = false,
+}: SummaryViewProps): ReactNode {
+  const content = describeSummary(summary);
   return (
     <PresentationContext value={isPresented}>
       <SummaryHeader content={content} />
@@ -33,4 +36,4 @@ export function SummaryView({ summary, isPresented = false }: SummaryViewProps):
       ))}
     </PresentationContext>
   );
-}
+});

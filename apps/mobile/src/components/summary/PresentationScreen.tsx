@@ -9,17 +9,14 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useDoctorSummary, useSummaryRecords } from '@/hooks/summary/use-summary';
-import { useSummaryOptions } from '@/hooks/summary/use-summary-options';
+import { useSummary } from '@/hooks/summary/use-summary';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { navigateBack } from '@/services/navigation';
 
 /** Another person may hold the phone, so every way out of this screen asks first. */
 export function PresentationScreen({ range }: { range: DateRange }): ReactNode {
   const { t } = useTranslation('summary');
-  const recordsQuery = useSummaryRecords(range);
-  const optionsQuery = useSummaryOptions();
-  const summary = useDoctorSummary(recordsQuery.data, optionsQuery.data);
+  const { query, summary } = useSummary(range);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const requestEnd = useCallback(() => setIsConfirmingEnd(true), []);
   useHardwareBack(requestEnd);
@@ -28,10 +25,7 @@ export function PresentationScreen({ range }: { range: DateRange }): ReactNode {
     <Screen navigation="close" title={t('title')} onNavigate={requestEnd}>
       <Stack.Screen options={{ gestureEnabled: false }} />
       <StatusBar hidden />
-      <QueryView<unknown>
-        query={recordsQuery.isSuccess ? optionsQuery : recordsQuery}
-        skeletonHeights={[140, 300, 260]}
-      >
+      <QueryView query={query} skeletonHeights={[140, 300, 260]}>
         {() =>
           summary ? (
             <SummaryView summary={summary} isPresented />

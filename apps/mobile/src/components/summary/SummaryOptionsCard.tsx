@@ -1,10 +1,5 @@
 import type { DateRange } from '@psolace/core/dates';
-import {
-  hasSummaryRecords,
-  SUMMARY_SECTIONS,
-  type SummaryOptions,
-  type SummaryRecords,
-} from '@psolace/core/summary';
+import { type DoctorSummary, SUMMARY_SECTIONS, type SummaryOptions } from '@psolace/core/summary';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,26 +7,28 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatPeriod } from '@/i18n/summary/format-summary';
+import type { SummaryData } from '@/services/summary/summary-records';
 
 import { PeriodSheet } from './PeriodSheet';
 import { SectionsSheet } from './SectionsSheet';
 
 interface SummaryOptionsCardProps {
-  records: SummaryRecords;
+  data: SummaryData;
   options: SummaryOptions;
+  summary: DoctorSummary | null;
   onChangeRange: (range: DateRange) => void;
 }
 
 export function SummaryOptionsCard({
-  records,
+  data: { records, hasRecords, allProgramRuns },
   options,
+  summary,
   onChangeRange,
 }: SummaryOptionsCardProps): ReactNode {
   const { t } = useTranslation('summary');
   const [openSheet, setOpenSheet] = useState<'period' | 'sections' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const hasRecords = hasSummaryRecords(records);
-  const chosenPhotos = records.photos.filter(({ photo }) => options.photoIds.includes(photo.id));
+  const chosenPhotos = summary?.photoGroups.flatMap((group) => group.photos) ?? [];
   const omittedSections = SUMMARY_SECTIONS.filter((section) => !options.sections.includes(section))
     .map((section) => t(`sections.names.${section}`))
     .join(', ');
@@ -79,7 +76,7 @@ export function SummaryOptionsCard({
       {openSheet === 'period' && (
         <PeriodSheet
           range={records.range}
-          programRuns={records.programRuns}
+          programRuns={allProgramRuns}
           onChange={onChangeRange}
           onClose={closeSheet}
         />

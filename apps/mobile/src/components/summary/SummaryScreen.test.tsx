@@ -24,6 +24,12 @@ async function insertTwoWeeks(database: Database): Promise<void> {
   await database.insert(dailyEntries).values(entries);
 }
 
+async function insertTwentyNotes(database: Database): Promise<void> {
+  await database
+    .insert(notes)
+    .values(Array.from({ length: 20 }, () => buildNote({ text: 'Itchy' })));
+}
+
 function readSharedText(): string {
   const [uri] = jest.mocked(shareAsync).mock.lastCall!;
   return readFileSync(fileURLToPath(uri), 'utf8').replace(/(<[^>]*>|\s)+/g, ' ');
@@ -105,13 +111,28 @@ describe('Doctor Summary', () => {
   });
 
   it('shows the rest of a long list on request', async () => {
-    const rows = Array.from({ length: 20 }, () => buildNote({ text: 'Itchy' }));
-    await launchDiary({
-      href: '/summary',
-      insertData: (database) => database.insert(notes).values(rows),
-    });
+    await launchDiary({ href: '/summary', insertData: insertTwentyNotes });
 
-    await pressControl('Show more (5 left), Notes');
+    await pressControl('Show more (15 left), Notes');
+
+    expect(screen.getAllByText('Itchy')).toHaveLength(20);
+  });
+
+  it('prints the notes that the screen has not shown', async () => {
+    await launchDiary({ href: '/summary', insertData: insertTwentyNotes });
+
+    await pressControl('Share PDF');
+
+    expect(readSharedText().match(/Itchy/g)).toHaveLength(20);
+  });
+
+  it('offers Retry when further notes cannot be read', async () => {
+    await launchDiary({ href: '/summary', insertData: insertTwentyNotes });
+    sqliteEngine.failurePattern = /union all/;
+    await pressControl(/^Show more/);
+    sqliteEngine.failurePattern = null;
+
+    await pressControl('Retry');
 
     expect(screen.getAllByText('Itchy')).toHaveLength(20);
   });

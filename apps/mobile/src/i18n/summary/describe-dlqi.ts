@@ -9,6 +9,7 @@ import type { DoctorSummary } from '@psolace/core/summary';
 import { i18n } from '@/i18n';
 import { formatDate, formatNumber } from '@/i18n/format';
 
+import { mapLazily } from './format-summary';
 import type { SummaryBlock, TableRow } from './summary-document';
 
 export function describeDlqiHistory({ dlqiScores }: DoctorSummary): SummaryBlock {
@@ -16,7 +17,7 @@ export function describeDlqiHistory({ dlqiScores }: DoctorSummary): SummaryBlock
     type: 'table',
     title: i18n.t('summaryDocument:dlqi.historyTitle'),
     columns: [i18n.t('summaryDocument:dlqi.total'), i18n.t('summaryDocument:dlqi.notRelevant')],
-    rows: dlqiScores.map(({ date, total, band, notRelevantCount }) => ({
+    rows: mapLazily(dlqiScores, ({ date, total, band, notRelevantCount }) => ({
       header: { text: formatDate(date, 'dayMonthYear'), detail: i18n.t(`dlqi:bands.${band}`) },
       cells: [{ text: formatNumber(total) }, { text: formatNumber(notRelevantCount) }],
     })),

@@ -44,6 +44,7 @@ function listFirstPageBlocks(summary: DoctorSummary): SummaryBlock[] {
 }
 
 function listDetailBlocks(summary: DoctorSummary): SummaryBlock[] {
+  const { range, notes, noteCount } = summary;
   const photoBlocks = summary.photoGroups.map((group): SummaryBlock => ({
     type: 'photos',
     title: i18n.t('summaryDocument:photos.title', { spot: describePhotoGroup(group) }),
@@ -61,7 +62,7 @@ function listDetailBlocks(summary: DoctorSummary): SummaryBlock[] {
     describeAnswers(i18n.t('summaryDocument:answers.lifestyleTitle'), summary.lifestyle),
     describeTriggers(summary.triggerPatterns),
     ...photoBlocks,
-    { type: 'notes', title: i18n.t('summaryDocument:notes'), notes: summary.notes },
+    { type: 'notes', title: i18n.t('summaryDocument:notes'), range, notes, noteCount },
   ];
 }
 
@@ -72,7 +73,7 @@ function hasContent(block: SummaryBlock): boolean {
     case 'text':
       return block.paragraphs.length > 0;
     case 'notes':
-      return block.notes.length > 0;
+      return block.noteCount > 0;
     default:
       return true;
   }

@@ -7,7 +7,7 @@ import { i18n } from '@/i18n';
 import { describeTreatmentEvents } from '@/i18n/describe-treatment-events';
 import { formatNumber, formatScore } from '@/i18n/format';
 
-import { formatDateInRange, formatPeriod } from './format-summary';
+import { formatDateInRange, formatPeriod, mapLazily } from './format-summary';
 import type { SummaryBlock, TableRow } from './summary-document';
 
 export function describeCourse(
@@ -52,7 +52,10 @@ function describeSymptomRow(
     header: { text: i18n.t(`charts:series.${name}`) },
     cells: [
       { text: formatScore(mean) },
-      { text: formatPeak(peak.value), detail: formatDateInRange(peak.date, range) },
+      {
+        text: formatPeak(peak.value),
+        detail: peak.value > 0 ? formatDateInRange(peak.date, range) : null,
+      },
       ...periods.map((period) => ({ text: formatScore(period.mean) })),
     ],
   };
@@ -87,7 +90,7 @@ export function describeFlareEpisodes(episodes: FlareEpisode[]): SummaryBlock {
       i18n.t(`summaryDocument:flares.${column}`),
     ),
     hasTextCells: true,
-    rows: episodes.map((episode) => ({
+    rows: mapLazily(episodes, (episode) => ({
       header: { text: formatPeriod(episode) },
       cells: [
         { text: formatNumber(episode.flareDayCount) },

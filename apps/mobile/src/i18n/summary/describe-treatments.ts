@@ -5,7 +5,7 @@ import { i18n } from '@/i18n';
 import { describeSchedule } from '@/i18n/describe-schedule';
 import { formatNumber } from '@/i18n/format';
 
-import { formatDateInRange, formatDayCount, formatPeriod } from './format-summary';
+import { formatDateInRange, formatDayCount, formatPeriod, mapLazily } from './format-summary';
 import type { SummaryBlock, TableCell } from './summary-document';
 
 /** A longer text appears only in the table of side effects. */
@@ -129,7 +129,7 @@ export function describeSideEffects(sideEffects: SideEffect[]): SummaryBlock {
   return {
     type: 'text',
     title: i18n.t('summaryDocument:sideEffects.title'),
-    paragraphs: sideEffects.map((sideEffect) =>
+    paragraphs: mapLazily(sideEffects, (sideEffect) =>
       i18n.t('summaryDocument:sideEffects.item', {
         period: formatPeriod(sideEffect),
         days: formatDayCount(sideEffect.dayCount),

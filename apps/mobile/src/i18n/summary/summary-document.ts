@@ -1,7 +1,19 @@
+import type { DateRange } from '@psolace/core/dates';
 import type { DiaryNote } from '@psolace/core/notes';
 import type { PhotoGroup } from '@psolace/core/summary';
 
 import type { ChartContent } from '@/components/charts/chart-content';
+
+/** An array, or the result of `mapLazily`. */
+export type ItemList<Item> = Pick<Item[], 'length' | 'slice'>;
+
+export interface NoteBlock {
+  type: 'notes';
+  range: DateRange;
+  /** The first of the `noteCount` notes in `range`. */
+  notes: DiaryNote[];
+  noteCount: number;
+}
 
 export interface TableCell {
   text: string;
@@ -18,17 +30,17 @@ export interface TableRow {
 export interface SummaryTable {
   type: 'table';
   columns: string[];
-  rows: TableRow[];
+  rows: ItemList<TableRow>;
   /** The cells hold phrases, which need more width than figures. */
   hasTextCells?: boolean;
 }
 
 export type BlockContent =
   | SummaryTable
-  | { type: 'text'; paragraphs: string[] }
+  | { type: 'text'; paragraphs: ItemList<string> }
   | { type: 'chart'; chart: ChartContent }
   | ({ type: 'photos' } & PhotoGroup)
-  | { type: 'notes'; notes: DiaryNote[] };
+  | NoteBlock;
 
 export type SummaryBlock = BlockContent & { title: string; footnote?: string };
 

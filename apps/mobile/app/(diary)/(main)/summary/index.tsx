@@ -10,30 +10,32 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useDoctorSummary, useSummaryRecords } from '@/hooks/summary/use-summary';
-import { useSummaryOptions } from '@/hooks/summary/use-summary-options';
+import { useSummary } from '@/hooks/summary/use-summary';
 import type { SummaryPeriod } from '@/services/summary/summary-records';
 
 export default function SummaryScreen(): ReactNode {
   const { t } = useTranslation(['summary', 'overview']);
   const [period, setPeriod] = useState<SummaryPeriod>('eightWeeks');
-  const recordsQuery = useSummaryRecords(period);
-  const optionsQuery = useSummaryOptions();
-  const summary = useDoctorSummary(recordsQuery.data, optionsQuery.data);
+  const { query, data, options, summary, isCurrent } = useSummary(period);
 
   return (
-    <Screen eyebrow={t('eyebrow')} title={t('title')} footer={<SummaryActions summary={summary} />}>
+    <Screen
+      eyebrow={t('eyebrow')}
+      title={t('title')}
+      footer={<SummaryActions summary={isCurrent ? summary : null} />}
+    >
       <SegmentedControl<SummaryPeriod>
         label={t('period.label')}
         options={RANGE_PRESETS.map((value) => ({ value, label: t(`overview:ranges.${value}`) }))}
         value={period}
         onChange={setPeriod}
       />
-      {recordsQuery.isSuccess && optionsQuery.isSuccess ? (
+      {query.isSuccess && data && options ? (
         <>
           <SummaryOptionsCard
-            records={recordsQuery.data}
-            options={optionsQuery.data}
+            data={data}
+            options={options}
+            summary={summary}
             onChangeRange={setPeriod}
           />
           {summary ? (
@@ -45,10 +47,7 @@ export default function SummaryScreen(): ReactNode {
           )}
         </>
       ) : (
-        <QueryView<unknown>
-          query={recordsQuery.isSuccess ? optionsQuery : recordsQuery}
-          skeletonHeights={[280, 110, 260]}
-        />
+        <QueryView query={query} skeletonHeights={[280, 110, 260]} />
       )}
     </Screen>
   );

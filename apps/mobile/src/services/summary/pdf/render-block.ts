@@ -36,7 +36,7 @@ function renderRow({ header, cells }: TableRow): Html {
 function renderTables({ columns, rows, hasTextCells }: SummaryTable): Html[] {
   const classNames = [hasTextCells ? 'text-cells' : 'figure-cells'];
   if (rows.length > ROWS_PER_TABLE) classNames.push('split');
-  return splitIntoChunks(rows, ROWS_PER_TABLE).map(
+  return splitIntoChunks(rows.slice(), ROWS_PER_TABLE).map(
     (tableRows) =>
       html`<table class="${classNames.join(' ')}">
         <thead>
@@ -63,7 +63,7 @@ function renderNote({ date, text }: DiaryNote): Html {
 function renderParts(content: BlockContent, assets: PdfAssets): Html[] {
   switch (content.type) {
     case 'text':
-      return content.paragraphs.map((paragraph) => html`<p>${paragraph}</p>`);
+      return content.paragraphs.slice().map((paragraph) => html`<p>${paragraph}</p>`);
     case 'table':
       return renderTables(content);
     case 'chart':
