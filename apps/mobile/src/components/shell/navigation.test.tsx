@@ -1,7 +1,10 @@
+import { buildDailyEntry } from '@psolace/core/testing/entries';
 import { pressControl } from '@test/interactions';
 import { flushUpdates, launchApp, launchDiary, navigateTo, TODAY } from '@test/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Href } from 'expo-router';
+
+import { dailyEntries } from '@/db/schema';
 
 const UNKNOWN_HREF = '/unknown' as Href;
 
@@ -18,6 +21,18 @@ it('opens one screen on a double tap', async () => {
   await pressTwice('Log today');
 
   expect(screen.getAllByText('Daily entry', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+it.each(['Save', 'Delete entry'])('closes one screen on a double tap of %s', async (name) => {
+  await launchDiary({
+    href: '/calendar',
+    insertData: (database) => database.insert(dailyEntries).values(buildDailyEntry()),
+  });
+  await navigateTo(`/entry/${TODAY}`);
+
+  await pressTwice(name);
+
+  expect(screen.getByRole('heading', { name: 'Calendar' })).toBeOnTheScreen();
 });
 
 it('hides a sheet when another screen opens above its own', async () => {
