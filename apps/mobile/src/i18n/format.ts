@@ -1,5 +1,4 @@
-import type { DateRange, LocalDate, LocalTime } from '@psolace/core/dates';
-import { toInstant } from '@psolace/core/dates';
+import { type DateRange, type LocalDate, type LocalTime, toInstant } from '@psolace/core/dates';
 
 const DATE_STYLES = {
   /** 9 Jan */
@@ -17,8 +16,6 @@ const DATE_STYLES = {
   /** Jan 2027 */
   monthYear: { month: 'short', year: 'numeric' },
   month: { month: 'short' },
-  longWeekday: { weekday: 'long' },
-  weekday: { weekday: 'short' },
   narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -61,6 +58,7 @@ export function formatDateRange(
   { startDate, endDate }: DateRange,
   style: keyof typeof DATE_STYLES = 'dayMonthYear',
 ): string {
+  if (startDate === endDate) return formatDate(startDate, style);
   return `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
 }
 
