@@ -1,4 +1,5 @@
 import type { Series } from './series';
+import { calculateAverage, calculateDotProduct, calculateSumOfSquares } from './vectors';
 
 export const MIN_CORRELATION_PAIR_COUNT = 7;
 
@@ -12,12 +13,8 @@ function isConstant(values: readonly number[]): boolean {
 }
 
 function subtractMean(values: readonly number[]): number[] {
-  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+  const mean = calculateAverage(values);
   return values.map((value) => value - mean);
-}
-
-function calculateDotProduct(first: readonly number[], second: readonly number[]): number {
-  return first.reduce((sum, value, index) => sum + value * (second[index] ?? 0), 0);
 }
 
 /** Returns Pearson's r, or null where it is undefined: when either input is empty or constant. */
@@ -34,8 +31,8 @@ export function calculatePearsonCorrelation(
 
   const xDeviations = subtractMean(xValues);
   const yDeviations = subtractMean(yValues);
-  const xSumOfSquares = calculateDotProduct(xDeviations, xDeviations);
-  const ySumOfSquares = calculateDotProduct(yDeviations, yDeviations);
+  const xSumOfSquares = calculateSumOfSquares(xDeviations);
+  const ySumOfSquares = calculateSumOfSquares(yDeviations);
   const coefficient =
     calculateDotProduct(xDeviations, yDeviations) / Math.sqrt(xSumOfSquares * ySumOfSquares);
   // Rounding can put a perfect correlation just outside [-1, 1].

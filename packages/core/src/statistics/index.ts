@@ -5,6 +5,7 @@ export {
   MIN_CORRELATION_PAIR_COUNT,
 } from './correlation';
 export { countOccurrences, type Occurrence } from './count-occurrences';
+export { calculateNormalQuantile, calculateStudentTail } from './distributions';
 export {
   type AnswerSeriesName,
   type ChartSeriesName,
@@ -38,3 +39,10 @@ export {
   type SeriesPoint,
   sliceSeries,
 } from './series';
+export {
+  calculateAverage,
+  calculateDotProduct,
+  calculateRanks,
+  calculateSum,
+  calculateSumOfSquares,
+} from './vectors';

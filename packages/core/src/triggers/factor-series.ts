@@ -1,7 +1,5 @@
-import { cumsum, mean } from 'jstat';
-
 import type { DailyEntry } from '../entries';
-import { countOccurrences, toSeriesValue } from '../statistics';
+import { calculateAverage, countOccurrences, toSeriesValue } from '../statistics';
 import { TRIGGER_FIELDS, type TriggerFactor } from './trigger-pattern';
 
 /** One element per calendar day; an unlogged day is undefined. */
@@ -24,7 +22,8 @@ const LOCAL_MEAN_RADIUS_DAYS = 21;
 const ADJACENT_DAY_WEIGHT = 1 / 3;
 
 function calculateLocalSums(values: number[]): number[] {
-  const sums = cumsum(values);
+  let total = 0;
+  const sums = values.map((value) => (total += value));
   return values.map((_, dayIndex) => {
     const lastIndex = Math.min(dayIndex + LOCAL_MEAN_RADIUS_DAYS, values.length - 1);
     return (sums[lastIndex] ?? 0) - (sums[dayIndex - LOCAL_MEAN_RADIUS_DAYS - 1] ?? 0);
@@ -50,7 +49,7 @@ function imputeDeviations(deviations: (number | null)[]): number[] {
 
 function buildFactorSeries(id: TriggerFactor, values: (number | null)[]): FactorSeries | null {
   const recordedValues = values.filter((value) => value !== null);
-  const average = mean(recordedValues);
+  const average = calculateAverage(recordedValues);
   const highValues = recordedValues.filter((value) => value > average);
   const lowValues = recordedValues.filter((value) => value <= average);
   if (Math.min(highValues.length, lowValues.length) < MIN_DAYS_PER_LEVEL) return null;
@@ -59,7 +58,7 @@ function buildFactorSeries(id: TriggerFactor, values: (number | null)[]): Factor
     id,
     isRecorded: values.map((value) => value !== null),
     deviations: imputeDeviations(subtractLocalMean(values)),
-    contrast: mean(highValues) - mean(lowValues),
+    contrast: calculateAverage(highValues) - calculateAverage(lowValues),
   };
 }
 

@@ -1,7 +1,6 @@
-import { sum } from 'jstat';
-
 import { getEarlierDate, getLaterDate, getTrailingRange, listDatesInRange } from '../dates';
 import type { DailyEntry } from '../entries';
+import { calculateSum } from '../statistics';
 import { type DiaryDays, listFactorSeries } from './factor-series';
 import { getDirectionShare, type Hypothesis, listHypotheses } from './hypotheses';
 import { TRIGGER_MIN_ENTRY_COUNT, TRIGGER_WINDOW_DAYS } from './limits';
@@ -105,7 +104,7 @@ export function findTriggerPatterns(entries: readonly DailyEntry[]): TriggerPatt
   const model = buildSymptomModel(days);
   const testSlope = createSlopeTest(model.scores, model.calendarControls);
   const hypothesesByFactor = listFactorSeries(days).map((series) => listHypotheses(days, series));
-  const totalWeight = sum(hypothesesByFactor.flat().map(({ weight }) => weight));
+  const totalWeight = calculateSum(hypothesesByFactor.flat().map(({ weight }) => weight));
 
   const findings = hypothesesByFactor
     .map((hypotheses) =>

@@ -1,4 +1,4 @@
-import { cholesky, dot, sumsqrd, transpose, triaLowSolve, triaUpSolve } from 'jstat';
+import { calculateDotProduct, calculateSumOfSquares } from '../statistics';
 
 /** Regressions of any values on the same controls. */
 interface LeastSquares {
@@ -7,37 +7,30 @@ interface LeastSquares {
   calculateResidualSquares: (values: number[]) => number;
 }
 
-/** Keeps linearly dependent controls solvable, such as a weekday that is never logged. */
-const RIDGE_PENALTY = 1e-8;
+/** A control with a shorter residual is linearly dependent, such as a weekday never logged. */
+const MIN_RESIDUAL_LENGTH = 1e-6;
 
-export function calculateDotProduct(first: number[], second: number[]): number {
-  return dot(first, second) as number;
+function subtractProjection(values: number[], unitVector: number[]): number[] {
+  const coefficient = calculateDotProduct(values, unitVector);
+  return values.map((value, index) => value - coefficient * (unitVector[index] ?? 0));
 }
 
-/** Factorizes the normal equations of `controls`, each of which is one regression column. */
+/** Orthonormalizes `controls`, each of which is one regression column (modified Gram-Schmidt). */
 export function createLeastSquares(controls: number[][]): LeastSquares {
-  const lowerFactor = cholesky(
-    controls.map((first) =>
-      controls.map(
-        (second) => calculateDotProduct(first, second) + (first === second ? RIDGE_PENALTY : 0),
-      ),
-    ),
-  );
-  const upperFactor = transpose(lowerFactor) as number[][];
-  const controlRows = transpose(controls) as number[][];
+  const basis: number[][] = [];
+  const calculateResiduals = (values: number[]): number[] =>
+    basis.reduce(subtractProjection, values);
 
-  function projectValues(values: number[]): number[] {
-    const products = controls.map((control) => calculateDotProduct(control, values));
-    return triaLowSolve(lowerFactor, products);
+  for (const control of controls) {
+    const residuals = calculateResiduals(control);
+    const length = Math.sqrt(calculateSumOfSquares(residuals));
+    if (length > MIN_RESIDUAL_LENGTH) basis.push(residuals.map((value) => value / length));
   }
 
   return {
-    calculateResiduals: (values) => {
-      const coefficients = triaUpSolve(upperFactor, projectValues(values));
-      return controlRows.map(
-        (row, index) => (values[index] ?? 0) - calculateDotProduct(row, coefficients),
-      );
-    },
-    calculateResidualSquares: (values) => sumsqrd(values) - sumsqrd(projectValues(values)),
+    calculateResiduals,
+    calculateResidualSquares: (values) =>
+      calculateSumOfSquares(values) -
+      calculateSumOfSquares(basis.map((unitVector) => calculateDotProduct(unitVector, values))),
   };
 }

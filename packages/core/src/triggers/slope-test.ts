@@ -1,6 +1,11 @@
-import { normal, rank, studentt, sumsqrd } from 'jstat';
-
-import { calculateDotProduct, createLeastSquares } from './least-squares';
+import {
+  calculateDotProduct,
+  calculateNormalQuantile,
+  calculateRanks,
+  calculateStudentTail,
+  calculateSumOfSquares,
+} from '../statistics';
+import { createLeastSquares } from './least-squares';
 
 export interface SlopeTestResult {
   /** The sign of the slope. */
@@ -15,7 +20,9 @@ export type SlopeTest = (predictor: number[]) => SlopeTestResult;
 const MIN_SUM_OF_SQUARES = 1e-4;
 
 function toNormalScores(values: number[]): number[] {
-  return rank(values).map((valueRank) => normal.inv(valueRank / (values.length + 1), 0, 1));
+  return calculateRanks(values).map((valueRank) =>
+    calculateNormalQuantile(valueRank / (values.length + 1)),
+  );
 }
 
 /** Returns the coefficient of `predictor` in the regression of `response` on it and `controls`. */
@@ -25,7 +32,7 @@ export function estimateSlope(
   predictor: number[],
 ): number {
   const residuals = createLeastSquares(controls).calculateResiduals(predictor);
-  return calculateDotProduct(residuals, response) / sumsqrd(residuals);
+  return calculateDotProduct(residuals, response) / calculateSumOfSquares(residuals);
 }
 
 /**
@@ -35,10 +42,10 @@ export function estimateSlope(
 export function createSlopeTest(response: number[], controls: number[][]): SlopeTest {
   const { calculateResiduals, calculateResidualSquares } = createLeastSquares(controls);
   const residuals = calculateResiduals(response);
-  const isResponseExplained = sumsqrd(residuals) < MIN_SUM_OF_SQUARES;
+  const isResponseExplained = calculateSumOfSquares(residuals) < MIN_SUM_OF_SQUARES;
   // With ranks, one sudden flare after one rare tag is not significant.
   const normalScores = toNormalScores(residuals);
-  const normalScoreSquares = sumsqrd(normalScores);
+  const normalScoreSquares = calculateSumOfSquares(normalScores);
   const normalScoreResiduals = calculateResiduals(normalScores);
   const degreesOfFreedom = response.length - controls.length - 1;
 
@@ -53,7 +60,7 @@ export function createSlopeTest(response: number[], controls: number[][]): Slope
     const tStatistic = correlation * Math.sqrt(degreesOfFreedom / (1 - correlation ** 2));
     return {
       direction: Math.sign(tStatistic),
-      pValue: studentt.sf(Math.abs(tStatistic), degreesOfFreedom),
+      pValue: calculateStudentTail(Math.abs(tStatistic), degreesOfFreedom),
     };
   };
 }
