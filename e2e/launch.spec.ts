@@ -4,11 +4,11 @@ import { expect, test } from './support/test';
 /** For each library, a string that occurs only in its own modules. */
 const MODULE_MARKERS = {
   router: 'No filename found',
-  chart: 'negative radius',
+  chart: 'dotPath:',
   camera: 'getUserMedia',
   pdf: 'break-inside',
   zip: 'invalid zip data',
-  validation: 'Encountered Promise during synchronous parse',
+  validation: 'max_code_points',
 };
 
 test('launch evaluates no chart, camera, PDF, ZIP or validation code', async ({ page }) => {

@@ -1,10 +1,8 @@
-import { area, line } from 'd3-shape';
-
 import { type Series, sliceSeries } from '../statistics';
 import { aggregateSeries } from './buckets';
 import type { ChartLine, ValueAxis } from './chart-data';
 import { type ChartLayout, scaleDate, scaleValue } from './chart-layout';
-import { createCirclePath, PATH_FRACTION_DIGITS } from './shapes';
+import { createCirclePath, createPolygonPath, createPolylinePath } from './shapes';
 
 /** More dots than this would merge into a thick line. */
 const MAX_SPARSE_DOT_COUNT = 40;
@@ -68,19 +66,19 @@ export function buildLineGeometry(
     .flat();
   const dotRadius = layout.fontSize * (isSparse ? 0.32 : 0.22);
 
-  const createLinePath = line<Vertex>()
-    .x((vertex) => vertex.x)
-    .y((vertex) => vertex.y)
-    .digits(PATH_FRACTION_DIGITS);
-  const createFillPath = area<Vertex>()
-    .x((vertex) => vertex.x)
-    .y0((vertex) => (isAggregated ? vertex.minY : layout.plot.bottom))
-    .y1((vertex) => vertex.maxY)
-    .digits(PATH_FRACTION_DIGITS);
-  const fillPath = segments.map((segment) => createFillPath(segment)).join('');
+  const fillPath = segments
+    .map((segment) =>
+      createPolygonPath([
+        ...segment.map(({ x, maxY }) => ({ x, y: maxY })),
+        ...segment
+          .map(({ x, minY }) => ({ x, y: isAggregated ? minY : layout.plot.bottom }))
+          .reverse(),
+      ]),
+    )
+    .join('');
 
   return {
-    linePath: segments.map((segment) => createLinePath(segment)).join(''),
+    linePath: segments.map(createPolylinePath).join(''),
     areaPath: isAggregated ? '' : fillPath,
     dotPath: dottedVertices.map(({ x, y }) => createCirclePath(x, y, dotRadius)).join(''),
     spreadPath: isAggregated ? fillPath : '',

@@ -1,13 +1,27 @@
-export const PATH_FRACTION_DIGITS = 1;
+interface Point {
+  x: number;
+  y: number;
+}
 
-const ROUNDING_FACTOR = 10 ** PATH_FRACTION_DIGITS;
+function roundCoordinate(coordinate: number): number {
+  return Math.round(coordinate * 10) / 10;
+}
 
 /** A template tag for SVG path data that rounds each coordinate. */
 function formatPath(commands: TemplateStringsArray, ...coordinates: number[]): string {
-  return String.raw(
-    commands,
-    ...coordinates.map((coordinate) => Math.round(coordinate * ROUNDING_FACTOR) / ROUNDING_FACTOR),
-  );
+  return String.raw(commands, ...coordinates.map(roundCoordinate));
+}
+
+export function createPolylinePath(points: readonly Point[]): string {
+  return points
+    .map(
+      ({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${roundCoordinate(x)},${roundCoordinate(y)}`,
+    )
+    .join('');
+}
+
+export function createPolygonPath(points: readonly Point[]): string {
+  return points.length === 0 ? '' : `${createPolylinePath(points)}Z`;
 }
 
 export function createHorizontalRulePath(y: number, left: number, right: number): string {
