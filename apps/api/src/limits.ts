@@ -1,3 +1,8 @@
+import { z } from 'zod';
+
+/** The pattern of `z.email()`. */
+export const EMAIL_PATTERN = z.regexes.email.source;
+
 // Text lengths count code points, as zod and MySQL's varchar do.
 export const EMAIL_MAX_LENGTH = 254;
 export const PASSWORD_MIN_LENGTH = 8;

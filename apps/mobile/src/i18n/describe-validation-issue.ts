@@ -1,35 +1,37 @@
-import type { z } from 'zod';
+import type { BaseIssue } from 'valibot';
 
 import { formatNumber } from './format';
 import { i18n } from './index';
 
 /** Returns the message that is shown beside the field of `issue`. */
-export function describeValidationIssue(issue: z.core.$ZodRawIssue): string {
-  switch (issue.code) {
-    case 'too_small': {
-      const min = formatNumber(Number(issue.minimum));
-      if (issue.origin === 'number') return i18n.t('validation.minNumber', { min });
-      return issue.minimum > 1
-        ? i18n.t('validation.minLength', { min })
-        : i18n.t('validation.required');
-    }
-    case 'too_big': {
-      const max = formatNumber(Number(issue.maximum));
-      if (issue.origin === 'array') return i18n.t('validation.maxCount', { max });
-      return i18n.t(issue.origin === 'string' ? 'validation.maxLength' : 'validation.maxNumber', {
-        max,
-      });
-    }
-    case 'not_multiple_of':
-      return issue.divisor === 1
+export function describeValidationIssue({
+  kind,
+  type,
+  input,
+  requirement,
+}: BaseIssue<unknown>): string {
+  const limit = formatNumber(Number(requirement));
+  switch (type) {
+    case 'min_value':
+      return i18n.t('validation.minNumber', { min: limit });
+    case 'max_value':
+      return i18n.t('validation.maxNumber', { max: limit });
+    case 'multiple_of':
+      return requirement === 1
         ? i18n.t('validation.integer')
-        : i18n.t('validation.step', { step: formatNumber(issue.divisor) });
-    case 'invalid_type':
-      if (issue.expected === 'int') return i18n.t('validation.integer');
-      return i18n.t(Number.isNaN(issue.input) ? 'validation.number' : 'validation.required');
-    case 'invalid_value':
+        : i18n.t('validation.step', { step: limit });
+    case 'min_code_points':
+      return requirement === 1
+        ? i18n.t('validation.required')
+        : i18n.t('validation.minLength', { min: limit });
+    case 'max_code_points':
+      return i18n.t('validation.maxLength', { max: limit });
+    case 'max_length':
+      return i18n.t('validation.maxCount', { max: limit });
+    case 'picklist':
       return i18n.t('validation.choice');
     default:
-      return i18n.t(issue.format === 'email' ? 'validation.email' : 'validation.invalid');
+      if (kind !== 'schema') return i18n.t('validation.invalid');
+      return i18n.t(Number.isNaN(input) ? 'validation.number' : 'validation.required');
   }
 }

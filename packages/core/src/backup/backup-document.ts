@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { timestampSchema } from '../dates';
 import { BackupError } from './backup-error';
@@ -15,8 +15,11 @@ export interface BackupDocument {
   tables: DiaryTables;
 }
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME), version: z.int().min(1) });
-const documentSchema = z.object({ exportedAt: timestampSchema, tables: diaryTablesSchema });
+const headerSchema = v.object({
+  format: v.literal(BACKUP_FORMAT_NAME),
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+});
+const documentSchema = v.object({ exportedAt: timestampSchema, tables: diaryTablesSchema });
 
 export function serializeBackupDocument(document: BackupDocument): string {
   return JSON.stringify({
@@ -36,19 +39,19 @@ function parseJson(json: string): unknown {
 
 export function parseBackupDocument(json: string): BackupDocument {
   const value = parseJson(json);
-  const header = headerSchema.safeParse(value).data;
-  if (!header) throw new BackupError('notBackup', `format is not "${BACKUP_FORMAT_NAME}"`);
-  if (header.version > BACKUP_FORMAT_VERSION) {
+  if (!v.is(headerSchema, value))
+    throw new BackupError('notBackup', `format is not "${BACKUP_FORMAT_NAME}"`);
+  if (value.version > BACKUP_FORMAT_VERSION) {
     throw new BackupError(
       'newerVersion',
-      `version ${header.version} is above ${BACKUP_FORMAT_VERSION}`,
+      `version ${value.version} is above ${BACKUP_FORMAT_VERSION}`,
     );
   }
 
-  const { data: document, error } = documentSchema.safeParse(value);
-  if (error) {
-    throw new BackupError('invalidDocument', `${error.issues[0]?.path.join('.')} is invalid`);
+  const result = v.safeParse(documentSchema, value, { abortEarly: true });
+  if (!result.success) {
+    throw new BackupError('invalidDocument', `${v.getDotPath(result.issues[0])} is invalid`);
   }
-  assertTableIntegrity(document.tables);
-  return document;
+  assertTableIntegrity(result.output.tables);
+  return result.output;
 }

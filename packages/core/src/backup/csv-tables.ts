@@ -1,10 +1,12 @@
+import * as v from 'valibot';
+
 import { DLQI_ITEMS } from '../dlqi';
 import { BODY_REGIONS, calculateSymptomScore, entryValuesSchema, getFlareReason } from '../entries';
 import { type Dose, getTreatmentTaken } from '../treatments';
 import type { DiaryTables } from './diary-tables';
 import type { CsvValue } from './format-csv';
 
-const ENTRY_FIELDS = entryValuesSchema.omit({ handprints: true }).keyof().options;
+const ENTRY_FIELDS = v.keyof(v.omit(entryValuesSchema, ['handprints'])).options;
 
 function sortByDate<Row extends { date: string }>(rows: Row[]): Row[] {
   return [...rows].sort(

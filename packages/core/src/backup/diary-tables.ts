@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { storedRecordSchema } from '../dates';
 import { dlqiResponseSchema } from '../dlqi';
@@ -9,30 +9,36 @@ import { profileSchema } from '../profile';
 import { programRunSchema } from '../programs';
 import { doseSchema, treatmentSchema } from '../treatments';
 
-const keyValueSchema = storedRecordSchema.extend({
-  key: z.string().min(1),
-  value: z.unknown().refine((value) => value !== undefined && value !== null),
+const keyValueSchema = v.object({
+  ...storedRecordSchema.entries,
+  key: v.pipe(v.string(), v.nonEmpty()),
+  value: v.pipe(
+    v.unknown(),
+    v.check((value) => value !== undefined && value !== null),
+  ),
 });
 
 /** A table follows the tables that it references, so this is also the insertion order. */
-export const diaryTablesSchema = z.object({
-  profiles: z.array(profileSchema).length(1),
-  preferences: z.array(keyValueSchema),
-  drafts: z.array(keyValueSchema),
-  treatments: z.array(treatmentSchema),
-  doses: z.array(doseSchema),
-  programRuns: z.array(programRunSchema),
-  dailyEntries: z.array(dailyEntrySchema),
-  notes: z.array(noteSchema),
-  dlqiResponses: z.array(dlqiResponseSchema),
-  bodyPoints: z.array(bodyPointSchema),
-  photos: z.array(photoSchema),
+export const diaryTablesSchema = v.object({
+  profiles: v.pipe(v.array(profileSchema), v.length(1)),
+  preferences: v.array(keyValueSchema),
+  drafts: v.array(keyValueSchema),
+  treatments: v.array(treatmentSchema),
+  doses: v.array(doseSchema),
+  programRuns: v.array(programRunSchema),
+  dailyEntries: v.array(dailyEntrySchema),
+  notes: v.array(noteSchema),
+  dlqiResponses: v.array(dlqiResponseSchema),
+  bodyPoints: v.array(bodyPointSchema),
+  photos: v.array(photoSchema),
 });
 
-export const TABLE_NAMES = diaryTablesSchema.keyof().options;
+export const TABLE_NAMES = v.keyof(diaryTablesSchema).options;
 
 export type TableName = (typeof TABLE_NAMES)[number];
-export type TableRow<Name extends TableName> = z.infer<typeof diaryTablesSchema>[Name][number];
+export type TableRow<Name extends TableName> = v.InferOutput<
+  typeof diaryTablesSchema
+>[Name][number];
 export type DiaryTables = { [Name in TableName]: TableRow<Name>[] };
 
 const UNIQUE_KEY_GETTERS: { [Name in TableName]?: (row: TableRow<Name>) => string | null } = {

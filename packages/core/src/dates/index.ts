@@ -21,4 +21,10 @@ export {
   toLocalDate,
   toLocalTime,
 } from './local-date';
-export { localDateSchema, localTimeSchema, storedRecordSchema, timestampSchema } from './schemas';
+export {
+  idSchema,
+  localDateSchema,
+  localTimeSchema,
+  storedRecordSchema,
+  timestampSchema,
+} from './schemas';

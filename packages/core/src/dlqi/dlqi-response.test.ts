@@ -1,11 +1,12 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import { buildDlqiResponse } from '../../test/dlqi';
 import { dlqiResponseSchema } from './dlqi-response';
 
 function listInvalidFields(response: unknown): PropertyKey[] {
-  const issues = dlqiResponseSchema.safeParse(response).error?.issues ?? [];
-  return issues.flatMap((issue) => issue.path.slice(0, 1));
+  const issues = v.safeParse(dlqiResponseSchema, response).issues ?? [];
+  return issues.flatMap((issue) => issue.path?.[0].key as string);
 }
 
 describe('dlqiResponseSchema', () => {

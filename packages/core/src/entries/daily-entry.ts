@@ -1,75 +1,69 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { localDateSchema, storedRecordSchema } from '../dates';
-import { createOptionalTextSchema, createTextSchema } from '../text';
-import {
-  HANDPRINT_RANGES,
-  HIGH_IMPACT_SITES,
-  MEASURE_RANGES,
-  type NumericRange,
-  SYMPTOM_RANGE,
-} from './entry-fields';
+import { idSchema, localDateSchema, storedRecordSchema } from '../dates';
+import { createNumberSchema, createOptionalTextSchema, createTextSchema } from '../text';
+import { HANDPRINT_RANGES, HIGH_IMPACT_SITES, MEASURE_RANGES, SYMPTOM_RANGE } from './entry-fields';
 import { JOINT_IDS } from './joints';
 import { normalizeTriggerTag, TRIGGER_TAG_MAX_COUNT, TRIGGER_TAG_MAX_LENGTH } from './trigger-tags';
 
-function createRangeSchema({ min, max, step }: NumericRange): z.ZodNumber {
-  return z.number().min(min).max(max).multipleOf(step);
-}
+const symptomSchema = createNumberSchema(SYMPTOM_RANGE);
 
-const symptomSchema = createRangeSchema(SYMPTOM_RANGE);
-
-export const triggerTagSchema = z
-  .string()
-  .overwrite(normalizeTriggerTag)
-  .pipe(createTextSchema(1, TRIGGER_TAG_MAX_LENGTH));
+export const triggerTagSchema = v.pipe(
+  v.string(),
+  v.transform(normalizeTriggerTag),
+  createTextSchema(1, TRIGGER_TAG_MAX_LENGTH),
+);
 
 /** What the user enters for one day. Null means "not answered" and enters no statistic. */
-export const entryValuesSchema = z.object({
+export const entryValuesSchema = v.object({
   redness: symptomSchema,
   scaling: symptomSchema,
   itching: symptomSchema,
   skinPain: symptomSchema,
   jointPain: symptomSchema,
-  nailChanges: z.boolean(),
-  jointSwelling: z.boolean(),
-  swollenJoints: z.array(z.enum(JOINT_IDS)).max(JOINT_IDS.length),
+  nailChanges: v.boolean(),
+  jointSwelling: v.boolean(),
+  swollenJoints: v.pipe(v.array(v.picklist(JOINT_IDS)), v.maxLength(JOINT_IDS.length)),
 
-  mood: createRangeSchema(MEASURE_RANGES.mood).nullable(),
-  stress: createRangeSchema(MEASURE_RANGES.stress).nullable(),
-  sleepHours: createRangeSchema(MEASURE_RANGES.sleepHours).nullable(),
-  sleepQuality: createRangeSchema(MEASURE_RANGES.sleepQuality).nullable(),
+  mood: v.nullable(createNumberSchema(MEASURE_RANGES.mood)),
+  stress: v.nullable(createNumberSchema(MEASURE_RANGES.stress)),
+  sleepHours: v.nullable(createNumberSchema(MEASURE_RANGES.sleepHours)),
+  sleepQuality: v.nullable(createNumberSchema(MEASURE_RANGES.sleepQuality)),
 
-  alcoholUnits: createRangeSchema(MEASURE_RANGES.alcoholUnits).nullable(),
-  exerciseMinutes: createRangeSchema(MEASURE_RANGES.exerciseMinutes).nullable(),
-  smoked: z.boolean().nullable(),
+  alcoholUnits: v.nullable(createNumberSchema(MEASURE_RANGES.alcoholUnits)),
+  exerciseMinutes: v.nullable(createNumberSchema(MEASURE_RANGES.exerciseMinutes)),
+  smoked: v.nullable(v.boolean()),
   dietNote: createOptionalTextSchema(),
-  triggerTags: z.array(triggerTagSchema).max(TRIGGER_TAG_MAX_COUNT),
+  triggerTags: v.pipe(v.array(triggerTagSchema), v.maxLength(TRIGGER_TAG_MAX_COUNT)),
 
-  handprints: z
-    .object({
-      head: createRangeSchema(HANDPRINT_RANGES.head),
-      arms: createRangeSchema(HANDPRINT_RANGES.arms),
-      trunk: createRangeSchema(HANDPRINT_RANGES.trunk),
-      legs: createRangeSchema(HANDPRINT_RANGES.legs),
-    })
-    .nullable(),
-  highImpactSites: z.array(z.enum(HIGH_IMPACT_SITES)).max(HIGH_IMPACT_SITES.length).nullable(),
+  handprints: v.nullable(
+    v.object({
+      head: createNumberSchema(HANDPRINT_RANGES.head),
+      arms: createNumberSchema(HANDPRINT_RANGES.arms),
+      trunk: createNumberSchema(HANDPRINT_RANGES.trunk),
+      legs: createNumberSchema(HANDPRINT_RANGES.legs),
+    }),
+  ),
+  highImpactSites: v.nullable(
+    v.pipe(v.array(v.picklist(HIGH_IMPACT_SITES)), v.maxLength(HIGH_IMPACT_SITES.length)),
+  ),
 
-  morningStiffnessMinutes: createRangeSchema(MEASURE_RANGES.morningStiffnessMinutes).nullable(),
-  fatigue: createRangeSchema(MEASURE_RANGES.fatigue).nullable(),
-  dactylitis: z.boolean().nullable(),
-  heelPain: z.boolean().nullable(),
-  lowBackPain: z.boolean().nullable(),
+  morningStiffnessMinutes: v.nullable(createNumberSchema(MEASURE_RANGES.morningStiffnessMinutes)),
+  fatigue: v.nullable(createNumberSchema(MEASURE_RANGES.fatigue)),
+  dactylitis: v.nullable(v.boolean()),
+  heelPain: v.nullable(v.boolean()),
+  lowBackPain: v.nullable(v.boolean()),
 
   sideEffects: createOptionalTextSchema(),
   note: createOptionalTextSchema(),
 });
-export type EntryValues = z.infer<typeof entryValuesSchema>;
+export type EntryValues = v.InferOutput<typeof entryValuesSchema>;
 
-export const dailyEntrySchema = storedRecordSchema.extend({
-  ...entryValuesSchema.shape,
+export const dailyEntrySchema = v.object({
+  ...storedRecordSchema.entries,
+  ...entryValuesSchema.entries,
   date: localDateSchema,
-  programRunId: z.uuid().nullable(),
-  bodySurfaceAreaPercent: z.number().min(0).max(100).nullable(),
+  programRunId: v.nullable(idSchema),
+  bodySurfaceAreaPercent: v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(100))),
 });
-export type DailyEntry = z.infer<typeof dailyEntrySchema>;
+export type DailyEntry = v.InferOutput<typeof dailyEntrySchema>;

@@ -1,9 +1,10 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import { noteValuesSchema } from './note';
 
 function isValidText(text: string): boolean {
-  return noteValuesSchema.safeParse({ date: '2027-01-09', text }).success;
+  return v.safeParse(noteValuesSchema, { date: '2027-01-09', text }).success;
 }
 
 describe('noteValuesSchema', () => {

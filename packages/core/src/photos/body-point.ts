@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { storedRecordSchema } from '../dates';
 import { createOptionalTextSchema } from '../text';
@@ -8,18 +8,21 @@ export type BodySide = (typeof BODY_SIDES)[number];
 
 export const BODY_POINT_LABEL_MAX_LENGTH = 60;
 
-export const bodyPointDetailsSchema = z.object({
+export const bodyPointDetailsSchema = v.object({
   label: createOptionalTextSchema(BODY_POINT_LABEL_MAX_LENGTH),
-  isPrivate: z.boolean(),
+  isPrivate: v.boolean(),
 });
-export type BodyPointDetails = z.infer<typeof bodyPointDetailsSchema>;
+export type BodyPointDetails = v.InferOutput<typeof bodyPointDetailsSchema>;
 
-export const bodyPointSchema = storedRecordSchema.extend({
-  ...bodyPointDetailsSchema.shape,
-  side: z.enum(BODY_SIDES),
-  x: z.number().min(0).max(1),
-  y: z.number().min(0).max(1),
+const coordinateSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+
+export const bodyPointSchema = v.object({
+  ...storedRecordSchema.entries,
+  ...bodyPointDetailsSchema.entries,
+  side: v.picklist(BODY_SIDES),
+  x: coordinateSchema,
+  y: coordinateSchema,
 });
-export type BodyPoint = z.infer<typeof bodyPointSchema>;
+export type BodyPoint = v.InferOutput<typeof bodyPointSchema>;
 
 export type BodyPosition = Pick<BodyPoint, 'side' | 'x' | 'y'>;

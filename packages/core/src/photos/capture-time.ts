@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import * as v from 'valibot';
 
 import {
   countDaysBetween,
@@ -18,9 +19,9 @@ const EXIF_DATE_TIME_PATTERN = /^(\d{4}):(\d\d):(\d\d) ([01]\d|2[0-3]):([0-5]\d)
 /** EXIF times have no zone. Reading them in the device's zone keeps the camera's clock time. */
 function parseExifDateTime(text: string): Date | null {
   const [, year, month, day, hour, minute, second] = EXIF_DATE_TIME_PATTERN.exec(text) ?? [];
-  const date = localDateSchema.safeParse(`${year}-${month}-${day}`);
-  if (!date.success) return null;
-  const instant = toInstant(date.data, `${hour}:${minute}`);
+  const date = `${year}-${month}-${day}`;
+  if (!v.is(localDateSchema, date)) return null;
+  const instant = toInstant(date, `${hour}:${minute}`);
   instant.setSeconds(Number(second));
   return instant;
 }

@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { localDateSchema, localTimeSchema } from '../dates';
 import { photoSchema } from './photo';
 
-export const photoFormSchema = z.object({
+export const photoFormSchema = v.object({
   date: localDateSchema,
-  time: localTimeSchema.nullable(),
-  caption: photoSchema.shape.caption,
+  time: v.nullable(localTimeSchema),
+  caption: photoSchema.entries.caption,
 });
-export type PhotoFormValues = z.infer<typeof photoFormSchema>;
+export type PhotoFormValues = v.InferOutput<typeof photoFormSchema>;

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { localDateSchema, storedRecordSchema, timestampSchema } from '../dates';
-import { createOptionalTextSchema } from '../text';
+import { idSchema, localDateSchema, storedRecordSchema, timestampSchema } from '../dates';
+import { createNumberSchema, createOptionalTextSchema } from '../text';
 
 /** The limit of a stored photo's longer side, in pixels. */
 export const PHOTO_MAX_SIDE_LENGTH = 2048;
@@ -11,22 +11,27 @@ export function getPhotoFileName(photoId: string): string {
   return `${photoId}.jpg`;
 }
 
-const sideLengthSchema = z.int().min(1).max(PHOTO_MAX_SIDE_LENGTH);
+const sideLengthSchema = createNumberSchema({ min: 1, max: PHOTO_MAX_SIDE_LENGTH });
 
-export const photoSchema = storedRecordSchema
-  .extend({
-    bodyPointId: z.uuid(),
+export const photoSchema = v.pipe(
+  v.object({
+    ...storedRecordSchema.entries,
+    bodyPointId: idSchema,
     // Relative path: the iOS container UUID changes on app update.
-    fileUri: z.string(),
+    fileUri: v.string(),
     width: sideLengthSchema,
     height: sideLengthSchema,
     takenAt: timestampSchema,
     date: localDateSchema,
     caption: createOptionalTextSchema(),
-  })
+  }),
   // A restored row must not refer to another photo's file, or to a path outside the directory.
-  .refine((photo) => photo.fileUri === getPhotoFileName(photo.id), { path: ['fileUri'] });
-export type Photo = z.infer<typeof photoSchema>;
+  v.forward(
+    v.check((photo) => photo.fileUri === getPhotoFileName(photo.id)),
+    ['fileUri'],
+  ),
+);
+export type Photo = v.InferOutput<typeof photoSchema>;
 
 /** The fields that the user can edit. */
 export type PhotoDetails = Pick<Photo, 'takenAt' | 'date' | 'caption'>;

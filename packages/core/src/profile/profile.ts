@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { localTimeSchema, storedRecordSchema, timestampSchema } from '../dates';
+import { idSchema, localTimeSchema, storedRecordSchema, timestampSchema } from '../dates';
 import { createTextSchema } from '../text';
 
 export const DIAGNOSES = ['pso', 'psa', 'both'] as const;
@@ -8,16 +8,17 @@ export type Diagnosis = (typeof DIAGNOSES)[number];
 
 export const DISPLAY_NAME_MAX_LENGTH = 30;
 
-export const profileValuesSchema = z.object({
+export const profileValuesSchema = v.object({
   displayName: createTextSchema(2, DISPLAY_NAME_MAX_LENGTH),
-  diagnosis: z.enum(DIAGNOSES),
-  reminderTime: localTimeSchema.nullable(),
+  diagnosis: v.picklist(DIAGNOSES),
+  reminderTime: v.nullable(localTimeSchema),
 });
-export type ProfileValues = z.infer<typeof profileValuesSchema>;
+export type ProfileValues = v.InferOutput<typeof profileValuesSchema>;
 
-export const profileSchema = storedRecordSchema.extend({
-  ...profileValuesSchema.shape,
-  userId: z.uuid(),
+export const profileSchema = v.object({
+  ...storedRecordSchema.entries,
+  ...profileValuesSchema.entries,
+  userId: idSchema,
   createdAt: timestampSchema,
 });
-export type Profile = z.infer<typeof profileSchema>;
+export type Profile = v.InferOutput<typeof profileSchema>;

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import { buildProgramRun } from '../../test/programs';
@@ -20,7 +21,7 @@ describe('programRunSchema', () => {
     ['a run ended on its first day', { status: 'ended', endedAt: '2027-01-01' }],
     ['a past run whose treatment was deleted', { type: 'my_treatment', status: 'completed' }],
   ])('accepts %s', (_, overrides) => {
-    expect(programRunSchema.safeParse(buildProgramRun(overrides)).success).toBe(true);
+    expect(v.safeParse(programRunSchema, buildProgramRun(overrides)).success).toBe(true);
   });
 
   it.each<[string, Partial<ProgramRun>]>([
@@ -30,6 +31,6 @@ describe('programRunSchema', () => {
     ['an endedAt before startDate', { status: 'ended', endedAt: '2026-12-31' }],
     ['an active treatment run without a treatment', { type: 'my_treatment' }],
   ])('rejects %s', (_, overrides) => {
-    expect(programRunSchema.safeParse(buildProgramRun(overrides)).success).toBe(false);
+    expect(v.safeParse(programRunSchema, buildProgramRun(overrides)).success).toBe(false);
   });
 });

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { localDateSchema } from '../dates';
+import { idSchema, localDateSchema } from '../dates';
 import { createOptionalTextSchema } from '../text';
 
 export const SUMMARY_SECTIONS = ['lifestyle', 'mood', 'notes', 'dlqiAnswers'] as const;
@@ -13,19 +13,20 @@ export const SUMMARY_MAX_PHOTO_COUNT = 20;
 
 const topicSchema = createOptionalTextSchema(TOPIC_MAX_LENGTH);
 
-export const summaryDetailsSchema = z.object({
+export const summaryDetailsSchema = v.object({
   /** The things to discuss. */
-  topics: z.tuple([topicSchema, topicSchema, topicSchema]),
+  topics: v.strictTuple([topicSchema, topicSchema, topicSchema]),
   fullName: createOptionalTextSchema(FULL_NAME_MAX_LENGTH),
-  birthDate: localDateSchema.nullable(),
+  birthDate: v.nullable(localDateSchema),
 });
-export type SummaryDetails = z.infer<typeof summaryDetailsSchema>;
+export type SummaryDetails = v.InferOutput<typeof summaryDetailsSchema>;
 
-const summaryOptionsSchema = summaryDetailsSchema.extend({
-  sections: z.array(z.enum(SUMMARY_SECTIONS)),
-  photoIds: z.array(z.uuid()).max(SUMMARY_MAX_PHOTO_COUNT),
+const summaryOptionsSchema = v.object({
+  ...summaryDetailsSchema.entries,
+  sections: v.array(v.picklist(SUMMARY_SECTIONS)),
+  photoIds: v.pipe(v.array(idSchema), v.maxLength(SUMMARY_MAX_PHOTO_COUNT)),
 });
-export type SummaryOptions = z.infer<typeof summaryOptionsSchema>;
+export type SummaryOptions = v.InferOutput<typeof summaryOptionsSchema>;
 
 export const DEFAULT_SUMMARY_OPTIONS: SummaryOptions = {
   topics: [null, null, null],
@@ -37,7 +38,7 @@ export const DEFAULT_SUMMARY_OPTIONS: SummaryOptions = {
 
 /** Returns the defaults for a missing or invalid value: a restored backup can hold any JSON. */
 export function parseSummaryOptions(storedValue: unknown): SummaryOptions {
-  return summaryOptionsSchema.catch(DEFAULT_SUMMARY_OPTIONS).parse(storedValue);
+  return v.parse(v.fallback(summaryOptionsSchema, DEFAULT_SUMMARY_OPTIONS), storedValue);
 }
 
 /**

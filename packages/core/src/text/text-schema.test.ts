@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import { createOptionalTextSchema, createTextSchema } from './text-schema';
@@ -8,14 +9,14 @@ describe('createTextSchema', () => {
     ['😀😀😀', true],
     ['😀😀😀😀', false],
   ])('counts the code points of %s', (text, expectedSuccess) => {
-    expect(createTextSchema(2, 3).safeParse(text).success).toBe(expectedSuccess);
+    expect(v.safeParse(createTextSchema(2, 3), text).success).toBe(expectedSuccess);
   });
 
   it('trims before it counts', () => {
-    expect(createTextSchema(2, 3).parse('  Sam  ')).toBe('Sam');
+    expect(v.parse(createTextSchema(2, 3), '  Sam  ')).toBe('Sam');
   });
 });
 
 it('createOptionalTextSchema turns blank text into null', () => {
-  expect(createOptionalTextSchema().parse(' \n ')).toBeNull();
+  expect(v.parse(createOptionalTextSchema(), ' \n ')).toBeNull();
 });

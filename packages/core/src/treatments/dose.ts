@@ -1,21 +1,22 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { localDateSchema, localTimeSchema, storedRecordSchema } from '../dates';
+import { idSchema, localDateSchema, localTimeSchema, storedRecordSchema } from '../dates';
 import { DOSE_STATUSES, INJECTION_SITES, SLOT_INDEXES } from './treatment-fields';
 
-export const doseSchema = storedRecordSchema.extend({
-  treatmentId: z.uuid(),
+export const doseSchema = v.object({
+  ...storedRecordSchema.entries,
+  treatmentId: idSchema,
   /** With `slotIndex`, the scheduled dose that this record answers. Null for an unscheduled dose. */
-  dueDate: localDateSchema.nullable(),
-  slotIndex: z.literal(SLOT_INDEXES),
-  status: z.enum(DOSE_STATUSES),
+  dueDate: v.nullable(localDateSchema),
+  slotIndex: v.picklist(SLOT_INDEXES),
+  status: v.picklist(DOSE_STATUSES),
   /** Differs from `dueDate` for a dose taken early or late. */
   date: localDateSchema,
   /** Null when the dose was recorded on a later day, or skipped. */
-  time: localTimeSchema.nullable(),
-  injectionSite: z.enum(INJECTION_SITES).nullable(),
+  time: v.nullable(localTimeSchema),
+  injectionSite: v.nullable(v.picklist(INJECTION_SITES)),
 });
-export type Dose = z.infer<typeof doseSchema>;
+export type Dose = v.InferOutput<typeof doseSchema>;
 
 export type DoseValues = Omit<Dose, 'id' | 'updatedAt'>;
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { DAYS_PER_WEEK } from '../dates';
 import { type Schedule, scheduleSchema } from './schedule';
@@ -38,9 +38,9 @@ export const EMPTY_SCHEDULE_DRAFT: ScheduleDraft = {
 };
 
 /** Parses a draft into the schedule of its type. Issue paths are those of `Schedule`. */
-export const scheduleDraftSchema: z.ZodType<Schedule, ScheduleDraft> = z
-  .custom<ScheduleDraft>()
-  .transform((draft): unknown => ({
+export const scheduleDraftSchema: v.GenericSchema<ScheduleDraft, Schedule> = v.pipe(
+  v.any(),
+  v.transform((draft: ScheduleDraft): unknown => ({
     ...draft,
     courseDayCount: draft.hasFixedCourse ? (draft.courseDayCount ?? NaN) : null,
     laterPhase: draft.hasLaterPhase
@@ -48,8 +48,9 @@ export const scheduleDraftSchema: z.ZodType<Schedule, ScheduleDraft> = z
       : null,
     intervalDayCount: (draft.intervalCount ?? NaN) * UNIT_DAY_COUNTS[draft.intervalUnit],
     loadingWeeks: draft.hasLoadingDoses ? draft.loadingWeeks : [],
-  }))
-  .pipe(scheduleSchema);
+  })),
+  scheduleSchema,
+);
 
 export function toScheduleDraft(schedule: Schedule): ScheduleDraft {
   switch (schedule.type) {

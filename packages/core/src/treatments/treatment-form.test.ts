@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -22,14 +23,14 @@ import {
 const TODAY = '2027-01-09';
 
 function listInvalidPaths(overrides: Partial<TreatmentDraft>, limits: TreatmentFormLimits = {}) {
-  const { error } = createTreatmentFormSchema(limits).safeParse({
+  const { issues = [] } = v.safeParse(createTreatmentFormSchema(limits), {
     ...createEmptyTreatmentDraft(TODAY),
     name: 'Cream',
     kind: 'topical',
     schedule: toScheduleDraft(buildDailySchedule()),
     ...overrides,
   });
-  return error?.issues.map((issue) => issue.path.join('.')) ?? [];
+  return issues.map((issue) => v.getDotPath(issue));
 }
 
 describe('scheduleDraftSchema', () => {
@@ -42,19 +43,19 @@ describe('scheduleDraftSchema', () => {
     buildIntervalSchedule(3),
     { type: 'asNeeded' },
   ])('parses the draft of %j back to it', (schedule) => {
-    expect(scheduleDraftSchema.parse(toScheduleDraft(schedule))).toEqual(schedule);
+    expect(v.parse(scheduleDraftSchema, toScheduleDraft(schedule))).toEqual(schedule);
   });
 
   it('sorts loading weeks that were chosen out of order', () => {
     const draft = toScheduleDraft(buildIntervalSchedule(56, [12, 4, 8]));
 
-    expect(scheduleDraftSchema.parse(draft)).toMatchObject({ loadingWeeks: [4, 8, 12] });
+    expect(v.parse(scheduleDraftSchema, draft)).toMatchObject({ loadingWeeks: [4, 8, 12] });
   });
 
   it('ignores the input of an option that is switched off', () => {
     const draft = { ...toScheduleDraft(buildDailySchedule(1, 9999)), hasFixedCourse: false };
 
-    expect(scheduleDraftSchema.parse(draft)).toEqual(buildDailySchedule());
+    expect(v.parse(scheduleDraftSchema, draft)).toEqual(buildDailySchedule());
   });
 });
 

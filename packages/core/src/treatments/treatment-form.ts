@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { type LocalDate, localDateSchema } from '../dates';
 import { listSlotIndexes } from './due-dates';
@@ -11,7 +11,7 @@ import {
 } from './schedule-draft';
 import { type Treatment, treatmentDetailsSchema, type TreatmentValues } from './treatment';
 
-type TreatmentDetails = z.infer<typeof treatmentDetailsSchema>;
+type TreatmentDetails = v.InferOutput<typeof treatmentDetailsSchema>;
 
 export type TreatmentFormValues = TreatmentDetails & AnchoredSchedule;
 
@@ -34,14 +34,23 @@ function hasOrderedDoseTimes({ schedule, doseTimes }: TreatmentFormValues): bool
 export function createTreatmentFormSchema({
   maxStartDate,
   minAnchorDate,
-}: TreatmentFormLimits): z.ZodType<TreatmentFormValues, TreatmentDraft> {
-  return treatmentDetailsSchema
-    .extend({ anchorDate: localDateSchema, schedule: scheduleDraftSchema })
-    .refine(hasOrderedDoseTimes, { path: ['doseTimes'] })
-    .refine(({ startDate }) => startDate <= (maxStartDate ?? startDate), { path: ['startDate'] })
-    .refine(({ startDate, anchorDate }) => anchorDate >= (minAnchorDate ?? startDate), {
-      path: ['anchorDate'],
-    });
+}: TreatmentFormLimits): v.GenericSchema<TreatmentDraft, TreatmentFormValues> {
+  return v.pipe(
+    v.object({
+      ...treatmentDetailsSchema.entries,
+      anchorDate: localDateSchema,
+      schedule: scheduleDraftSchema,
+    }),
+    v.forward(v.check(hasOrderedDoseTimes), ['doseTimes']),
+    v.forward(
+      v.check(({ startDate }) => startDate <= (maxStartDate ?? startDate)),
+      ['startDate'],
+    ),
+    v.forward(
+      v.check(({ startDate, anchorDate }) => anchorDate >= (minAnchorDate ?? startDate)),
+      ['anchorDate'],
+    ),
+  );
 }
 
 export function createEmptyTreatmentDraft(today: LocalDate): TreatmentDraft {
@@ -62,7 +71,7 @@ export function toTreatmentDraft(
   { anchorDate, schedule }: AnchoredSchedule,
 ): TreatmentDraft {
   return {
-    ...treatmentDetailsSchema.parse(treatment),
+    ...v.parse(treatmentDetailsSchema, treatment),
     anchorDate,
     schedule: toScheduleDraft(schedule),
   };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { localDateSchema, localTimeSchema, storedRecordSchema } from '../dates';
 import { createOptionalTextSchema, createTextSchema } from '../text';
@@ -16,44 +16,50 @@ function isInEffectiveDateOrder(revisions: ScheduleRevision[]): boolean {
   );
 }
 
-export const treatmentDetailsSchema = z.object({
+export const treatmentDetailsSchema = v.object({
   name: createTextSchema(1, TREATMENT_NAME_MAX_LENGTH),
-  kind: z.enum(TREATMENT_KINDS),
+  kind: v.picklist(TREATMENT_KINDS),
   /** The dose as free text, such as "15 mg". */
   dosage: createOptionalTextSchema(DOSAGE_MAX_LENGTH),
   startDate: localDateSchema,
   /** Indexed by `slotIndex`. Only a twice-daily schedule uses the second time. */
-  doseTimes: z.tuple([localTimeSchema, localTimeSchema]),
-  reminderEnabled: z.boolean(),
+  doseTimes: v.strictTuple([localTimeSchema, localTimeSchema]),
+  reminderEnabled: v.boolean(),
 });
 
-export const treatmentStopSchema = z.object({
+export const treatmentStopSchema = v.object({
   /** The first date on which no dose is due. */
   stopDate: localDateSchema,
-  stopReason: z.enum(STOP_REASONS),
+  stopReason: v.picklist(STOP_REASONS),
   stopNote: createOptionalTextSchema(),
 });
-export type TreatmentStop = z.infer<typeof treatmentStopSchema>;
+export type TreatmentStop = v.InferOutput<typeof treatmentStopSchema>;
 
-export const treatmentSchema = storedRecordSchema
-  .extend({
-    ...treatmentDetailsSchema.shape,
-    scheduleRevisions: z
-      .tuple([scheduleRevisionSchema], scheduleRevisionSchema)
-      .refine(isInEffectiveDateOrder, 'scheduleRevisions must be in ascending effectiveDate order'),
-    stopDate: treatmentStopSchema.shape.stopDate.nullable(),
-    stopReason: treatmentStopSchema.shape.stopReason.nullable(),
-    stopNote: treatmentStopSchema.shape.stopNote,
-  })
-  .refine(
+export const treatmentSchema = v.pipe(
+  v.object({
+    ...storedRecordSchema.entries,
+    ...treatmentDetailsSchema.entries,
+    scheduleRevisions: v.pipe(
+      v.tupleWithRest([scheduleRevisionSchema], scheduleRevisionSchema),
+      v.check(
+        (revisions) => isInEffectiveDateOrder(revisions),
+        'scheduleRevisions must be in ascending effectiveDate order',
+      ),
+    ),
+    stopDate: v.nullable(treatmentStopSchema.entries.stopDate),
+    stopReason: v.nullable(treatmentStopSchema.entries.stopReason),
+    stopNote: treatmentStopSchema.entries.stopNote,
+  }),
+  v.check(
     ({ startDate, stopDate }) => stopDate === null || stopDate >= startDate,
     'stopDate must not be before startDate',
-  )
-  .refine(
+  ),
+  v.check(
     ({ stopDate, stopReason }) => (stopDate === null) === (stopReason === null),
     'stopDate and stopReason must be set together',
-  );
-export type Treatment = z.infer<typeof treatmentSchema>;
+  ),
+);
+export type Treatment = v.InferOutput<typeof treatmentSchema>;
 
 export type TreatmentValues = Omit<Treatment, 'id' | 'updatedAt'>;
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getApiErrorCode } from '@/api/api-error';
 import { newPasswordSchema, PASSWORD_MIN_LENGTH, passwordSchema } from '@/api/input-schemas';
@@ -19,7 +19,10 @@ import { describeApiError } from '@/i18n/describe-api-error';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
 
-const omittedFieldSchema = z.string().transform(() => undefined);
+const omittedFieldSchema = v.pipe(
+  v.string(),
+  v.transform(() => undefined),
+);
 
 function isIncorrectPassword(error: Error | null): boolean {
   return getApiErrorCode(error) === 'incorrect_password';
@@ -32,7 +35,7 @@ interface PasswordFormProps {
 
 export function PasswordForm({ title, currentPasswordRequired }: PasswordFormProps): ReactNode {
   const { t } = useTranslation(['account', 'auth']);
-  const schema = z.object({
+  const schema = v.object({
     currentPassword: currentPasswordRequired ? passwordSchema : omittedFieldSchema,
     password: newPasswordSchema,
   });

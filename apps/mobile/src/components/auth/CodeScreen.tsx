@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getApiErrorCode } from '@/api/api-error';
 import { codeSchema } from '@/api/input-schemas';
@@ -18,7 +18,7 @@ import { useRequestCode, useVerifyCode } from '@/hooks/auth/use-sign-in';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { describeApiError } from '@/i18n/describe-api-error';
 
-const codeFormSchema = z.object({ code: codeSchema });
+const codeFormSchema = v.object({ code: codeSchema });
 
 interface CodeScreenProps {
   /** The address that a code was sent to. */
@@ -52,7 +52,7 @@ export function CodeScreen({ email, onVerified }: CodeScreenProps): ReactNode {
   const handleChangeText = (text: string): void => {
     field.onChange(text);
     clearVerifyError();
-    if (codeSchema.safeParse(text).success) void submitCode();
+    if (v.safeParse(codeSchema, text).success) void submitCode();
   };
 
   return (

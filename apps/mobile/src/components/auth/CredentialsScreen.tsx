@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   emailSchema,
@@ -23,8 +23,8 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useScrollToError } from '@/hooks/use-scroll-to-error';
 
 const SCHEMAS = {
-  signUp: z.object({ email: emailSchema, password: newPasswordSchema }),
-  signIn: z.object({ email: emailSchema, password: passwordSchema }),
+  signUp: v.object({ email: emailSchema, password: newPasswordSchema }),
+  signIn: v.object({ email: emailSchema, password: passwordSchema }),
 };
 
 interface CredentialsScreenProps {
@@ -54,7 +54,7 @@ export function CredentialsScreen({
   const requestCode = async (): Promise<void> => {
     form.clearErrors('password');
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
-    const email = emailSchema.parse(form.getValues('email'));
+    const email = v.parse(emailSchema, form.getValues('email'));
     codeMutation.mutate(email, {
       // The keyboard would cover the error notice.
       onError: () => Keyboard.dismiss(),

@@ -1,14 +1,14 @@
 import { TRIGGER_TAG_MAX_LENGTH, triggerTagSchema } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
-const newTagSchema = z.object({ tag: triggerTagSchema });
+const newTagSchema = v.object({ tag: triggerTagSchema });
 
 interface NewTagSheetProps {
   onAdd: (tag: string) => void;

@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { passwordSchema } from '@/api/input-schemas';
 import type { User } from '@/api/types';
@@ -14,7 +14,7 @@ import { useSignOut } from '@/hooks/settings/use-sign-out';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { describeApiError } from '@/i18n/describe-api-error';
 
-const passwordFormSchema = z.object({ password: passwordSchema });
+const passwordFormSchema = v.object({ password: passwordSchema });
 
 interface SignOutSheetProps {
   user: User;

@@ -3,6 +3,7 @@ import { type Note, type NoteValues, noteValuesSchema } from '@psolace/core/note
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 
 import { restoreNote } from '@/db/repositories/notes';
 import { useAdapters } from '@/hooks/use-adapters';
@@ -37,10 +38,13 @@ export function useNoteForm({ note, draft }: NoteFormData): NoteFormState {
   const storedValues = { date: note?.date ?? today, text: note?.text ?? '' };
   // After westward travel, a stored date can be later than today.
   const maxDate = getLaterDate(today, storedValues.date);
-  const schema = noteValuesSchema.refine(({ date }) => date <= maxDate, {
-    path: ['date'],
-    error: t('editor.futureDate'),
-  });
+  const schema = v.pipe(
+    noteValuesSchema,
+    v.forward(
+      v.check(({ date }) => date <= maxDate, t('editor.futureDate')),
+      ['date'],
+    ),
+  );
 
   const form = useSchemaForm(schema, draft ?? storedValues);
   useFormDraft(form, getNoteDraftKey(note));

@@ -4,6 +4,7 @@ import { deviceStorage } from '@test/device-storage';
 import { encodeFakeImage, type FakeImage, readFakeImage, writeCacheFile } from '@test/fake-images';
 import { listExpectedFiles, listImageFiles, openPhotoStorage } from '@test/photo-fixtures';
 import { sqliteEngine } from '@test/sqlite-engine';
+import * as v from 'valibot';
 
 import { expoFileSystem } from '@/adapters/file-system';
 import { listBodyPoints } from '@/db/repositories/body-points';
@@ -75,7 +76,7 @@ describe('savePhoto', () => {
   it('stores a record that the restore schema accepts', async () => {
     const photo = await savePhoto(storage, createNewPhoto());
 
-    expect(photoSchema.parse(photo)).toEqual(photo);
+    expect(v.parse(photoSchema, photo)).toEqual(photo);
   });
 
   it('stores a point once for all of its photos', async () => {

@@ -1,6 +1,7 @@
 import { buildDose, buildTreatment } from '@psolace/core/testing/treatments';
 import { createTreatmentFormSchema, type TreatmentDraft } from '@psolace/core/treatments';
 import { openTestDatabase } from '@test/test-diary';
+import * as v from 'valibot';
 
 import type { Database } from '@/db/database';
 import { saveDraft } from '@/db/repositories/key-value';
@@ -32,7 +33,7 @@ async function saveEditor(mode: 'details' | 'restart', changes: Partial<Treatmen
   await saveEditorValues(
     database,
     editorData,
-    schema.parse({ ...editorData.initialValues, ...changes }),
+    v.parse(schema, { ...editorData.initialValues, ...changes }),
   );
 }
 

@@ -2,6 +2,7 @@ import { isDateInRange, type LocalDate, localDateSchema } from '@psolace/core/da
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 
 import { EntryForm } from '@/components/entry/EntryForm';
 import { ReadOnlyEntry } from '@/components/entry/ReadOnlyEntry';
@@ -14,8 +15,8 @@ import { useToday } from '@/hooks/use-today';
 import { formatDay } from '@/i18n/format';
 
 export default function EntryRoute(): ReactNode {
-  const { data: date } = localDateSchema.safeParse(useLocalSearchParams().date);
-  return date ? <EntryScreen date={date} /> : <NotFoundScreen />;
+  const { date } = useLocalSearchParams();
+  return v.is(localDateSchema, date) ? <EntryScreen date={date} /> : <NotFoundScreen />;
 }
 
 function EntryScreen({ date }: { date: LocalDate }): ReactNode {

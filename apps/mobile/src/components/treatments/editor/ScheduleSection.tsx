@@ -2,6 +2,7 @@ import { type ScheduleDraft, scheduleDraftSchema } from '@psolace/core/treatment
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Section } from '@/components/ui/Section';
@@ -21,9 +22,11 @@ export function ScheduleSection({ editorData }: { editorData: EditorData }): Rea
   const { control } = useTreatmentFormContext();
   const { field, fieldState } = useController({ control, name: 'schedule' });
   const draft = field.value;
-  const { data: schedule, error } = scheduleDraftSchema.safeParse(draft);
-  const invalidPaths =
-    fieldState.invalid && error ? error.issues.map(({ path }) => path.join('.')) : [];
+  const { success, output, issues = [] } = v.safeParse(scheduleDraftSchema, draft);
+  const schedule = success ? output : undefined;
+  const invalidPaths = fieldState.invalid
+    ? issues.flatMap((issue) => v.getDotPath(issue) ?? [])
+    : [];
 
   const updateDraft = (changes: Partial<ScheduleDraft>): void =>
     field.onChange({ ...draft, ...changes });
