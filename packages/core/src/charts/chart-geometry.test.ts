@@ -172,7 +172,18 @@ describe('events', () => {
     expect([countSubpaths(eventPath), eventLabels.length]).toEqual([4, 3]);
   });
 
-  it('truncates a label that fits on neither side', () => {
+  it('wraps a label that fits on neither side', () => {
+    const { eventLabels } = buildGeometry({
+      events: [{ date: '2027-01-05', label: 'Started Calcipotriol betamethasone foam' }],
+    });
+
+    expect(eventLabels.map(({ text }) => text)).toEqual([
+      'Started Calcipotriol',
+      'betamethasone foam',
+    ]);
+  });
+
+  it('truncates a word that fits on neither side', () => {
     const { eventLabels } = buildGeometry({
       events: [{ date: '2027-01-05', label: 'x'.repeat(80) }],
     });

@@ -3,6 +3,7 @@ import type { ChartEvent } from './chart-data';
 import { CHARACTER_WIDTH_EM, type ChartLayout, scaleDate, type TextPosition } from './chart-layout';
 import { createVerticalRulePath } from './shapes';
 
+/** A label begins in one of these rows. Its second line can add a further row. */
 const MAX_ROW_COUNT = 3;
 
 export interface TextLabel extends TextPosition {
@@ -16,7 +17,8 @@ interface EventGeometry {
   height: number;
 }
 
-interface LabelBox extends Omit<TextLabel, 'y'> {
+interface LabelBox extends Omit<TextPosition, 'y'> {
+  lines: string[];
   left: number;
   right: number;
 }
@@ -35,6 +37,13 @@ function truncateText(text: string, maxLength: number): string {
     .trimEnd()}…`;
 }
 
+/** Returns one or two lines of at most `maxLength` characters. */
+function wrapText(text: string, maxLength: number): string[] {
+  const breakIndex = text.length > maxLength ? text.lastIndexOf(' ', maxLength) : -1;
+  const lines = breakIndex > 0 ? [text.slice(0, breakIndex), text.slice(breakIndex + 1)] : [text];
+  return lines.map((line) => truncateText(line, maxLength));
+}
+
 /** Puts `label` on the right of its rule, or on the left where more of it fits there. */
 function fitLabel(label: string, ruleX: number, { plot, fontSize }: ChartLayout): LabelBox {
   const characterWidth = fontSize * CHARACTER_WIDTH_EM;
@@ -42,14 +51,21 @@ function fitLabel(label: string, ruleX: number, { plot, fontSize }: ChartLayout)
   const leftSpace = ruleX - gap - plot.left;
   const rightSpace = plot.right - ruleX - gap;
   const isOnRight = rightSpace >= Math.min(leftSpace, label.length * characterWidth);
-  const text = truncateText(
-    label,
-    Math.floor((isOnRight ? rightSpace : leftSpace) / characterWidth),
-  );
-  const width = text.length * characterWidth + gap;
+  const lines = wrapText(label, Math.floor((isOnRight ? rightSpace : leftSpace) / characterWidth));
+  const width = Math.max(...lines.map((line) => line.length)) * characterWidth + gap;
   return isOnRight
-    ? { text, x: ruleX + gap, textAnchor: 'start', left: ruleX, right: ruleX + width }
-    : { text, x: ruleX - gap, textAnchor: 'end', left: ruleX - width, right: ruleX };
+    ? { lines, x: ruleX + gap, textAnchor: 'start', left: ruleX, right: ruleX + width }
+    : { lines, x: ruleX - gap, textAnchor: 'end', left: ruleX - width, right: ruleX };
+}
+
+/** Returns the first row from which each line of `box` is free, or -1. */
+function findFreeRowIndex(rows: LabelBox[][], box: LabelBox): number {
+  const isFree = (boxes: LabelBox[]): boolean =>
+    boxes.every(({ left, right }) => right <= box.left || left >= box.right);
+  return rows.findIndex(
+    (_, index) =>
+      index < MAX_ROW_COUNT && rows.slice(index, index + box.lines.length).every(isFree),
+  );
 }
 
 /** Draws `rule` down to `bottom`, with a gap at each label that it would cross. */
@@ -76,7 +92,7 @@ export function buildEventGeometry(
 ): EventGeometry {
   const { range, plot, fontSize } = layout;
   const rowHeight = fontSize * 1.25;
-  const rows = Array.from({ length: MAX_ROW_COUNT }, (): LabelBox[] => []);
+  const rows = Array.from({ length: MAX_ROW_COUNT + 1 }, (): LabelBox[] => []);
   const geometry: EventGeometry = { path: '', labels: [], height: 0 };
   const rules: Rule[] = [];
   const newestFirst = events
@@ -86,21 +102,16 @@ export function buildEventGeometry(
   for (const event of newestFirst) {
     const ruleX = scaleDate(layout, event.date);
     const box = fitLabel(event.label, ruleX, layout);
-    const row = rows.find((boxes) =>
-      boxes.every(({ left, right }) => right <= box.left || left >= box.right),
-    );
-    const rowTop = rowHeight * (row ? rows.indexOf(row) : MAX_ROW_COUNT);
-    rules.push({ x: ruleX, top: rowTop });
-    if (!row) continue;
+    const firstRowIndex = findFreeRowIndex(rows, box);
+    rules.push({ x: ruleX, top: rowHeight * (firstRowIndex < 0 ? MAX_ROW_COUNT : firstRowIndex) });
+    if (firstRowIndex < 0) continue;
 
-    row.push(box);
-    geometry.labels.push({
-      text: box.text,
-      x: box.x,
-      y: rowTop + fontSize,
-      textAnchor: box.textAnchor,
-    });
-    geometry.height = Math.max(geometry.height, rowTop + rowHeight);
+    for (const [lineIndex, text] of box.lines.entries()) {
+      const rowTop = rowHeight * (firstRowIndex + lineIndex);
+      rows[firstRowIndex + lineIndex]?.push(box);
+      geometry.labels.push({ text, x: box.x, y: rowTop + fontSize, textAnchor: box.textAnchor });
+      geometry.height = Math.max(geometry.height, rowTop + rowHeight);
+    }
   }
   geometry.path = rules.map((rule) => buildRulePath(rule, rows, rowHeight, plot.bottom)).join('');
   return geometry;

@@ -41,13 +41,9 @@ export const ChartLabels = memo(function ChartLabels({
         </Text>
       ))}
       {geometry.eventLabels.map(({ text, ...position }, index) => (
-        <G key={index}>
-          {/* The outline keeps the label legible where the rule of another event crosses it. */}
-          <Text {...position} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
-            {text}
-          </Text>
-          <Text {...position}>{text}</Text>
-        </G>
+        <Text key={index} {...position}>
+          {text}
+        </Text>
       ))}
     </G>
   );
