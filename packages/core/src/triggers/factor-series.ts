@@ -1,9 +1,9 @@
-import type { DailyEntry } from '../entries';
+import { LIFESTYLE_FIELDS } from '../entries';
 import { calculateAverage, countOccurrences, toSeriesValue } from '../statistics';
-import { TRIGGER_FIELDS, type TriggerFactor } from './trigger-pattern';
+import type { TriggerEntry, TriggerFactor } from './trigger-pattern';
 
 /** One element per calendar day; an unlogged day is undefined. */
-export type DiaryDays = readonly (DailyEntry | undefined)[];
+export type DiaryDays = readonly (TriggerEntry | undefined)[];
 
 export interface FactorSeries {
   id: TriggerFactor;
@@ -70,7 +70,7 @@ function listMostUsedTags(days: DiaryDays): string[] {
 
 /** Returns the fields and tags that vary enough in `days` to be tested. */
 export function listFactorSeries(days: DiaryDays): FactorSeries[] {
-  const fieldSeries = TRIGGER_FIELDS.map((field) =>
+  const fieldSeries = LIFESTYLE_FIELDS.map((field) =>
     buildFactorSeries(
       { source: 'field', factor: field },
       days.map((entry) => (entry ? toSeriesValue(entry[field]) : null)),

@@ -1,25 +1,24 @@
 import { getEarlierDate, getLaterDate, getTrailingRange, listDatesInRange } from '../dates';
-import type { DailyEntry } from '../entries';
 import { calculateSum } from '../statistics';
 import { type DiaryDays, listFactorSeries } from './factor-series';
 import { getDirectionShare, type Hypothesis, listHypotheses } from './hypotheses';
 import { TRIGGER_MIN_ENTRY_COUNT, TRIGGER_WINDOW_DAYS } from './limits';
 import { createSlopeTest, estimateSlope, type SlopeTest, type SlopeTestResult } from './slope-test';
 import { buildSymptomModel, type SymptomModel } from './symptom-model';
-import type { TriggerPattern } from './trigger-pattern';
+import type { TriggerEntry, TriggerPattern } from './trigger-pattern';
 
 /** Half of the 5% limit on diaries with a false pattern: real diaries depart from the model. */
 const SIGNIFICANCE_LEVEL = 0.025;
 
 type Finding = Hypothesis & SlopeTestResult;
 
-function selectRecentEntries(entries: readonly DailyEntry[]): DailyEntry[] {
+function selectRecentEntries(entries: readonly TriggerEntry[]): TriggerEntry[] {
   const lastDate = entries.map(({ date }) => date).reduce(getLaterDate);
   const { startDate } = getTrailingRange(lastDate, TRIGGER_WINDOW_DAYS);
   return entries.filter(({ date }) => date >= startDate);
 }
 
-function toDiaryDays(entries: DailyEntry[]): DiaryDays {
+function toDiaryDays(entries: TriggerEntry[]): DiaryDays {
   const entriesByDate = new Map(entries.map((entry) => [entry.date, entry]));
   const dates = [...entriesByDate.keys()];
   const range = { startDate: dates.reduce(getEarlierDate), endDate: dates.reduce(getLaterDate) };
@@ -95,7 +94,7 @@ function estimatePattern(finding: Finding, model: SymptomModel): TriggerPattern 
  * Returns the factors associated with the symptom score in the latest 365 days of `entries`,
  * strongest evidence first. docs/trigger-finder.md explains the method.
  */
-export function findTriggerPatterns(entries: readonly DailyEntry[]): TriggerPattern[] {
+export function findTriggerPatterns(entries: readonly TriggerEntry[]): TriggerPattern[] {
   if (entries.length === 0) return [];
   const recentEntries = selectRecentEntries(entries);
   if (recentEntries.length < TRIGGER_MIN_ENTRY_COUNT) return [];

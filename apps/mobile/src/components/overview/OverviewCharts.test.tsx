@@ -12,8 +12,8 @@ import { dailyEntries, treatments } from '@/db/schema';
 /** Irregular, so that only one delay lines it up with a shifted copy. */
 const STRESS_LEVELS = [3, 9, 1, 4, 8, 2, 2, 7, 0, 5, 10, 6];
 
-/** Only the trigger search reads whole entries for a year. */
-const WHOLE_ENTRY_QUERY = /"diet_note".* from "daily_entries" where .* between/;
+/** Only the trigger search reads the tags directly after the lifestyle answers. */
+const TRIGGER_QUERY = /"smoked", "trigger_tags" from "daily_entries"/;
 
 function buildRecentEntries(
   dayCount: number,
@@ -182,7 +182,7 @@ describe('possible triggers', () => {
     await openOverview(buildRecentEntries(40));
 
     expect(sqliteEngine.statements.at(-1)).toEqual({
-      sql: expect.stringMatching(WHOLE_ENTRY_QUERY),
+      sql: expect.stringMatching(TRIGGER_QUERY),
       rowCount: 40,
     });
   });
@@ -196,7 +196,7 @@ describe('possible triggers', () => {
     await pressControl('Save');
 
     expect(sqliteEngine.statements).not.toContainEqual({
-      sql: expect.stringMatching(WHOLE_ENTRY_QUERY),
+      sql: expect.stringMatching(TRIGGER_QUERY),
       rowCount: 100,
     });
   });

@@ -6,29 +6,19 @@ import {
   type LaggedFactor,
 } from '@psolace/core/overview';
 import type { FactorSeriesName, Series, SymptomEntry } from '@psolace/core/statistics';
-import {
-  and,
-  between,
-  count,
-  eq,
-  isNotNull,
-  type SQL,
-  sql,
-  type SQLWrapper,
-  type Subquery,
-} from 'drizzle-orm';
+import type { TriggerEntry } from '@psolace/core/triggers';
+import { and, between, count, eq, isNotNull, type SQL, sql, type Subquery } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
+import { aggregateColumn } from '@/db/json-columns';
 import { dailyEntries } from '@/db/schema/entries';
 import { doses } from '@/db/schema/treatments';
 
+const { date, redness, scaling, itching, skinPain, jointPain, jointSwelling } = dailyEntries;
+const SYMPTOM_COLUMNS = { date, redness, scaling, itching, skinPain, jointPain, jointSwelling };
+
 function buildRangeCondition({ startDate, endDate }: DateRange): SQL {
   return between(dailyEntries.date, startDate, endDate);
-}
-
-/** For thousands of numeric rows, one JSON array per column takes half the time of one per row. */
-function aggregateColumn<Value = number>(column: SQLWrapper): SQL<Value[]> {
-  return sql`json_group_array(${column})`.mapWith((json: string) => JSON.parse(json) as Value[]);
 }
 
 /** Returns the symptom columns of the entries in `range`, oldest first. */
@@ -36,9 +26,8 @@ export async function listSymptomEntries(
   database: Database,
   range: DateRange,
 ): Promise<SymptomEntry[]> {
-  const { date, redness, scaling, itching, skinPain, jointPain, jointSwelling } = dailyEntries;
   const rows = database
-    .select({ date, redness, scaling, itching, skinPain, jointPain, jointSwelling })
+    .select(SYMPTOM_COLUMNS)
     .from(dailyEntries)
     .where(buildRangeCondition(range))
     .orderBy(date)
@@ -64,6 +53,20 @@ export async function listSymptomEntries(
     jointPain: columns.jointPain[index] ?? 0,
     jointSwelling: columns.jointSwelling[index] === 1,
   }));
+}
+
+/** Returns the columns that the trigger search reads, oldest first. */
+export async function listTriggerEntries(
+  database: Database,
+  range: DateRange,
+): Promise<TriggerEntry[]> {
+  const { stress, sleepHours, sleepQuality, alcoholUnits, exerciseMinutes, smoked } = dailyEntries;
+  const factorColumns = { stress, sleepHours, sleepQuality, alcoholUnits, exerciseMinutes, smoked };
+  return database
+    .select({ ...SYMPTOM_COLUMNS, ...factorColumns, triggerTags: dailyEntries.triggerTags })
+    .from(dailyEntries)
+    .where(buildRangeCondition(range))
+    .orderBy(date);
 }
 
 export async function countAnswers(database: Database, range: DateRange): Promise<AnswerCounts> {
@@ -148,5 +151,10 @@ export async function getFactorSeries(
   const [columns] = await database
     .select({ dates: aggregateColumn<LocalDate>(shiftedDate), values: aggregateColumn(sql`value`) })
     .from(selectFactorPoints(database, selection, getFactorRange(range, lagDays)));
-  return columns?.dates.map((date, index) => ({ date, value: columns.values[index] ?? 0 })) ?? [];
+  return (
+    columns?.dates.map((pointDate, index) => ({
+      date: pointDate,
+      value: columns.values[index] ?? 0,
+    })) ?? []
+  );
 }

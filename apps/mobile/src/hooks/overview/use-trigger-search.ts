@@ -1,28 +1,29 @@
 import { getTrailingRange } from '@psolace/core/dates';
-import { type DailyEntry, LIFESTYLE_FIELDS } from '@psolace/core/entries';
+import { LIFESTYLE_FIELDS } from '@psolace/core/entries';
 import {
   findTriggerPatterns,
   TRIGGER_WINDOW_DAYS,
+  type TriggerEntry,
   type TriggerPattern,
 } from '@psolace/core/triggers';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { listEntries } from '@/db/repositories/entries';
+import { listTriggerEntries } from '@/db/repositories/entry-series';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
 import { useToday } from '@/hooks/use-today';
 
 import { useIsChartLoading } from './use-chart-queries';
 
 interface TriggerSearchResult {
-  entries: DailyEntry[];
+  entries: TriggerEntry[];
   patterns: TriggerPattern[];
   /** The number of searched entries that hold at least one factor. */
   answeredDayCount: number;
 }
 
-function hasFactorAnswer(entry: DailyEntry): boolean {
+function hasFactorAnswer(entry: TriggerEntry): boolean {
   return entry.triggerTags.length > 0 || LIFESTYLE_FIELDS.some((field) => entry[field] !== null);
 }
 
@@ -50,7 +51,7 @@ export function useTriggerSearch(): UseQueryResult<TriggerSearchResult> {
   return useDiaryQuery(
     ['triggers', range],
     async (database) => {
-      const entries = await listEntries(database, range);
+      const entries = await listTriggerEntries(database, range);
       return {
         entries,
         patterns: findTriggerPatterns(entries),

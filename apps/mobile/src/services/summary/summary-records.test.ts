@@ -82,6 +82,20 @@ describe('loadSummaryData records', () => {
     expect(records.findings).toMatchObject([{ date: '2027-01-02', ...finding }]);
   });
 
+  it('reads a dose that was due in the range and taken before it', async () => {
+    const { records } = await loadData((database) => insertDose(database, '2026-12-31'));
+
+    expect(records.doses).toEqual([
+      {
+        treatmentId: records.treatments[0]?.id,
+        date: '2026-12-31',
+        dueDate: date,
+        slotIndex: 0,
+        status: 'taken',
+      },
+    ]);
+  });
+
   it('reads at most a year of rows from two years of entries with notes', async () => {
     const database = await openTestDatabase();
     const entries = buildDailyEntries(addDays(date, -730), 730, () => ({ note: 'Itchy' }));

@@ -19,12 +19,10 @@ import {
 import type { Database } from '@/db/database';
 import { findFirstRecordDate, hasRecordBetween } from '@/db/repositories/diary-dates';
 import { listDlqiResponses } from '@/db/repositories/dlqi';
-import { listCountedDoses } from '@/db/repositories/doses';
-import { listEntries } from '@/db/repositories/entries';
-import { listSymptomEntries } from '@/db/repositories/entry-series';
-import { listEntryFindings, sumAnswers } from '@/db/repositories/entry-summary';
+import { listSymptomEntries, listTriggerEntries } from '@/db/repositories/entry-series';
 import { countDiaryNotes, listDiaryNotes } from '@/db/repositories/notes';
 import { listProgramRuns, listRunEntryDates } from '@/db/repositories/programs';
+import { listCountedDosesInRange, listEntryFindings, sumAnswers } from '@/db/repositories/summary';
 import { listTreatments } from '@/db/repositories/treatments';
 
 /** The screen reads further notes when they are opened, and the PDF when it is shared. */
@@ -37,6 +35,7 @@ export interface SummaryData {
   records: Omit<SummaryRecords, 'photos'>;
   /** False when the range holds no entry, note, DLQI response, dose or photo. */
   hasRecords: boolean;
+  isDiaryEmpty: boolean;
   allProgramRuns: ProgramRun[];
 }
 
@@ -50,7 +49,7 @@ async function resolvePeriod(
   return getPresetRange(period, today, firstDate);
 }
 
-/** Reads whole entries only for the days that the search covers. */
+/** Reads the factors only for the days that the search covers. */
 async function searchTriggerPatterns(
   database: Database,
   entries: SymptomEntry[],
@@ -60,7 +59,7 @@ async function searchTriggerPatterns(
   if (endDate === undefined || entries.length < TRIGGER_MIN_ENTRY_COUNT) return [];
   const windowStart = getTrailingRange(endDate, TRIGGER_WINDOW_DAYS).startDate;
   const startDate = getLaterDate(range.startDate, windowStart);
-  return findTriggerPatterns(await listEntries(database, { startDate, endDate }));
+  return findTriggerPatterns(await listTriggerEntries(database, { startDate, endDate }));
 }
 
 export async function loadSummaryData(
@@ -70,33 +69,31 @@ export async function loadSummaryData(
 ): Promise<SummaryData> {
   const range = await resolvePeriod(database, period, today);
   const entries = await listSymptomEntries(database, range);
-  const treatments = await listTreatments(database);
-  const doseLists = await Promise.all(
-    treatments.map(({ id }) => listCountedDoses(database, id, range)),
-  );
   const allProgramRuns = await listProgramRuns(database);
   const programRuns = await Promise.all(
     allProgramRuns
       .filter((run) => run.startDate <= range.endDate && run.endDate >= range.startDate)
       .map(async (run) => ({ ...run, entryDates: await listRunEntryDates(database, run) })),
   );
+  const hasRecords =
+    entries.length > 0 ||
+    (await hasRecordBetween(database, addDays(range.startDate, -1), range.endDate));
   return {
     records: {
       range,
       entries,
       findings: await listEntryFindings(database, range),
       answerTotals: await sumAnswers(database, range),
+      triggerPatterns: await searchTriggerPatterns(database, entries, range),
       notes: await listDiaryNotes(database, range, INITIAL_NOTE_COUNT),
       noteCount: await countDiaryNotes(database, range),
       dlqiResponses: await listDlqiResponses(database, range),
-      doses: doseLists.flat(),
-      treatments,
+      treatments: await listTreatments(database),
+      doses: await listCountedDosesInRange(database, range),
       programRuns,
-      triggerPatterns: await searchTriggerPatterns(database, entries, range),
     },
-    hasRecords:
-      entries.length > 0 ||
-      (await hasRecordBetween(database, addDays(range.startDate, -1), range.endDate)),
+    hasRecords,
+    isDiaryEmpty: !hasRecords && !(await hasRecordBetween(database, null, today)),
     allProgramRuns,
   };
 }

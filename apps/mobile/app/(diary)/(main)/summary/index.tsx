@@ -43,7 +43,7 @@ export default function SummaryScreen(): ReactNode {
               <SummaryView summary={summary} />
             </Section>
           ) : (
-            <SummaryEmptyState onShowAll={period === 'all' ? undefined : () => setPeriod('all')} />
+            <SummaryEmptyState onShowAll={data.isDiaryEmpty ? undefined : () => setPeriod('all')} />
           )}
         </>
       ) : (

@@ -1,10 +1,13 @@
-import type { DateRange } from '@psolace/core/dates';
+import type { DateRange, LocalDate } from '@psolace/core/dates';
 import { type AnswerTotals, type EntryFindings, SUMMARY_ANSWER_NAMES } from '@psolace/core/summary';
+import type { CountedDose } from '@psolace/core/treatments';
 import { and, between, count, eq, isNotNull, or, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
+import { aggregateColumn } from '@/db/json-columns';
 import { selectJsonRows } from '@/db/json-rows';
 import { dailyEntries } from '@/db/schema/entries';
+import { doses } from '@/db/schema/treatments';
 
 export async function sumAnswers(database: Database, range: DateRange): Promise<AnswerTotals> {
   const fields = SUMMARY_ANSWER_NAMES.map((name) => {
@@ -46,4 +49,32 @@ export function listEntryFindings(database: Database, range: DateRange): Promise
       'sideEffects', side_effects
     )`,
   );
+}
+
+/**
+ * Returns the doses whose `date` or `dueDate` is in `range`. It covers all treatments at once,
+ * because a condition on one treatment makes SQLite scan that treatment's whole history.
+ */
+export async function listCountedDosesInRange(
+  database: Database,
+  { startDate, endDate }: DateRange,
+): Promise<CountedDose[]> {
+  const [columns] = await database
+    .select({
+      dates: aggregateColumn<LocalDate>(doses.date),
+      treatmentIds: aggregateColumn<string>(doses.treatmentId),
+      dueDates: aggregateColumn<CountedDose['dueDate']>(doses.dueDate),
+      slotIndexes: aggregateColumn<CountedDose['slotIndex']>(doses.slotIndex),
+      takenFlags: aggregateColumn(eq(doses.status, 'taken')),
+    })
+    .from(doses)
+    .where(or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate)));
+  if (!columns) return [];
+  return columns.dates.map((date, index) => ({
+    date,
+    treatmentId: columns.treatmentIds[index] ?? '',
+    dueDate: columns.dueDates[index] ?? null,
+    slotIndex: columns.slotIndexes[index] ?? 0,
+    status: columns.takenFlags[index] ? 'taken' : 'skipped',
+  }));
 }
