@@ -11,7 +11,7 @@ import {
   pickDateOrTime,
   pressControl,
 } from './support/controls';
-import { buildLongDiary, LONG_NOTES } from './support/long-diary';
+import { buildLongDiary, buildLongTextDiary, LONG_NOTES } from './support/long-diary';
 import { type Box, type PdfPage, sharePdf } from './support/pdf';
 import { restoreDiary } from './support/restore-diary';
 import { expect, test } from './support/test';
@@ -157,6 +157,16 @@ test('Present has no control that opens the rest of the diary', async ({ page })
 
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US' });
+
+  test('page 1 holds texts near their length limits', async ({ page }) => {
+    await restoreDiary(page, buildLongTextDiary());
+    await pressControl(page, 'Summary');
+    await pressControl(page, '6 months', 'radio');
+
+    const { pages } = await sharePdf(page);
+
+    expect(pages[0]?.text).toMatch(/diary adherence.*not clinical scores/);
+  });
 
   test('180 days with long notes and 12 photos print whole on Letter', async ({ page }) => {
     await restoreDiary(page, buildLongDiary());

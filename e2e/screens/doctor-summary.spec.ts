@@ -1,6 +1,9 @@
 import { signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { enterText, getControl, getVisibleText, pressControl } from '../support/controls';
+import { reloadWithDatabaseFault } from '../support/database-faults';
+import { buildLongTextDiary } from '../support/long-diary';
+import { restoreDiary } from '../support/restore-diary';
 import { expect, test } from '../support/test';
 
 test('Doctor Summary without entries', async ({ page }) => {
@@ -8,6 +11,23 @@ test('Doctor Summary without entries', async ({ page }) => {
   await pressControl(page, 'Summary');
   await expect(getVisibleText(page, 'No entries in this period')).toBeVisible();
   await captureScreen(page, 'summary-empty');
+
+  await page.goto('/summary/photos?startDate=2026-01-01&endDate=2026-01-31');
+  await expect(getVisibleText(page, 'No photos in this period')).toBeVisible();
+  await captureScreen(page, 'summary-photos-empty');
+});
+
+test('Doctor Summary while it loads, and when a read fails', async ({ page }) => {
+  await signIn(page, 'empty');
+  await pressControl(page, 'Summary');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'total(', outcome: 'error' });
+  await expect(getControl(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'summary-error');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'json_group_array', outcome: 'pending' });
+  await expect(getControl(page, 'Loading', 'progressbar')).toBeVisible();
+  await captureScreen(page, 'summary-loading');
 });
 
 test('Doctor Summary after eight weeks', async ({ page }) => {
@@ -61,4 +81,11 @@ test('Doctor Summary of ten years', async ({ page }) => {
   await pressControl(page, 'All', 'radio');
   await expect(getControl(page, /^Show more.*Flare episodes$/)).toBeVisible();
   await captureScreen(page, 'summary-ten-years');
+});
+
+test('Doctor Summary with long texts', async ({ page }) => {
+  await restoreDiary(page, buildLongTextDiary());
+  await pressControl(page, 'Summary');
+  await expect(getControl(page, 'Course', 'heading')).toBeVisible();
+  await captureScreen(page, 'summary-long-texts');
 });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { getControl, getVisibleText, pressControl } from '../support/controls';
+import { reloadWithDatabaseFault } from '../support/database-faults';
 import { expect, test } from '../support/test';
 
 async function openOverview(page: Page, login: Parameters<typeof signIn>[1]): Promise<void> {
@@ -12,7 +13,7 @@ async function openOverview(page: Page, login: Parameters<typeof signIn>[1]): Pr
 
 async function waitForTriggerSearch(page: Page): Promise<void> {
   await expect(
-    getVisibleText(page, /^(No clear pattern|Your symptoms tend)/).first(),
+    getVisibleText(page, /^(Too early to tell|Your symptoms tend)/).first(),
   ).toBeVisible();
 }
 
@@ -24,6 +25,18 @@ test('Overview without entries', async ({ page }) => {
   await pressControl(page, 'Open calendar');
   await expect(getControl(page, 'Previous month')).toBeVisible();
   await captureScreen(page, 'calendar-empty');
+});
+
+test('Overview while it loads, and when a read fails', async ({ page }) => {
+  await openOverview(page, 'oneWeek');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'json_group_array(value)', outcome: 'error' });
+  await expect(getControl(page, 'Retry')).toHaveCount(2);
+  await captureScreen(page, 'overview-card-error');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'min("date")', outcome: 'pending' });
+  await expect(getControl(page, 'Loading', 'progressbar')).toBeVisible();
+  await captureScreen(page, 'overview-loading');
 });
 
 test('A pattern that is no longer found', async ({ page }) => {
@@ -51,6 +64,10 @@ test('Overview after eight weeks', async ({ page }) => {
   await pressControl(page, /^Delay/);
   await captureScreen(page, 'overview-delay-picker');
   await pressControl(page, '2 days later', 'radio');
+
+  await pressControl(page, /^Symptom to compare/);
+  await captureScreen(page, 'overview-symptom-picker');
+  await pressControl(page, 'Close');
 
   await pressControl(page, /^Lifestyle or wellbeing/);
   await captureScreen(page, 'overview-factor-picker');

@@ -76,3 +76,32 @@ export function buildLongDiary(): DiaryTables {
     ),
   });
 }
+
+/** `buildLongDiary` with the name, topics and treatments near their length limits. */
+export function buildLongTextDiary(): DiaryTables {
+  const tables = buildLongDiary();
+  const topic = 'The itch still wakes me, and I would like to ask about a stronger treatment. ';
+  const options = {
+    ...parseSummaryOptions(null),
+    topics: Array.from({ length: 3 }, () => topic.repeat(2).trim()),
+    fullName: 'Maximiliane Josephine Featherstonehaugh-Cholmondeley Berg',
+    birthDate: '1984-05-17',
+  };
+  return {
+    ...tables,
+    preferences: [{ ...buildStoredRecord(), key: 'summaryOptions', value: options }],
+    treatments: tables.treatments.map((treatment) => ({
+      ...treatment,
+      name: 'Calcipotriol and betamethasone dipropionate cutaneous foam',
+      dosage: 'A thin layer on the elbows, knees and scalp, and never on the face or in skin folds',
+    })),
+    dailyEntries: tables.dailyEntries.map((entry) => ({
+      ...entry,
+      nailChanges: true,
+      bodySurfaceAreaPercent: 4,
+      sideEffects: entry.jointSwelling ? 'Stinging for a few minutes' : null,
+    })),
+    bodyPoints: [],
+    photos: [],
+  };
+}

@@ -11,7 +11,9 @@ const coefficientFormatter = new Intl.NumberFormat(undefined, {
 
 function formatCoefficient(coefficient: number): string {
   // A coefficient that rounds to zero would otherwise keep its minus sign.
-  return coefficientFormatter.format(Math.abs(coefficient) < 0.005 ? 0 : coefficient);
+  return coefficientFormatter
+    .format(Math.abs(coefficient) < 0.005 ? 0 : coefficient)
+    .replace('-', '−');
 }
 
 export function CorrelationBadge({ correlation }: { correlation: Correlation }): ReactNode {

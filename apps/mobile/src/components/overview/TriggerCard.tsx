@@ -50,11 +50,13 @@ function SearchResult(): ReactNode {
 
   const { patterns, answeredDayCount: dayCount } = query.data;
   if (patterns.length === 0) {
-    const message = t(`none.${getNoPatternReason(dayCount)}`, {
+    const reason = getNoPatternReason(dayCount);
+    const title = t(reason === 'tooFewDays' ? 'none.tooFewDaysTitle' : 'none.title');
+    const message = t(`none.${reason}`, {
       dayCount,
       minDayCount: TRIGGER_MIN_ENTRY_COUNT,
     });
-    return <ListRow icon="search-outline" title={t('none.title')} subtitle={message} />;
+    return <ListRow icon="search-outline" title={title} subtitle={message} />;
   }
   return (
     <>

@@ -102,6 +102,12 @@ export function StackedRow({ columns, row }: RowProps): ReactNode {
 const styles = StyleSheet.create({
   headerBeside: { flex: 1.5 },
   halfWidthCell: { flexBasis: '40%', flexGrow: 1 },
-  fullWidthCell: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  fullWidthCell: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
   rightAlignedText: { flexGrow: 1, flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/use-today';
 import { getProgramName } from '@/i18n/describe-program';
-import { formatPeriod } from '@/i18n/summary/format-summary';
+import { formatDateRange } from '@/i18n/format';
 
 interface PeriodSheetProps {
   range: DateRange;
@@ -60,7 +60,7 @@ export function PeriodSheet({
                 key={run.id}
                 icon={PROGRAM_ICONS[run.type]}
                 title={getProgramName(run.type)}
-                subtitle={formatPeriod(getElapsedRange(run, today))}
+                subtitle={formatDateRange(getElapsedRange(run, today))}
                 onPress={() => applyRange(getElapsedRange(run, today))}
               />
             ))}

@@ -2,16 +2,21 @@ import type { DoctorSummary } from '@psolace/core/summary';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/Row';
 import { useShareSummary } from '@/hooks/summary/use-summary';
 
+/** On a narrower screen, the buttons share a row only without their icons. */
+const MIN_WIDTH_WITH_ICONS = 360;
+
 /** Both actions are disabled while `summary` is null. */
 export function SummaryActions({ summary }: { summary: DoctorSummary | null }): ReactNode {
   const { t } = useTranslation('summary');
   const shareMutation = useShareSummary();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
 
   return (
     <>
@@ -20,7 +25,7 @@ export function SummaryActions({ summary }: { summary: DoctorSummary | null }): 
         <Button
           fill
           variant="secondary"
-          icon="expand-outline"
+          icon={hasIcons ? 'expand-outline' : undefined}
           label={t('present.action')}
           disabled={!summary || shareMutation.isPending}
           onPress={() =>
@@ -29,7 +34,7 @@ export function SummaryActions({ summary }: { summary: DoctorSummary | null }): 
         />
         <Button
           fill
-          icon="share-outline"
+          icon={hasIcons ? 'share-outline' : undefined}
           label={t('sharePdf')}
           disabled={!summary}
           loading={shareMutation.isPending}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatPeriod } from '@/i18n/summary/format-summary';
+import { formatDateRange } from '@/i18n/format';
 import type { SummaryData } from '@/services/summary/summary-records';
 
 import { PeriodSheet } from './PeriodSheet';
@@ -39,7 +39,7 @@ export function SummaryOptionsCard({
         <ListRow
           icon="calendar-outline"
           title={t('period.row')}
-          subtitle={formatPeriod(records.range)}
+          subtitle={formatDateRange(records.range)}
           onPress={() => setOpenSheet('period')}
         />
         {hasRecords && (

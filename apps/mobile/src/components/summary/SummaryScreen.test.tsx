@@ -8,7 +8,7 @@ import { deviceStorage } from '@test/device-storage';
 import { enterText, pressControl } from '@test/interactions';
 import { flushUpdates, launchDiary, navigateTo, restartApp } from '@test/render-app';
 import { sqliteEngine } from '@test/sqlite-engine';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
 import type { Database } from '@/db/database';
@@ -47,11 +47,17 @@ describe('Doctor Summary', () => {
     );
   });
 
+  it('offers to log today when the whole diary is empty', async () => {
+    await launchDiary({ href: '/summary' });
+
+    expect(screen.getByRole('button', { name: 'Log today' })).toBeOnTheScreen();
+  });
+
   it('opens one share sheet for two presses', async () => {
     jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
     await launchDiary({ href: '/summary', insertData: insertTwoWeeks });
 
-    await pressControl('Share PDF');
+    fireEvent.press(screen.getByRole('button', { name: 'Share PDF' }));
     await pressControl('Share PDF');
 
     expect(shareAsync).toHaveBeenCalledTimes(1);

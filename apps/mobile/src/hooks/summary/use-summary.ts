@@ -1,7 +1,12 @@
 import type { DateRange } from '@psolace/core/dates';
 import type { DiaryNote } from '@psolace/core/notes';
 import { buildDoctorSummary, type DoctorSummary, type SummaryOptions } from '@psolace/core/summary';
-import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listDiaryNotes } from '@/db/repositories/notes';
@@ -19,6 +24,8 @@ import {
 } from '@/services/summary/summary-records';
 
 import { useSummaryOptions } from './use-summary-options';
+
+const SHARE_MUTATION_KEY = ['shareSummary'];
 
 interface SummaryState {
   /** The first read that has failed or is pending, if there is one. */
@@ -82,10 +89,19 @@ export function useSummaryNotes(
 export function useShareSummary(): UseMutationResult<void, Error, DoctorSummary> {
   const adapters = useAdapters();
   const { database, userId } = useDiary();
-  return useMutation({
-    async mutationFn(summary) {
+  const queryClient = useQueryClient();
+  const mutation = useMutation({
+    mutationKey: SHARE_MUTATION_KEY,
+    async mutationFn(summary: DoctorSummary) {
       const notes = summary.noteCount > 0 ? await listDiaryNotes(database, summary.range) : [];
       await shareSummary(adapters, userId, { ...summary, notes });
     },
   });
+  return {
+    ...mutation,
+    // A second press can arrive before `isPending` has disabled the button.
+    mutate(summary) {
+      if (!queryClient.isMutating({ mutationKey: SHARE_MUTATION_KEY })) mutation.mutate(summary);
+    },
+  };
 }

@@ -50,6 +50,7 @@ export const triggers = {
   },
   none: {
     title: 'No clear pattern found',
+    tooFewDaysTitle: 'Too early to tell',
     tooFewDays:
       'More days would help. The search needs at least {{minDayCount}} days with stress, sleep, lifestyle or tags filled in, and you have {{dayCount}}.',
     moreDaysHelp:

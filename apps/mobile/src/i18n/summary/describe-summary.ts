@@ -2,7 +2,7 @@ import { countDaysInRange } from '@psolace/core/dates';
 import type { DoctorSummary } from '@psolace/core/summary';
 
 import { i18n } from '@/i18n';
-import { formatDate } from '@/i18n/format';
+import { formatDate, formatDateRange } from '@/i18n/format';
 
 import { describeAnswers, describeTriggers } from './describe-answers';
 import { describeDlqiAnswers, describeDlqiHistory } from './describe-dlqi';
@@ -15,7 +15,6 @@ import {
   describeFurtherTreatments,
   describeSideEffects,
 } from './describe-treatments';
-import { formatPeriod } from './format-summary';
 import type { SummaryBlock, SummaryDocument } from './summary-document';
 
 function listFacts({ patient, range, loggedDayCount }: DoctorSummary): string[] {
@@ -23,7 +22,7 @@ function listFacts({ patient, range, loggedDayCount }: DoctorSummary): string[] 
     patient.birthDate &&
       i18n.t('summaryDocument:birthDate', { date: formatDate(patient.birthDate, 'dayMonthYear') }),
     i18n.t(`diagnosesInFull.${patient.diagnosis}`),
-    formatPeriod(range),
+    formatDateRange(range),
     i18n.t('programs:adherence.days', { loggedDayCount, count: countDaysInRange(range) }),
   ];
   return facts.filter((fact) => fact !== null);

@@ -5,9 +5,9 @@ import type { DoctorSummary, SymptomStatistics, SymptomSummary } from '@psolace/
 
 import { i18n } from '@/i18n';
 import { describeTreatmentEvents } from '@/i18n/describe-treatment-events';
-import { formatNumber, formatScore } from '@/i18n/format';
+import { formatDateRange, formatNumber, formatScore } from '@/i18n/format';
 
-import { formatDateInRange, formatPeriod, mapLazily } from './format-summary';
+import { formatDateInRange, mapLazily } from './format-summary';
 import type { SummaryBlock, TableRow } from './summary-document';
 
 export function describeCourse(
@@ -91,7 +91,7 @@ export function describeFlareEpisodes(episodes: FlareEpisode[]): SummaryBlock {
     ),
     hasTextCells: true,
     rows: mapLazily(episodes, (episode) => ({
-      header: { text: formatPeriod(episode) },
+      header: { text: formatDateRange(episode) },
       cells: [
         { text: formatNumber(episode.flareDayCount) },
         { text: formatScore(episode.peakScore) },

@@ -3,9 +3,9 @@ import type { DoctorSummary, SideEffect, TreatmentSummary } from '@psolace/core/
 
 import { i18n } from '@/i18n';
 import { describeSchedule } from '@/i18n/describe-schedule';
-import { formatNumber } from '@/i18n/format';
+import { formatDateRange, formatNumber } from '@/i18n/format';
 
-import { formatDateInRange, formatDayCount, formatPeriod, mapLazily } from './format-summary';
+import { formatDateInRange, formatDayCount, mapLazily } from './format-summary';
 import type { SummaryBlock, TableCell } from './summary-document';
 
 /** A longer text appears only in the table of side effects. */
@@ -131,7 +131,7 @@ export function describeSideEffects(sideEffects: SideEffect[]): SummaryBlock {
     title: i18n.t('summaryDocument:sideEffects.title'),
     paragraphs: mapLazily(sideEffects, (sideEffect) =>
       i18n.t('summaryDocument:sideEffects.item', {
-        period: formatPeriod(sideEffect),
+        period: formatDateRange(sideEffect),
         days: formatDayCount(sideEffect.dayCount),
         text: sideEffect.text,
       }),

@@ -6,7 +6,7 @@ import {
 } from '@psolace/core/dates';
 
 import { i18n } from '@/i18n';
-import { formatDate, formatDateRange } from '@/i18n/format';
+import { formatDate } from '@/i18n/format';
 
 import type { ItemList } from './summary-document';
 
@@ -16,13 +16,6 @@ const DAYS_PER_YEAR = 365;
 export function formatDateInRange(date: LocalDate, range: DateRange): string {
   const isYearImplied = isDateInRange(date, range) && countDaysInRange(range) <= DAYS_PER_YEAR;
   return formatDate(date, isYearImplied ? 'dayMonth' : 'dayMonthYear');
-}
-
-/** Formats a range of one day as that date. */
-export function formatPeriod(range: DateRange): string {
-  return range.startDate === range.endDate
-    ? formatDate(range.startDate, 'dayMonthYear')
-    : formatDateRange(range);
 }
 
 export function formatDayCount(count: number): string {

@@ -40,11 +40,12 @@ function renderLegendItem(mark: Html, label: string): Html {
   return html`<span><svg viewBox="0 0 16 12">${mark}</svg> ${label}</span>`;
 }
 
-function renderLegend({ lines }: ChartContent, isAggregated: boolean): Html {
+function renderLegend({ lines, flareDates }: ChartContent, isAggregated: boolean): Html {
   const flareMark = html`<path d="M8,1L13,6L8,11L3,6Z" fill="${lightColors.flare}" />`;
+  const flareLabel = i18n.t(isAggregated ? 'charts:flareDays' : 'charts:flareDay');
   return html`<p class="legend">
     ${lines.map((line) => renderLegendItem(renderStroke(line, 'M1,6H15'), line.label))}
-    ${renderLegendItem(flareMark, i18n.t(isAggregated ? 'charts:flareDays' : 'charts:flareDay'))}
+    ${flareDates?.length ? renderLegendItem(flareMark, flareLabel) : null}
   </p>`;
 }
 

@@ -4,6 +4,7 @@ import { BRAND_MARK_SVG } from '@/constants/brand';
 import { i18n } from '@/i18n';
 import type { KeyFigure, SummaryDocument } from '@/i18n/summary/summary-document';
 
+import { needsSmallType } from './first-page-fit';
 import { type Html, html } from './html';
 import type { PdfAssets } from './pdf-assets';
 import { renderBlock, renderFootnote } from './render-block';
@@ -56,7 +57,7 @@ export function renderDocument(
         ${renderStyles(layout, assets.fonts)}
       </head>
       <body>
-        <div class="first-page">
+        <div class="first-page ${needsSmallType(content) ? 'small-type' : null}">
           ${renderHeader(content)} ${renderTopics(content.topics)}
           <div class="figures">${content.figures.map(renderFigure)}</div>
           ${renderFootnote(content.figureFootnote)}

@@ -62,6 +62,15 @@ const BLOCK_RULES = `
   .note span { white-space: pre-line; }
 `;
 
+const SMALL_TYPE_RULES = `
+  .small-type { font-size: 10px; line-height: 1.2; }
+  .small-type h1, .small-type .figure-value { font-size: 18px; }
+  .small-type h2 { font-size: 12.5px; }
+  .small-type h2 + table { margin-top: -17px; }
+  .small-type .text-cells .detail { font-size: 9.5px; }
+  .first-page.small-type section { margin-top: 8px; }
+`;
+
 /** Keeps the first page's box inside one page when a printer rounds the page height down. */
 const PAGE_HEIGHT_TOLERANCE = 4;
 
@@ -87,6 +96,13 @@ export function renderStyles(layout: PageLayout, fonts: PdfAssets['fonts']): Htm
     ({ weight, uri }) =>
       `@font-face { font-family: 'Work Sans'; font-weight: ${weight}; font-display: swap; src: url(${uri}); }`,
   );
-  const rules = [...fontRules, TEXT_RULES, FIRST_PAGE_RULES, BLOCK_RULES, createPageRules(layout)];
+  const rules = [
+    ...fontRules,
+    TEXT_RULES,
+    FIRST_PAGE_RULES,
+    BLOCK_RULES,
+    SMALL_TYPE_RULES,
+    createPageRules(layout),
+  ];
   return { markup: `<style>${rules.join('')}</style>` };
 }
