@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import type { TextVariant } from '@/constants/typography';
 import { navigateBack } from '@/services/navigation';
 
 import { AppText } from './AppText';
@@ -12,6 +13,15 @@ import { Row } from './Row';
 
 /** The header is pinned, so its text grows less than the content that scrolls under it. */
 const MAX_FONT_SCALE = 1.3;
+
+/** The longest text, in characters, that each variant holds in about two lines. */
+const MAX_TITLE_LENGTHS = { title: 28, heading: 36 };
+
+/** A title is never truncated, so a long one, such as a name, gets smaller type. */
+function getTitleVariant(title: string, isTab: boolean): TextVariant {
+  if (isTab && title.length <= MAX_TITLE_LENGTHS.title) return 'title';
+  return isTab || title.length <= MAX_TITLE_LENGTHS.heading ? 'heading' : 'body';
+}
 
 export interface ScreenHeaderProps {
   title: string;
@@ -49,8 +59,8 @@ export function ScreenHeader({
         )}
         <AppText
           role="heading"
-          variant={navigation === 'none' ? 'title' : 'heading'}
-          numberOfLines={2}
+          variant={getTitleVariant(title, navigation === 'none')}
+          weight={navigation === 'none' ? 'bold' : 'semiBold'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
