@@ -80,3 +80,20 @@ for (const { direction, offset, expectedText } of [
     await expect(slider).toHaveAttribute('aria-valuetext', expectedText);
   });
 }
+
+test.describe('on a phone 320 pt wide', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  for (const path of ['/', '/calendar']) {
+    test(`a day on ${path} is at least 44 pt wide`, async ({ page }) => {
+      await signIn(page, 'empty');
+
+      await page.goto(path);
+
+      const box = await getControl(page, /not logged$/)
+        .last()
+        .boundingBox();
+      expect(box?.width).toBeGreaterThanOrEqual(44);
+    });
+  }
+});

@@ -9,9 +9,9 @@ import { CalendarLegend } from '@/components/calendar/CalendarLegend';
 import { CalendarPager } from '@/components/calendar/CalendarPager';
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
 import { YearGrid } from '@/components/calendar/YearGrid';
+import { WeekRowCard } from '@/components/entry/WeekRowCard';
 import { EntryStatTiles } from '@/components/overview/EntryStatTiles';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -43,7 +43,7 @@ export default function CalendarScreen(): ReactNode {
       <QueryView query={query} skeletonHeights={[380, 110, 76]}>
         {({ unit, range, entries }) => (
           <>
-            <Card gap="sm" style={styles.card}>
+            <WeekRowCard style={styles.card}>
               <CalendarPager unit={unit} range={range} onChangeDate={setDate} />
               {unit === 'month' ? (
                 <MonthCalendar month={range} entries={entries} />
@@ -53,7 +53,7 @@ export default function CalendarScreen(): ReactNode {
               <AppText variant="caption" color="textSecondary" align="center">
                 {t(`hints.${unit}`)}
               </AppText>
-            </Card>
+            </WeekRowCard>
             <CalendarLegend />
             <EntryStatTiles
               scores={extractSeries(entries, 'symptomScore')}
@@ -67,5 +67,5 @@ export default function CalendarScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
 });

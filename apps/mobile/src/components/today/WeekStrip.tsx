@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DayCircle } from '@/components/entry/DayCircle';
+import { WeekRowCard } from '@/components/entry/WeekRowCard';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
 import { useToday } from '@/hooks/use-today';
@@ -18,7 +18,7 @@ export function WeekStrip({ recentEntries }: { recentEntries: DailyEntry[] }): R
   const { t } = useTranslation('today');
   const today = useToday();
   return (
-    <Card role="group" aria-label={t('week')} style={styles.card}>
+    <WeekRowCard role="group" aria-label={t('week')} style={styles.card}>
       {listDatesInRange(getTrailingRange(today, DAYS_PER_WEEK)).map((date) => {
         const entry = recentEntries.find((recentEntry) => recentEntry.date === date);
         const score = entry ? calculateSymptomScore(entry) : null;
@@ -42,16 +42,11 @@ export function WeekStrip({ recentEntries }: { recentEntries: DailyEntry[] }): R
           </Touchable>
         );
       })}
-    </Card>
+    </WeekRowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    gap: 0,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.md,
-  },
-  day: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2 },
+  card: { flexDirection: 'row', gap: 0, paddingVertical: spacing.md },
+  day: { flex: 1, alignItems: 'center', gap: 2 },
 });
