@@ -54,12 +54,15 @@ export function formatDay(
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? style : `${style}Year`);
 }
 
+/** The spaces inside each date are non-breaking, so the text wraps only between the two. */
 export function formatDateRange(
   { startDate, endDate }: DateRange,
   style: keyof typeof DATE_STYLES = 'dayMonthYear',
 ): string {
   if (startDate === endDate) return formatDate(startDate, style);
-  return `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
+  return [startDate, endDate]
+    .map((date) => formatDate(date, style).replaceAll(' ', '\u00A0'))
+    .join(' – ');
 }
 
 export function formatTime(time: LocalTime): string {

@@ -35,7 +35,12 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, checked && styles.checkedChip]}
     >
-      <AppText variant="secondary" weight="medium" color={checked ? 'onPrimary' : 'text'}>
+      <AppText
+        variant="secondary"
+        weight="medium"
+        color={checked ? 'onPrimary' : 'text'}
+        align="center"
+      >
         {label}
       </AppText>
     </Touchable>

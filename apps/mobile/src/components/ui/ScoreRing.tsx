@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/colors';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
+
+/** The ring grows with its text, up to this factor. */
+const MAX_FONT_SCALE = 1.3;
 
 const SIZE = 124;
 const STROKE_WIDTH = 11;
@@ -37,9 +40,16 @@ export function ScoreRing({
   color = 'primary',
 }: ScoreRingProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const size = SIZE * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
   return (
-    <View accessible role="img" aria-label={label} style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={styles.arc}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.ring, { width: size, height: size }]}
+    >
+      <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`} style={styles.arc}>
         <Circle {...CIRCLE_PROPS} stroke={colors.track} />
         {progress > 0 && (
           <Circle
@@ -51,7 +61,7 @@ export function ScoreRing({
         )}
       </Svg>
       <AppText variant="metric">{valueText}</AppText>
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {caption}
       </AppText>
     </View>
@@ -59,6 +69,6 @@ export function ScoreRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

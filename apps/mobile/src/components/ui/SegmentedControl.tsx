@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_SHADOW, radii, spacing } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { type Theme, useStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -22,7 +23,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles(createStyles);
-  const minWidth = `${90 / options.length}%` as const;
+  const hasTwoColumns = useIsLargeText() && options.length > 3;
+  const minWidth = hasTwoColumns ? '50%' : (`${90 / options.length}%` as const);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -51,14 +53,19 @@ export function SegmentedControl<Value>({
   );
 }
 
-function createStyles({ colors }: Theme) {
+function createStyles({ colors, scheme }: Theme) {
+  // The chosen segment is the lighter one in both schemes.
+  const [trackColor, checkedColor] =
+    scheme === 'dark' ? [colors.surface, colors.track] : [colors.track, colors.surface];
   return StyleSheet.create({
     track: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      padding: 2,
+      padding: 1,
+      borderWidth: 1,
+      borderColor: colors.track,
       borderRadius: radii.control,
-      backgroundColor: colors.track,
+      backgroundColor: trackColor,
     },
     segment: {
       flexGrow: 1,
@@ -66,6 +73,6 @@ function createStyles({ colors }: Theme) {
       paddingHorizontal: spacing.xs,
       borderRadius: radii.control - 2,
     },
-    checkedSegment: { backgroundColor: colors.surface, boxShadow: CARD_SHADOW },
+    checkedSegment: { backgroundColor: checkedColor, boxShadow: CARD_SHADOW },
   });
 }

@@ -61,6 +61,7 @@ function createStyles({ colors }: Theme) {
       gap: spacing.sm,
       minHeight: CONTROL_HEIGHT,
       paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
       borderRadius: radii.control,
       borderWidth: 1,
       borderColor: colors.inputBorder,

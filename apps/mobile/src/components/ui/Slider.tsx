@@ -56,8 +56,8 @@ export function Slider({
   const stepValue = (direction: -1 | 1): void => setValue((value ?? 0) + direction * range.step);
 
   return (
-    <View>
-      <FieldLabel label={label}>
+    <View style={!!error && styles.invalid}>
+      <FieldLabel label={label} hint={isLargeText ? hint : undefined}>
         <View style={[styles.controls, isLargeText && styles.stackedControls]}>
           {onClear && value !== null && (
             <IconButton
@@ -74,7 +74,7 @@ export function Slider({
           </Stepper>
         </View>
       </FieldLabel>
-      {!!hint && (
+      {!!hint && !isLargeText && (
         <View style={styles.hint}>
           <AppText variant="caption" color="textSecondary">
             {hint}
@@ -112,6 +112,8 @@ export function Slider({
 }
 
 const styles = StyleSheet.create({
+  // Keeps the error nearer to its own track than to the next slider's label.
+  invalid: { paddingBottom: spacing.md },
   controls: { flexDirection: 'row', marginRight: -spacing.sm },
   // The clear button appears at the far end, so that − and + stay under the finger.
   stackedControls: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },

@@ -1,9 +1,12 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { CONTROL_HEIGHT, radii, spacing } from '@/constants/layout';
 import { textVariants } from '@/constants/typography';
 import { type Theme, useStyles, useTheme } from '@/hooks/use-theme';
+
+/** In points at the default text size. */
+const MULTILINE_HEIGHT = 2 * CONTROL_HEIGHT;
 
 export interface TextBoxProps extends TextInputProps {
   /** What a screen reader announces. */
@@ -23,6 +26,7 @@ export function TextBox({
 }: TextBoxProps): ReactNode {
   const { colors, scheme } = useTheme();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
@@ -41,7 +45,7 @@ export function TextBox({
       }}
       style={[
         styles.input,
-        inputProps.multiline && styles.multiline,
+        inputProps.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * fontScale }],
         isFocused && styles.focused,
         invalid && styles.invalid,
         style,
@@ -64,7 +68,7 @@ function createStyles({ colors }: Theme) {
       fontFamily: textVariants.body.fontFamily,
       fontSize: textVariants.body.fontSize,
     },
-    multiline: { minHeight: 2 * CONTROL_HEIGHT, textAlignVertical: 'top' },
+    multiline: { textAlignVertical: 'top' },
     focused: {
       borderColor: colors.primary,
       outlineColor: colors.primary,
