@@ -19,9 +19,9 @@ export function CalendarLegend(): ReactNode {
   const levelCount = colors.severity.length;
   return (
     <Card>
-      <Row wrap gap="lg" style={{ rowGap: spacing.xs }}>
+      <Row wrap gap="md" style={{ rowGap: spacing.xs }}>
         {DAY_KINDS.map((kind) => (
-          <Row key={kind}>
+          <Row key={kind} gap="xs">
             <View style={styles[kind]} />
             <AppText variant="caption" color="textSecondary">
               {t(`legend.${kind}`)}

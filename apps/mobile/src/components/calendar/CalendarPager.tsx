@@ -9,6 +9,9 @@ import { Row } from '@/components/ui/Row';
 import { useToday } from '@/hooks/use-today';
 import { formatDate } from '@/i18n/format';
 
+/** Keeps every month on one line, so that the arrows stay under the finger while paging. */
+const MAX_FONT_SCALE = 1.5;
+
 interface CalendarPagerProps {
   unit: CalendarUnit;
   range: DateRange;
@@ -31,7 +34,12 @@ export function CalendarPager({
         label={t(`previous.${unit}`)}
         onPress={() => onChangeDate(addDays(startDate, -1))}
       />
-      <AppText role="heading" weight="semiBold" align="center">
+      <AppText
+        role="heading"
+        weight="semiBold"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {unit === 'month' ? formatDate(startDate, 'longMonthYear') : startDate.slice(0, 4)}
       </AppText>
       <IconButton

@@ -2,6 +2,7 @@ import { type EntryDraft, SYMPTOMS } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
@@ -35,7 +36,7 @@ export function EntryFooter({ formData }: { formData: EntryFormData }): ReactNod
           saveMutation.error instanceof EditWindowError ? t('readOnly.refused') : undefined
         }
         leading={
-          <Column fill>
+          <Column style={styles.progress}>
             <AppText variant="secondary" weight="semiBold">
               {t('ratedCount', {
                 rated: ratings.filter((rating) => rating !== null).length,
@@ -54,3 +55,7 @@ export function EntryFooter({ formData }: { formData: EntryFormData }): ReactNod
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1, flexShrink: 1 },
+});

@@ -25,6 +25,7 @@ export function LifestyleSection(): ReactNode {
           label={t('fields.dietNote')}
           placeholder={t('placeholders.dietNote')}
           lengthLimit={FREE_TEXT_MAX_LENGTH}
+          multiline
         />
       </Card>
     </Section>

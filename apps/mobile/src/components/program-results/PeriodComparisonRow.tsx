@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { formatScore } from '@/i18n/format';
 
 const TREND_BADGES = {
@@ -21,11 +22,12 @@ interface PeriodComparisonRowProps {
 
 export function PeriodComparisonRow({ label, comparison }: PeriodComparisonRowProps): ReactNode {
   const { t } = useTranslation('programResults');
+  const isLargeText = useIsLargeText();
   const trend = getTrend(comparison);
 
   return (
     <Row accessible justify="space-between" wrap>
-      <Column>
+      <Column style={isLargeText && { width: '100%' }}>
         <AppText variant="secondary" color="textSecondary">
           {label}
         </AppText>

@@ -54,9 +54,11 @@ export function ActiveRunCard({
       </Header>
       <Column gap="sm">
         <RunProgressBar dayNumber={dayNumber} />
-        <AppText variant="caption" color="textSecondary">
-          {describeLoggedDays(adherence)}
-        </AppText>
+        {hasAdherence && (
+          <AppText variant="caption" color="textSecondary">
+            {describeLoggedDays(adherence)}
+          </AppText>
+        )}
       </Column>
       <Touchable
         label={`${t('week.current')}: ${guide.title}`}

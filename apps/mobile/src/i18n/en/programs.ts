@@ -86,7 +86,7 @@ export const programs = {
     action: 'End current program',
     title: 'End “{{name}}”?',
     message:
-      'Your entries are kept, and you get a results page for the days so far. An ended program cannot be resumed, but you can start it again from week 1.',
+      'Your entries are kept, and you get a results page for the days so far. An ended program cannot be resumed, but you can start it again from the beginning.',
     confirm: 'End program',
     cancel: 'Keep going',
     ended: 'Program ended',
