@@ -1,6 +1,7 @@
 import { signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { enterText, getControl, getVisibleText, pressControl } from '../support/controls';
+import { reloadWithDatabaseFault } from '../support/database-faults';
 import { reopenAfterDays, startMyPsoriasis } from '../support/programs';
 import { expect, test } from '../support/test';
 
@@ -88,7 +89,24 @@ test('the program card on Today', async ({ page }) => {
   await expect(getVisibleText(page, 'Fill in your starting DLQI')).toBeVisible();
   await captureScreen(page, 'today-program-started');
 
+  await page.goto('/programs/start/my_psa');
+  await expect(getVisibleText(page, /only one program runs at a time/)).toBeVisible();
+  await captureScreen(page, 'program-start-blocked');
+
   await reopenAfterDays(page, 57);
   await expect(getVisibleText(page, 'My psoriasis completed')).toBeVisible();
   await captureScreen(page, 'today-program-completed');
+});
+
+test('Programs with a slow or failing database', async ({ page }) => {
+  await signIn(page, 'empty');
+  await pressControl(page, /^No program running/);
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'program_runs', outcome: 'pending' });
+  await expect(getControl(page, 'Loading', 'progressbar')).toBeVisible();
+  await captureScreen(page, 'programs-loading');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'program_runs', outcome: 'error' });
+  await expect(getVisibleText(page, 'This could not be loaded')).toBeVisible();
+  await captureScreen(page, 'programs-read-error');
 });

@@ -25,3 +25,16 @@ test('a slow or failing database', async ({ page }) => {
   await expect(getVisibleText(page, 'Your diary could not be opened')).toBeVisible();
   await captureScreen(page, 'diary-error');
 });
+
+test('the calendar with a slow or failing database', async ({ page }) => {
+  await signIn(page, 'empty');
+  await page.goto('/calendar');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'daily_entries', outcome: 'pending' });
+  await expect(getControl(page, 'Loading', 'progressbar')).toBeVisible();
+  await captureScreen(page, 'calendar-loading');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'daily_entries', outcome: 'error' });
+  await expect(getVisibleText(page, 'This could not be loaded')).toBeVisible();
+  await captureScreen(page, 'calendar-read-error');
+});

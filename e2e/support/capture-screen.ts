@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
-const MAX_CAPTURE_HEIGHT = 5000;
+const MAX_CAPTURE_HEIGHT = 8000;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 function measureHiddenHeight(page: Page): Promise<number> {
