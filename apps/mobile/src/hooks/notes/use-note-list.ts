@@ -2,7 +2,6 @@ import type { DiaryNote } from '@psolace/core/notes';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { countDiaryNotes } from '@/db/repositories/notes';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
 import { searchDiaryNotes } from '@/services/notes';
 
@@ -50,8 +49,4 @@ export function useNoteList(): NoteList {
       if (query.data?.isComplete === false && !query.isPlaceholderData) setLimit(2 * limit);
     },
   };
-}
-
-export function useNoteCount(): number | undefined {
-  return useDiaryQuery(['diaryNoteCount'], (database) => countDiaryNotes(database)).data;
 }

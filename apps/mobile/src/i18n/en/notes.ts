@@ -1,7 +1,6 @@
 export const notes = {
   title: 'Notes',
-  count_one: '{{formattedCount}} note',
-  count_other: '{{formattedCount}} notes',
+  eyebrow: 'Only on this phone',
   add: 'Add note',
   fromEntry: 'Daily entry',
   opensEntry: 'Opens the daily entry that this note belongs to',

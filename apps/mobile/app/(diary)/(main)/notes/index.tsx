@@ -7,14 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useNoteCount, useNoteList } from '@/hooks/notes/use-note-list';
-import { formatNumber } from '@/i18n/format';
+import { useNoteList } from '@/hooks/notes/use-note-list';
 
 export default function NotesScreen(): ReactNode {
   const { t } = useTranslation('notes');
   const noteList = useNoteList();
-  const count = useNoteCount();
   const { query } = noteList;
+  const header = { eyebrow: t('eyebrow'), title: t('title') };
   const addAction = {
     icon: 'add',
     label: t('add'),
@@ -27,18 +26,13 @@ export default function NotesScreen(): ReactNode {
 
   if (query.isSuccess && (query.data.notes.length > 0 || query.data.searchText !== '')) {
     return (
-      <Screen
-        eyebrow={count ? t('count', { count, formattedCount: formatNumber(count) }) : undefined}
-        title={t('title')}
-        scrollable={false}
-        footer={<Button {...addAction} />}
-      >
+      <Screen {...header} scrollable={false} footer={<Button {...addAction} />}>
         <SearchableNotes noteList={noteList} matches={query.data} />
       </Screen>
     );
   }
   return (
-    <Screen title={t('title')}>
+    <Screen {...header}>
       <QueryView query={query} skeletonHeights={[52, 104, 104, 104, 104]}>
         {() => (
           <EmptyState
