@@ -2,7 +2,7 @@ import { NOTE_MAX_LENGTH } from '@psolace/core/notes';
 import type { ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
@@ -15,6 +15,9 @@ import { CONTROL_HEIGHT } from '@/constants/layout';
 import { useDeleteNote, useNoteForm, useSaveNote } from '@/hooks/notes/use-note-form';
 import { getNoteDraftKey, type NoteFormData } from '@/services/notes';
 
+const MIN_TEXT_HEIGHT = 3 * CONTROL_HEIGHT;
+const MAX_TEXT_HEIGHT = 5 * CONTROL_HEIGHT;
+
 interface NoteFormProps {
   header: ScreenHeaderProps;
   formData: NoteFormData;
@@ -22,6 +25,7 @@ interface NoteFormProps {
 
 export function NoteForm({ header, formData }: NoteFormProps): ReactNode {
   const { t } = useTranslation('notes');
+  const { fontScale } = useWindowDimensions();
   const { note, draft } = formData;
   const { form, maxDate, storedValues } = useNoteForm(formData);
   const date = useController({ control: form.control, name: 'date' });
@@ -55,7 +59,11 @@ export function NoteForm({ header, formData }: NoteFormProps): ReactNode {
           lengthLimit={NOTE_MAX_LENGTH}
           autoFocus={note === null}
           multiline
-          style={styles.text}
+          // Long text scrolls inside the field, which keeps its error and counter in view.
+          style={{
+            minHeight: Math.min(MIN_TEXT_HEIGHT * fontScale, MAX_TEXT_HEIGHT),
+            maxHeight: MAX_TEXT_HEIGHT,
+          }}
         />
         {note && (
           <Button
@@ -70,8 +78,3 @@ export function NoteForm({ header, formData }: NoteFormProps): ReactNode {
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  // Long text scrolls inside the field, which keeps its error and counter in view.
-  text: { minHeight: 3 * CONTROL_HEIGHT, maxHeight: 5 * CONTROL_HEIGHT },
-});

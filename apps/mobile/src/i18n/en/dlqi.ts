@@ -29,7 +29,7 @@ export const dlqi = {
     title: 'DLQI result',
     score: 'DLQI score {{total}} of {{max}}',
     scoreMax: 'of {{max}}',
-    bandRange: 'on your life ({{min}} to {{max}} points)',
+    bandRange: 'on your life\n{{min}} to {{max}} points',
     notRelevant_one: '{{count}} “Not relevant” answer counts as 0.',
     notRelevant_other: '{{count}} “Not relevant” answers count as 0.',
     subscales: 'Areas of life',

@@ -8,6 +8,7 @@ import {
 } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -79,11 +80,11 @@ function SiteRow({ name, onSelect }: SiteRowProps): ReactNode {
   const { t } = useTranslation('photos');
   const lateralities = isPairedSite(name) ? LATERALITIES : [null];
   return (
-    <Row wrap justify="space-between">
+    <Row wrap>
       <AppText aria-hidden weight="medium">
         {t(`sites.${name}`)}
       </AppText>
-      <Row>
+      <Row style={styles.buttons}>
         {lateralities.map((laterality) => (
           <Button
             key={laterality ?? name}
@@ -98,3 +99,7 @@ function SiteRow({ name, onSelect }: SiteRowProps): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { marginLeft: 'auto' },
+});

@@ -22,6 +22,9 @@ import { BodyPointActions } from '../BodyPointActions';
 import { PhotoButton } from '../PhotoButton';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 
+/** A day and month must fit under a thumbnail, which does not grow with the text. */
+const DATE_MAX_FONT_SCALE = 1.6;
+
 export function StoredPointCard({ bodyPoint }: { bodyPoint: BodyPointSummary }): ReactNode {
   const { t } = useTranslation('photos');
   const label = describeBodyPoint(bodyPoint);
@@ -64,10 +67,18 @@ function RecentPhotos({ bodyPoint }: { bodyPoint: BodyPointSummary }): ReactNode
             <PhotoButton key={photo.id} photo={photo} cover={cover} style={styles.photo}>
               <PhotoThumbnail photo={photo} isCovered={cover.isCovered} />
               <Column>
-                <AppText variant="secondary" weight="semiBold">
+                <AppText
+                  variant="secondary"
+                  weight="semiBold"
+                  maxFontSizeMultiplier={DATE_MAX_FONT_SCALE}
+                >
                   {formatDay(photo.date, today)}
                 </AppText>
-                <AppText variant="caption" color="textSecondary">
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  maxFontSizeMultiplier={DATE_MAX_FONT_SCALE}
+                >
                   {formatPhotoTime(photo)}
                 </AppText>
               </Column>
