@@ -37,3 +37,18 @@ test('a list of 5,000 notes mounts only the rows near the viewport', async ({ pa
   await expect(cards.first()).toBeVisible();
   expect(await cards.count()).toBeLessThan(40);
 });
+
+test('scrolling to the end of the list loads the notes of earlier months', async ({ page }) => {
+  await signIn(page, 'tenYears');
+  await pressControl(page, 'Notes');
+  await getControl(page, NOTE_CARD_NAME).first().hover();
+  const monthNames = new Set<string>();
+
+  // The first page spans at most two months.
+  await expect(async () => {
+    await page.mouse.wheel(0, 200_000);
+    const name = await getControl(page, NOTE_CARD_NAME).first().getAttribute('aria-label');
+    monthNames.add(/\w+ \d{4}: /.exec(name!)![0]);
+    expect(monthNames.size).toBeGreaterThan(2);
+  }).toPass();
+});

@@ -1,6 +1,7 @@
 import { signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
-import { getControl, pressControl } from '../support/controls';
+import { getControl, getVisibleText, pressControl } from '../support/controls';
+import { reloadWithDatabaseFault } from '../support/database-faults';
 import { advanceDlqi, answerDlqiItem } from '../support/dlqi';
 import { expect, test } from '../support/test';
 
@@ -43,4 +44,33 @@ test('DLQI history', async ({ page }) => {
 
   await pressControl(page, 'Delete result');
   await captureScreen(page, 'dlqi-delete');
+});
+
+test('DLQI history of ten years', async ({ page }) => {
+  await signIn(page, 'tenYears');
+  await pressControl(page, 'DLQI');
+  await expect(getControl(page, 'Show earlier results')).toBeVisible();
+  await captureScreen(page, 'dlqi-ten-years');
+});
+
+test('DLQI with a slow or failing database', async ({ page }) => {
+  await signIn(page, 'empty');
+  await pressControl(page, 'DLQI');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'into "dlqi_responses"', outcome: 'error' });
+  await pressControl(page, 'Start questionnaire');
+  await advanceDlqi(page, 1, 10);
+  await answerDlqiItem(page, 10);
+  await pressControl(page, 'Submit');
+  await expect(getVisibleText(page, /^This could not be saved/)).toBeVisible();
+  await captureScreen(page, 'dlqi-save-error');
+
+  await pressControl(page, 'Close');
+  await reloadWithDatabaseFault(page, { sqlFragment: 'from "dlqi_responses"', outcome: 'pending' });
+  await expect(getControl(page, 'Loading', 'progressbar')).toBeVisible();
+  await captureScreen(page, 'dlqi-loading');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'from "dlqi_responses"', outcome: 'error' });
+  await expect(getControl(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'dlqi-read-error');
 });

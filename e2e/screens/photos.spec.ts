@@ -9,6 +9,7 @@ import {
   pickDateOrTime,
   pressControl,
 } from '../support/controls';
+import { reloadWithDatabaseFault } from '../support/database-faults';
 import { dragCropHandle, drawJpeg, pickGalleryFile, tapFigure } from '../support/photos';
 import { expect, test } from '../support/test';
 
@@ -66,6 +67,16 @@ test('Photo journal with photos', async ({ page, context }) => {
   await captureWithText(page, /^This spot is private/, 'timeline-private');
   await pressControl(page, 'Compare');
   await captureWithText(page, /^This spot is private/, 'compare-private');
+
+  await getControl(page, /^Uncover/)
+    .first()
+    .click();
+  await getControl(page, /^Photo,/)
+    .first()
+    .click();
+  await expect(getControl(page, 'Zoom in')).toBeVisible();
+  await page.goto(page.url().replace('&isRevealed=true', ''));
+  await captureWithText(page, 'This photo is private', 'viewer-private');
 });
 
 test('Photo journal from empty', async ({ page }) => {
@@ -87,11 +98,17 @@ test('Photo journal from empty', async ({ page }) => {
   await pickDateOrTime(page, 'Date', '2024-09-28');
   await enterText(page, 'Caption', 'Cracked and sore after a weekend in the garden. '.repeat(6));
   await captureWithText(page, 'Photo details', 'details');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Retake');
+  await captureWithText(page, 'Discard this photo?', 'discard');
+  await pressControl(page, 'Cancel');
+  await pressControl(page, 'Use photo');
   await pressControl(page, 'Save photo');
   await captureWithText(page, '1 spot · 1 photo', 'first-photo');
 
   await pressControl(page, `${LONG_LABEL}, 1 photo`);
   await pressControl(page, /^Photo,.*garden/);
+  await captureWithText(page, 'Zoom in', 'viewer-long-caption');
   await pressControl(page, 'Delete photo');
   await captureWithText(page, /^This is the last photo/, 'delete-last-photo');
   await pressControl(page, 'Delete photo, keep spot');
@@ -109,4 +126,27 @@ test('Photo journal with 1,000 photos', async ({ page }) => {
   await page.getByRole('radiogroup', { name: 'Right photo' }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('radio', { name: /^Right photo/, checked: true })).toBeInViewport();
   await captureWithText(page, / apart$/, 'compare-ten-years');
+});
+
+test('Photo journal with missing files', async ({ page }) => {
+  await signIn(page, 'oneWeek');
+  await page.evaluate(async () =>
+    Promise.all((await caches.keys()).map((name) => caches.delete(name))),
+  );
+  await page.goto('/photos');
+  await pressControl(page, 'Compare');
+  await captureWithText(page, 'This photo could not be shown', 'missing-files');
+});
+
+test('Photo journal with a slow or failing database', async ({ page }) => {
+  await signIn(page, 'empty');
+  await pressControl(page, 'Photos', 'tab');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'from "body_points"', outcome: 'pending' });
+  await expect(getControl(page, 'Loading', 'progressbar')).toBeVisible();
+  await captureScreen(page, 'photos-loading');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'from "body_points"', outcome: 'error' });
+  await expect(getControl(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'photos-read-error');
 });

@@ -2,7 +2,7 @@ import { DLQI_ITEMS } from '@psolace/core/dlqi';
 import { pressControl } from '@test/interactions';
 import { flushUpdates, launchDiary, navigateTo, restartApp, TODAY } from '@test/render-app';
 import { sqliteEngine } from '@test/sqlite-engine';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Database } from '@/db/database';
 import { listDlqiResponses } from '@/db/repositories/dlqi';
@@ -109,6 +109,13 @@ describe('draft', () => {
 });
 
 describe('submission', () => {
+  async function failSubmission(): Promise<void> {
+    await openBlankItem(10);
+    await chooseOptions('A little');
+    sqliteEngine.failurePattern = /insert into "dlqi_responses"/;
+    await pressControl('Submit');
+  }
+
   it('stores the local date, not the UTC date', async () => {
     const database = await openBlankItem(10, { now: '2027-01-10T00:30' });
     await chooseOptions('A little');
@@ -118,14 +125,25 @@ describe('submission', () => {
     expect(await listDlqiResponses(database)).toMatchObject([{ date: '2027-01-10' }]);
   });
 
-  it('reports a failure and keeps the answer', async () => {
-    await openBlankItem(10);
+  it('stores one response for a double press', async () => {
+    const database = await openBlankItem(10);
     await chooseOptions('A little');
-    sqliteEngine.failurePattern = /insert into "dlqi_responses"/;
 
+    fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
     await pressControl('Submit');
 
+    expect(await listDlqiResponses(database)).toHaveLength(1);
+  });
+
+  it('reports a failure', async () => {
+    await failSubmission();
+
     expect(screen.getByText(/^This could not be saved/)).toBeOnTheScreen();
+  });
+
+  it('keeps the answer after a failure', async () => {
+    await failSubmission();
+
     expect(screen.getByRole('radio', { name: 'A little' })).toBeChecked();
   });
 });

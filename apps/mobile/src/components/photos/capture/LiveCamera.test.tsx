@@ -12,6 +12,13 @@ async function openCameraForStoredPoint({ isPrivate = false } = {}) {
   await pressControl('Add photo');
 }
 
+/** Starts a self-timer of 3 seconds. */
+async function startSelfTimer() {
+  await openCameraForNewPoint();
+  await pressControl('Timer off');
+  await pressControl('Take photo');
+}
+
 async function advanceSeconds(secondCount: number) {
   for (let second = 0; second < secondCount; second += 1) {
     await act(() => jest.advanceTimersByTimeAsync(1000));
@@ -20,22 +27,24 @@ async function advanceSeconds(secondCount: number) {
 }
 
 describe('camera', () => {
-  it('takes the photo when the self-timer elapses', async () => {
-    await openCameraForNewPoint();
-    await pressControl('Timer off');
-    await pressControl('Take photo');
-    await advanceSeconds(2);
-    expect(listImageFiles()).toEqual([]);
+  it('takes no photo before the self-timer elapses', async () => {
+    await startSelfTimer();
 
-    await advanceSeconds(1);
+    await advanceSeconds(2);
+
+    expect(listImageFiles()).toEqual([]);
+  });
+
+  it('takes the photo when the self-timer elapses', async () => {
+    await startSelfTimer();
+
+    await advanceSeconds(3);
 
     expect(screen.getByText('Crop')).toBeOnTheScreen();
   });
 
   it('takes no photo when the self-timer is stopped', async () => {
-    await openCameraForNewPoint();
-    await pressControl('Timer off');
-    await pressControl('Take photo');
+    await startSelfTimer();
 
     await pressControl('Stop the timer');
     await advanceSeconds(4);
@@ -44,9 +53,7 @@ describe('camera', () => {
   });
 
   it('stops the self-timer when the app leaves the foreground', async () => {
-    await openCameraForNewPoint();
-    await pressControl('Timer off');
-    await pressControl('Take photo');
+    await startSelfTimer();
 
     await setAppState('background');
     await advanceSeconds(4);
@@ -80,9 +87,14 @@ describe('camera', () => {
     expect(screen.getByTestId('camera-overlay')).toHaveStyle({ transform: [{ scaleX: -1 }] });
   });
 
-  it("shows a private point's overlay only after a tap", async () => {
+  it("starts without a private point's overlay", async () => {
     await openCameraForStoredPoint({ isPrivate: true });
+
     expect(screen.queryByTestId('camera-overlay')).toBeNull();
+  });
+
+  it("shows a private point's overlay after a tap", async () => {
+    await openCameraForStoredPoint({ isPrivate: true });
 
     await pressControl('Last photo', 'switch');
 
