@@ -38,8 +38,10 @@ test('touching a chart shows the values of that day and opens its entry', async 
   await signIn(page, 'empty');
   await logDays(page, [2, 9, 4]);
   await pressControl(page, 'Overview', 'tab');
-  await pressControl(page, 'All', 'radio');
   const chart = getControl(page, /^Chart.*Joint pain/, 'img');
+  const twoWeekLabel = (await chart.getAttribute('aria-label'))!;
+  await pressControl(page, 'All', 'radio');
+  await expect(chart).not.toHaveAttribute('aria-label', twoWeekLabel);
   await expect(chart.locator('svg')).toBeVisible();
 
   // The second of seven days.

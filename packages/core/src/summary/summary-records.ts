@@ -28,7 +28,7 @@ export interface SummaryRecords {
   dlqiResponses: DlqiResponse[];
   /** The chosen photos, of any date. */
   photos: { photo: Photo; bodyPoint: BodyPoint }[];
-  /** The doses whose `date` or `dueDate` is in `range`, in any order. */
+  /** At least the doses whose `date` or `dueDate` is in `range`, in any order. */
   doses: CountedDose[];
   /** All treatments. */
   treatments: Treatment[];

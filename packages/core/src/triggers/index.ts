@@ -4,4 +4,4 @@ export {
   TRIGGER_RELIABLE_ENTRY_COUNT,
   TRIGGER_WINDOW_DAYS,
 } from './limits';
-export { TRIGGER_FIELDS, type TriggerEntry, type TriggerPattern } from './trigger-pattern';
+export type { TriggerEntry, TriggerPattern } from './trigger-pattern';

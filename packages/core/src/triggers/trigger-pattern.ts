@@ -1,8 +1,7 @@
-import { type DailyEntry, LIFESTYLE_FIELDS } from '../entries';
+import type { DailyEntry, LIFESTYLE_FIELDS } from '../entries';
 import type { SymptomEntry } from '../statistics';
 
-export const TRIGGER_FIELDS = LIFESTYLE_FIELDS;
-export type TriggerField = (typeof TRIGGER_FIELDS)[number];
+export type TriggerField = (typeof LIFESTYLE_FIELDS)[number];
 
 /** The entry fields that the search reads. */
 export type TriggerEntry = SymptomEntry & Pick<DailyEntry, TriggerField | 'triggerTags'>;

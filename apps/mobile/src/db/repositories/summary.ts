@@ -1,7 +1,7 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
 import { type AnswerTotals, type EntryFindings, SUMMARY_ANSWER_NAMES } from '@psolace/core/summary';
 import type { CountedDose } from '@psolace/core/treatments';
-import { and, between, count, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { and, between, count, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { aggregateColumn } from '@/db/json-columns';
@@ -51,13 +51,17 @@ export function listEntryFindings(database: Database, range: DateRange): Promise
   );
 }
 
+function buildDoseCondition({ startDate, endDate }: DateRange): SQL | undefined {
+  return or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate));
+}
+
 /**
- * Returns the doses whose `date` or `dueDate` is in `range`. It covers all treatments at once,
- * because a condition on one treatment makes SQLite scan that treatment's whole history.
+ * Returns the doses whose `date` or `dueDate` is in `range`, or all of them for null. It covers all
+ * treatments at once: a condition on one makes SQLite scan that treatment's whole history.
  */
-export async function listCountedDosesInRange(
+export async function listSummaryDoses(
   database: Database,
-  { startDate, endDate }: DateRange,
+  range: DateRange | null,
 ): Promise<CountedDose[]> {
   const [columns] = await database
     .select({
@@ -68,7 +72,7 @@ export async function listCountedDosesInRange(
       takenFlags: aggregateColumn(eq(doses.status, 'taken')),
     })
     .from(doses)
-    .where(or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate)));
+    .where(range ? buildDoseCondition(range) : undefined);
   if (!columns) return [];
   return columns.dates.map((date, index) => ({
     date,

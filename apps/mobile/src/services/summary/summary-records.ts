@@ -22,7 +22,7 @@ import { listDlqiResponses } from '@/db/repositories/dlqi';
 import { listSymptomEntries, listTriggerEntries } from '@/db/repositories/entry-series';
 import { countDiaryNotes, listDiaryNotes } from '@/db/repositories/notes';
 import { listProgramRuns, listRunEntryDates } from '@/db/repositories/programs';
-import { listCountedDosesInRange, listEntryFindings, sumAnswers } from '@/db/repositories/summary';
+import { listEntryFindings, listSummaryDoses, sumAnswers } from '@/db/repositories/summary';
 import { listTreatments } from '@/db/repositories/treatments';
 
 /** The screen reads further notes when they are opened, and the PDF when it is shared. */
@@ -89,7 +89,8 @@ export async function loadSummaryData(
       noteCount: await countDiaryNotes(database, range),
       dlqiResponses: await listDlqiResponses(database, range),
       treatments: await listTreatments(database),
-      doses: await listCountedDosesInRange(database, range),
+      // For the whole diary, a table scan reads half as many pages as the two date indexes do.
+      doses: await listSummaryDoses(database, period === 'all' ? null : range),
       programRuns,
     },
     hasRecords,

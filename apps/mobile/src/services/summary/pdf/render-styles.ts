@@ -64,11 +64,13 @@ const BLOCK_RULES = `
 
 const SMALL_TYPE_RULES = `
   .small-type { font-size: 10px; line-height: 1.2; }
-  .small-type h1, .small-type .figure-value { font-size: 18px; }
+  .small-type h1, .small-type .figure-value { font-size: 17px; }
+  .small-type .topics, .small-type .figure { padding-top: 5px; padding-bottom: 5px; }
+  .small-type th, .small-type td { padding-top: 1px; padding-bottom: 1px; }
   .small-type h2 { font-size: 12.5px; }
   .small-type h2 + table { margin-top: -17px; }
   .small-type .text-cells .detail { font-size: 9.5px; }
-  .first-page.small-type section { margin-top: 8px; }
+  .first-page.small-type section { margin-top: 7px; }
 `;
 
 /** Keeps the first page's box inside one page when a printer rounds the page height down. */
