@@ -75,6 +75,14 @@ export async function deleteAccount(
   await eraseLocalData(adapters, target);
 }
 
+/** Call it before a sign-in. Otherwise the next launch also erases what is logged after it. */
+export async function finishPendingErase(adapters: Adapters, userId: string): Promise<void> {
+  const { pendingDeletion } = useAccountDeletionStore.getState();
+  if (pendingDeletion?.status === 'confirmed' && pendingDeletion.userId === userId) {
+    await eraseLocalData(adapters, pendingDeletion);
+  }
+}
+
 /** Keeps the diary after an unknown outcome, or leaves a failed erase to the next launch. */
 export async function dismissPendingDeletion(adapters: Adapters): Promise<void> {
   const { pendingDeletion } = useAccountDeletionStore.getState();

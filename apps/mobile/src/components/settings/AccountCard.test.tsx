@@ -100,16 +100,33 @@ describe('account deletion', () => {
     expect(listFiringTimes()).toEqual([]);
   });
 
-  it('offers to erase again after a failed erase', async () => {
-    apiMock.onDelete('/account').reply(204);
-    const deleteDatabase = jest
-      .fn(nativeAdapters.sqlite.deleteDatabase)
-      .mockRejectedValueOnce(new Error('disk I/O error'));
-    await requestDeletion({ sqlite: { ...nativeAdapters.sqlite, deleteDatabase } });
+  describe('after a failed erase', () => {
+    beforeEach(async () => {
+      apiMock.onDelete('/account').reply(204);
+      const deleteDatabase = jest
+        .fn(nativeAdapters.sqlite.deleteDatabase)
+        .mockRejectedValueOnce(new Error('disk I/O error'));
+      await requestDeletion({ sqlite: { ...nativeAdapters.sqlite, deleteDatabase } });
+    });
 
-    await pressControl('Erase diary');
+    it('offers to erase again', async () => {
+      await pressControl('Erase diary');
 
-    expect(listContainerFiles()).toEqual([]);
+      expect(listContainerFiles()).toEqual([]);
+    });
+
+    it('does not end a later session of the same account at the next launch', async () => {
+      apiMock.onPost('/auth/login').reply(200, { token: TEST_TOKEN, user: TEST_USER });
+      await pressControl('Later');
+      await pressControl('Sign in');
+      await enterText('E-mail address', TEST_USER.email);
+      await enterText('Password', 'calm skin days');
+      await pressControl('Sign in');
+
+      await restartApp();
+
+      expect(screen.getByText('Set up your diary')).toBeOnTheScreen();
+    });
   });
 
   describe('after a lost response and then a 401', () => {

@@ -4,6 +4,7 @@ import type { ApiClient } from '@/api/client';
 import type { ApiSession } from '@/api/types';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useApi } from '@/hooks/use-api';
+import { finishPendingErase } from '@/services/account-deletion';
 import { type EndedSessionStatus, setEndedSessionStatus, startSession } from '@/services/session';
 
 export interface Credentials {
@@ -17,7 +18,11 @@ function useSessionMutation<Body>(
   const adapters = useAdapters();
   const api = useApi();
   return useMutation({
-    mutationFn: async (body: Body) => startSession(adapters, await requestSession(api, body)),
+    async mutationFn(body: Body) {
+      const session = await requestSession(api, body);
+      await finishPendingErase(adapters, session.user.id);
+      await startSession(adapters, session);
+    },
   });
 }
 
