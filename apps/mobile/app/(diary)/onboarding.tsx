@@ -10,6 +10,7 @@ import { OnboardingStep, type StepName } from '@/components/onboarding/Onboardin
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { ProgramChoice } from '@/components/programs/ProgramChoice';
 import { ReminderField } from '@/components/reminders/ReminderField';
+import { ReminderPreview } from '@/components/reminders/ReminderPreview';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { useCompleteOnboarding } from '@/hooks/onboarding/use-onboarding';
@@ -50,6 +51,7 @@ export default function OnboardingScreen(): ReactNode {
           footer={<Button label={t('continue')} onPress={() => setStep('program')} />}
         >
           <ReminderField time={reminderField.value} onChange={reminderField.onChange} />
+          <ReminderPreview />
         </OnboardingStep>
       );
     case 'program':

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 
+import { getApiErrorCode } from '@/api/api-error';
 import {
   emailSchema,
   newPasswordSchema,
@@ -16,11 +17,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormPasswordField } from '@/components/ui/FormPasswordField';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
 import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { type Credentials, useRequestCode } from '@/hooks/auth/use-sign-in';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useScrollToError } from '@/hooks/use-scroll-to-error';
+import { describeApiError } from '@/i18n/describe-api-error';
 
 const SCHEMAS = {
   signUp: v.object({ email: emailSchema, password: newPasswordSchema }),
@@ -31,15 +34,12 @@ interface CredentialsScreenProps {
   mode: keyof typeof SCHEMAS;
   initialEmail?: string;
   mutation: UseMutationResult<void, Error, Credentials>;
-  /** Shown under the error of `mutation`. */
-  children?: ReactNode;
 }
 
 export function CredentialsScreen({
   mode,
   initialEmail = '',
   mutation,
-  children,
 }: CredentialsScreenProps): ReactNode {
   const { t } = useTranslation('auth');
   const form = useSchemaForm(SCHEMAS[mode], { email: initialEmail, password: '' });
@@ -61,6 +61,8 @@ export function CredentialsScreen({
       onSuccess: () => router.navigate({ pathname: '/code', params: { email } }),
     });
   };
+  const openSignIn = (): void =>
+    router.replace({ pathname: '/sign-in', params: { email: mutation.variables?.email } });
 
   return (
     <Screen
@@ -75,8 +77,15 @@ export function CredentialsScreen({
       }
     >
       <AppText color="textSecondary">{t(`${mode}.intro`)}</AppText>
-      <RequestErrorNotice error={mutation.error} onRetry={submitCredentials} />
-      {children}
+      {getApiErrorCode(mutation.error) === 'email_taken' ? (
+        <Notice
+          tone="error"
+          message={describeApiError(mutation.error)}
+          action={{ label: t('signUp.signInInstead'), onPress: openSignIn }}
+        />
+      ) : (
+        <RequestErrorNotice error={mutation.error} onRetry={submitCredentials} />
+      )}
       <Card gap="lg">
         <FormTextField
           control={form.control}

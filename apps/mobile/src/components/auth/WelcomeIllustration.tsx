@@ -1,24 +1,28 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Path, Rect, Svg } from 'react-native-svg';
 
 import { lightColors } from '@/constants/colors';
 import { useTheme } from '@/hooks/use-theme';
 
-/** A sunrise over hills that level out, like a course that calms. */
+/** The smallest height, as a fraction of the width, that shows the whole sun. */
+const MIN_HEIGHT_RATIO = 0.6;
+
+/** A sunrise over hills. It scales with the width, and extra height shows more sky. */
 export function WelcomeIllustration(): ReactNode {
   const { colors, scheme } = useTheme();
+  const { width } = useWindowDimensions();
   const isDark = scheme === 'dark';
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={{ flexGrow: 1, minHeight: width * MIN_HEIGHT_RATIO }}>
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 390 290"
+        viewBox="0 -310 390 600"
         preserveAspectRatio="xMidYMax slice"
         style={StyleSheet.absoluteFill}
       >
-        <Rect width={390} height={260} fill={colors.primaryContainer} />
+        <Rect y={-310} width={390} height={570} fill={colors.primaryContainer} />
         <Circle cx={262} cy={168} r={104} fill={colors.severity[1]} opacity={0.6} />
         <Circle cx={262} cy={168} r={66} fill={lightColors.severity[2]} />
         <Path
@@ -33,7 +37,3 @@ export function WelcomeIllustration(): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 190 },
-});

@@ -4,6 +4,7 @@ export const reminders = {
     title: 'Daily reminder',
     subtitle: 'Only on unlogged days',
     time: 'Reminder time',
+    preview: 'What you will see',
     privacyHint: 'The message never names your condition.',
   },
   permission: {
