@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -32,7 +32,7 @@ export function LockScreen({ isLocked, onUnlock }: LockScreenProps): ReactNode {
         { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.xxl },
       ]}
     >
-      <Column fill gap="xxl" align="center" style={styles.center}>
+      <ScrollView bounces={false} contentContainerStyle={styles.center}>
         <BrandMark size={88} />
         {isLocked && (
           <Column gap="sm">
@@ -44,7 +44,7 @@ export function LockScreen({ isLocked, onUnlock }: LockScreenProps): ReactNode {
             </AppText>
           </Column>
         )}
-      </Column>
+      </ScrollView>
       {isLocked && <Button icon="lock-open-outline" label={t('unlock')} onPress={onUnlock} />}
     </View>
   );
@@ -66,6 +66,12 @@ export function LockScreen({ isLocked, onUnlock }: LockScreenProps): ReactNode {
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     screen: { flex: 1, paddingHorizontal: spacing.lg, backgroundColor: colors.background },
-    center: { justifyContent: 'center', paddingHorizontal: spacing.lg },
+    center: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xxl,
+      padding: spacing.lg,
+    },
   });
 }

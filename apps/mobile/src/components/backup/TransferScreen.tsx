@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Column';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
+import { useTheme } from '@/hooks/use-theme';
 import { formatNumber } from '@/i18n/format';
 import type { TransferProgress } from '@/services/backup/photo-transfer';
 
@@ -21,6 +22,7 @@ interface TransferScreenProps {
 
 export function TransferScreen({ operation, progress, onCancel }: TransferScreenProps): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
+  const { colors } = useTheme();
   const label = t(`${operation}.progress`);
   // The system suspends the app when the screen turns off.
   useKeepAwake(operation, { suppressDeactivateWarnings: true });
@@ -34,10 +36,11 @@ export function TransferScreen({ operation, progress, onCancel }: TransferScreen
           <EmptyState icon="archive-outline" title={label} message={t('keepOpen')} />
         </Column>
         <Card>
-          <ProgressBar
-            label={label}
-            progress={progress ? progress.completedCount / progress.totalCount : 0}
-          />
+          {progress ? (
+            <ProgressBar label={label} progress={progress.completedCount / progress.totalCount} />
+          ) : (
+            <ActivityIndicator aria-label={label} color={colors.primary} />
+          )}
           <AppText variant="secondary" color="textSecondary" align="center">
             {progress
               ? t('photoProgress', {

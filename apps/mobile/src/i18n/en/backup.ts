@@ -12,7 +12,11 @@ export const backup = {
     preferences: 'Preferences',
     drafts: 'Unsaved drafts',
   },
-  sizes: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB', gigabytes: '{{size}} GB' },
+  sizes: {
+    kilobytes: '{{size}}\u00A0KB',
+    megabytes: '{{size}}\u00A0MB',
+    gigabytes: '{{size}}\u00A0GB',
+  },
   photoProgress: 'Photo {{completed}} of {{total}}',
   recordProgress: 'Reading the diary',
   keepOpen: 'Keep Psolace open until this finishes.',
@@ -59,7 +63,7 @@ export const backup = {
   },
   restore: {
     title: 'Restore from an export',
-    subtitle: 'Signing in does not bring a diary back',
+    subtitle: 'From a backup or an old phone',
     heading: 'Bring your diary to this phone',
     intro:
       'Signing in does not bring your diary back, because it is never stored on our server. Its export file does.',

@@ -13,7 +13,7 @@ export const privacy = {
     },
     community: {
       title: 'In the community, if you join',
-      text: 'Members see the name, diagnosis, bio and tips you publish, and an e-mail address only if you choose to show one. These and your reports are stored on our server.',
+      text: 'Members see the name, diagnosis, bio and tips you publish, and an e-mail address only if you choose to show one. These, your reports and the members you block are stored on our server.',
     },
     backups: {
       title: 'Not in phone backups',

@@ -25,7 +25,7 @@ export const settings = {
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
   account: {
     signedIn: 'Signed in',
-    confirmEmail: 'Confirm your e-mail address',
+    confirmEmail: 'Confirm your address',
     confirmEmailHint: 'So a forgotten password cannot lock you out',
     changePassword: 'Change password',
     setPassword: 'Set a password',

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Screen } from '@/components/ui/Screen';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
@@ -39,8 +40,10 @@ export default function ProfileScreen(): ReactNode {
       }
     >
       <Stack.Screen options={{ gestureEnabled: !formState.isDirty }} />
-      <AppText color="textSecondary">{t('profile.intro')}</AppText>
-      <ProfileFields control={control} />
+      <Column gap="xl">
+        <AppText color="textSecondary">{t('profile.intro')}</AppText>
+        <ProfileFields control={control} />
+      </Column>
       <ConfirmSheet
         destructive
         visible={isConfirmingDiscard}
