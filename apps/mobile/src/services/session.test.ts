@@ -16,6 +16,9 @@ it('keeps the token in the Keychain of this device only', () => {
   expect(setItemAsync).toHaveBeenCalledWith(expect.any(String), 'secret', {
     keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
   });
+});
+
+it('keeps the token out of the device storage', () => {
   expect([...deviceValues.values()].join()).not.toContain('secret');
 });
 
