@@ -1,8 +1,13 @@
 import type { DeviceLock } from '@/adapters/device-lock';
 
-/** A confirm dialog takes the place of the biometric prompt: OK authenticates. */
+/**
+ * A confirm dialog replaces the biometric prompt: OK authenticates. Setting
+ * `localStorage.deviceLock` to `none` emulates a phone without a passcode.
+ */
 export const browserDeviceLock: DeviceLock = {
-  authenticateUser: (promptMessage) =>
-    Promise.resolve(window.confirm(promptMessage) ? 'authenticated' : 'rejected'),
+  async authenticateUser(promptMessage) {
+    if (localStorage.getItem('deviceLock') === 'none') return 'noDeviceLock';
+    return window.confirm(promptMessage) ? 'authenticated' : 'rejected';
+  },
   setPreviewHidden: () => Promise.resolve(),
 };

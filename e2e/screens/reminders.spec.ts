@@ -10,6 +10,11 @@ test('Reminder settings', async ({ page }) => {
   await expect(getControl(page, /^Reminder time,/)).toBeVisible();
   await captureScreen(page, 'reminder-on');
 
+  await page.evaluate(() => localStorage.setItem('reminderPermission', 'undetermined'));
+  await page.reload();
+  await expect(getControl(page, 'Turn on reminders')).toBeVisible();
+  await captureScreen(page, 'reminder-not-allowed');
+
   await page.evaluate(() => localStorage.setItem('reminderPermission', 'denied'));
   await page.reload();
   await expect(getControl(page, 'Open settings')).toBeVisible();

@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../apps/api/dev/test-logins';
 import {
   createCredentials,
   readMailedCode,
@@ -30,11 +31,17 @@ test('Welcome, sign-up and onboarding', async ({ page }) => {
   await captureScreen(page, 'sign-in-code-refused');
 
   await enterText(page, 'Code', code);
+  await pressControl(page, 'Continue');
+  await expect(getVisibleText(page, 'Choose one to continue.')).toBeVisible();
+  await captureScreen(page, 'onboarding-profile-invalid');
   await enterText(page, 'Display name', 'Maximiliane-Josephine Lindgren');
   await pressControl(page, 'Psoriasis', 'radio');
   await captureScreen(page, 'onboarding-profile');
   await pressControl(page, 'Continue');
   await captureScreen(page, 'onboarding-reminder');
+  await pressControl(page, 'Daily reminder', 'switch');
+  await expect(getControl(page, /^Reminder time,/)).toBeVisible();
+  await captureScreen(page, 'onboarding-reminder-on');
   await pressControl(page, 'Continue');
   await captureScreen(page, 'onboarding-program');
   await pressControl(page, 'Start my diary');
@@ -45,6 +52,12 @@ test('Welcome, sign-up and onboarding', async ({ page }) => {
   await page.reload();
   await expect(getControl(page, 'Continue to my diary')).toBeVisible();
   await captureScreen(page, 'welcome-session-ended');
+});
+
+test('sign-up with an address that has an account', async ({ page }) => {
+  await submitCredentials(page, 'Create account', TEST_LOGINS.empty);
+  await expect(getControl(page, 'Sign in instead')).toBeVisible();
+  await captureScreen(page, 'sign-up-address-taken');
 });
 
 test('failed sign-in', async ({ page, context }) => {
