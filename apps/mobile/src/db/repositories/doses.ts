@@ -1,6 +1,6 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
 import type { CountedDose, Dose, DoseValues } from '@psolace/core/treatments';
-import { and, between, desc, eq, gte, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, lte, ne, or, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { selectJsonRows } from '@/db/json-rows';
@@ -9,17 +9,13 @@ import { doses } from '@/db/schema/treatments';
 
 type CountedDoseTuple = [LocalDate, Dose['dueDate'], Dose['slotIndex'], Dose['status']];
 
-function buildRangeCondition({ startDate, endDate }: DateRange): SQL | undefined {
-  return or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate));
-}
-
 /**
  * Returns the doses whose `date` or `dueDate` is in `range`, oldest first. Without `treatmentId`,
  * those of all treatments.
  */
 export async function listDoses(
   database: Database,
-  range: DateRange,
+  { startDate, endDate }: DateRange,
   treatmentId?: string,
 ): Promise<Dose[]> {
   return database
@@ -27,8 +23,9 @@ export async function listDoses(
     .from(doses)
     .where(
       and(
-        buildRangeCondition(range),
-        treatmentId === undefined ? undefined : eq(doses.treatmentId, treatmentId),
+        or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate)),
+        // The unary plus keeps SQLite on the date indexes, instead of reading the whole treatment.
+        treatmentId === undefined ? undefined : sql`+${doses.treatmentId} = ${treatmentId}`,
       ),
     )
     .orderBy(doses.date, doses.time);
@@ -54,16 +51,13 @@ export async function listLatestDoses(
     .limit(maxCount);
 }
 
-/** Returns one treatment's doses whose `date` or `dueDate` is in `range`, or all without one. */
 export async function listCountedDoses(
   database: Database,
   treatmentId: string,
-  range?: DateRange,
 ): Promise<CountedDose[]> {
-  const condition = and(eq(doses.treatmentId, treatmentId), range && buildRangeCondition(range));
   const tuples = await selectJsonRows<CountedDoseTuple>(
     database,
-    database.select().from(doses).where(condition).as('records'),
+    database.select().from(doses).where(eq(doses.treatmentId, treatmentId)).as('records'),
     sql`json_array(date, due_date, slot_index, status)`,
   );
   return tuples.map((tuple) => ({

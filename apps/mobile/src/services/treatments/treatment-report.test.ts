@@ -9,6 +9,7 @@ import { buildDose, buildTreatment } from '@psolace/core/testing/treatments';
 import type { Treatment } from '@psolace/core/treatments';
 import { sqliteEngine } from '@test/sqlite-engine';
 import { openTestDatabase } from '@test/test-diary';
+import { sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { dailyEntries, dlqiResponses, doses, treatments } from '@/db/schema';
@@ -117,6 +118,18 @@ describe('a year of daily doses and side effects', () => {
     await loadTreatmentReport(database, treatment.id, TODAY);
 
     expect(Math.max(...sqliteEngine.statements.map(({ rowCount }) => rowCount))).toBe(5);
+  });
+
+  it('is listed without reading every dose of the treatment', async () => {
+    sqliteEngine.statements = [];
+    await listLatestDoseItems(database, treatment, TODAY, 3);
+    const queries = [...sqliteEngine.statements];
+
+    const plans = await Promise.all(
+      queries.map((query) => database.values(sql.raw(`EXPLAIN QUERY PLAN ${query.sql}`))),
+    );
+
+    expect(JSON.stringify(plans)).not.toMatch(/SCAN doses|\(treatment_id=\?\)/);
   });
 
   it('is listed newest first, unrecorded doses included', async () => {
