@@ -90,7 +90,7 @@ test('acceptance 12: a tip reported by 3 users disappears from the feed', async 
     await openTipMenu(reporterPage, reportedTip);
     await pressControl(reporterPage, 'Report tip');
     await pressControl(reporterPage, 'Report');
-    await expect(getVisibleText(reporterPage, 'Thank you. The tip is reported.')).toBeVisible();
+    await expect(getVisibleText(reporterPage, 'Tip reported')).toBeVisible();
   }
 
   await openCommunityAs(page, await createMember());
@@ -131,7 +131,7 @@ test('an own tip can be deleted', async ({ page }) => {
   await pressControl(page, 'Delete tip');
   await pressControl(page, 'Delete');
 
-  await expect(getVisibleText(page, 'Your tip is deleted.')).toBeVisible();
+  await expect(getVisibleText(page, 'Tip deleted')).toBeVisible();
   await expect(getCard(page, text)).toHaveCount(0);
 });
 
@@ -161,10 +161,21 @@ test('the diagnosis filter lists only matching people', async ({ page }) => {
   await openCommunityAs(page, member);
   await pressControl(page, 'People', 'radio');
 
-  await pressControl(page, 'Both', 'radio');
+  await pressControl(page, 'Both', 'checkbox');
 
   await expect(getCard(page, member.name)).toBeVisible();
   await expect(getCard(page, otherMember.name)).toHaveCount(0);
+});
+
+test('pressing the chosen diagnosis again lists everyone', async ({ page }) => {
+  const member = await createMember({ diagnosis: 'psa' });
+  await openCommunityAs(page, member);
+  await pressControl(page, 'People', 'radio');
+  await pressControl(page, 'Both', 'checkbox');
+
+  await pressControl(page, 'Both', 'checkbox');
+
+  await expect(getCard(page, member.name)).toBeVisible();
 });
 
 test('unpublishing hides the Community tab', async ({ page }) => {

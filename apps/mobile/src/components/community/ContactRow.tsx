@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Column';
-import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAdapters } from '@/hooks/use-adapters';
 import { showSnackbar } from '@/store/snackbar';
 
+import { ButtonRow } from './ButtonRow';
+
 function buildMailtoUrl(email: string): string {
   return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+}
+
+/** Adds zero-width spaces, so that a long address wraps between its parts. Not for copying. */
+function addBreakPoints(email: string): string {
+  return email.replace(/[.@_+]/g, '\u200B$&');
 }
 
 /** An address with a button that opens the mail composer or, with no mail app, offers a copy. */
@@ -29,20 +34,23 @@ export function ContactRow({ name, email }: { name: string; email: string }): Re
   };
 
   return (
-    <Row wrap justify="space-between">
-      <Column>
+    <>
+      <ButtonRow
+        button={
+          <Button
+            compact
+            variant="tonal"
+            icon="mail-outline"
+            label={t('contact.action')}
+            accessibilityLabel={t('contact.actionLabel', { name })}
+            onPress={openComposer}
+          />
+        }
+      >
         <AppText variant="secondary" color="textSecondary">
-          {email}
+          {addBreakPoints(email)}
         </AppText>
-      </Column>
-      <Button
-        compact
-        variant="tonal"
-        icon="mail-outline"
-        label={t('contact.action')}
-        accessibilityLabel={t('contact.actionLabel', { name })}
-        onPress={openComposer}
-      />
+      </ButtonRow>
       <Sheet
         visible={isSheetVisible}
         title={t('contact.noMailAppTitle')}
@@ -51,11 +59,11 @@ export function ContactRow({ name, email }: { name: string; email: string }): Re
       >
         <AppText color="textSecondary">{t('contact.noMailAppMessage', { name })}</AppText>
         <Card tone="primary">
-          <AppText selectable weight="semiBold" align="center">
-            {email}
+          <AppText weight="semiBold" align="center">
+            {addBreakPoints(email)}
           </AppText>
         </Card>
       </Sheet>
-    </Row>
+    </>
   );
 }

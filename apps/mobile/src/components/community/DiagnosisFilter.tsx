@@ -1,10 +1,9 @@
 import { DIAGNOSES, type Diagnosis } from '@psolace/core/profile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { spacing } from '@/constants/layout';
+import { Row } from '@/components/ui/Row';
 
 interface DiagnosisFilterProps {
   /** Undefined selects every diagnosis. */
@@ -12,26 +11,20 @@ interface DiagnosisFilterProps {
   onChange: (diagnosis: Diagnosis | undefined) => void;
 }
 
+/** Pressing the chosen diagnosis again removes the filter. */
 export function DiagnosisFilter({ value, onChange }: DiagnosisFilterProps): ReactNode {
   const { t } = useTranslation(['community', 'common']);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
-      <View role="radiogroup" aria-label={t('people.filter')} style={styles.chips}>
-        {[undefined, ...DIAGNOSES].map((diagnosis, index) => (
-          <Chip
-            key={index}
-            role="radio"
-            label={diagnosis ? t(`common:diagnoses.${diagnosis}`) : t('people.all')}
-            checked={diagnosis === value}
-            onPress={() => onChange(diagnosis)}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <Row wrap role="group" aria-label={t('people.filter')}>
+      {DIAGNOSES.map((diagnosis) => (
+        <Chip
+          key={diagnosis}
+          role="checkbox"
+          label={t(`common:diagnoses.${diagnosis}`)}
+          checked={diagnosis === value}
+          onPress={() => onChange(diagnosis === value ? undefined : diagnosis)}
+        />
+      ))}
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  chips: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -8,7 +8,6 @@ import type { OwnProfile } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DraftNotice } from '@/components/ui/DraftNotice';
-import { Notice } from '@/components/ui/Notice';
 import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -20,6 +19,7 @@ import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
 
 import { Guidelines } from './Guidelines';
+import { HiddenProfileNotice } from './HiddenProfileNotice';
 import { OwnProfileFields } from './OwnProfileFields';
 import { UnpublishButton } from './UnpublishButton';
 
@@ -68,13 +68,7 @@ export function OwnProfileForm({ profile, draft }: OwnProfileFormProps): ReactNo
       }
     >
       <RequestErrorNotice error={mutation.error} onRetry={submitProfile} />
-      {profile?.hidden && (
-        <Notice
-          tone="error"
-          title={t('ownProfile.hiddenTitle')}
-          message={t('ownProfile.hiddenMessage')}
-        />
-      )}
+      <HiddenProfileNotice />
       {draft && (
         <FormProvider {...form}>
           <DraftNotice draftKey={PROFILE_DRAFT_KEY} storedValues={storedValues} />

@@ -22,7 +22,8 @@ export function TipCard({ tip, now, linksToAuthor, onOpenMenu }: TipCardProps): 
   const { t } = useTranslation(['community', 'common']);
   const details = [
     t(`common:diagnoses.${tip.authorDiagnosis}`),
-    describeAge(new Date(tip.createdAt), now),
+    // No-break spaces, so that the line wraps between its parts and not inside a date.
+    describeAge(new Date(tip.createdAt), now).replaceAll(' ', '\u00A0'),
   ];
   if (tip.editedAt) details.push(t('tips.edited'));
 

@@ -18,8 +18,8 @@ import type { TipInput } from '@/api/types';
 const TIP = buildTip();
 const NEW_TEXT = 'Cotton gloves at night';
 
-async function openFeed() {
-  mockOwnProfile(buildOwnProfile());
+async function openFeed(ownProfile = buildOwnProfile()) {
+  mockOwnProfile(ownProfile);
   mockList('/tips', [TIP]);
   await launchDiary();
   await pressControl('Community', 'tab');
@@ -95,6 +95,12 @@ describe('feed', () => {
 
     expect(screen.getByText('Your access is suspended')).toBeOnTheScreen();
     expect(screen.queryByText(TIP.text)).toBeNull();
+  });
+
+  it('says when a moderator has hidden the user’s profile and tips', async () => {
+    await openFeed(buildOwnProfile({ hidden: true }));
+
+    expect(screen.getByText('A moderator has hidden your profile')).toBeOnTheScreen();
   });
 
   it('removes a reported tip before it is read again', async () => {

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 
+import { HiddenProfileNotice } from './HiddenProfileNotice';
 import { TipList } from './TipList';
 
 export function TipFeed(): ReactNode {
@@ -16,16 +17,22 @@ export function TipFeed(): ReactNode {
   return (
     <TipList
       header={
-        <Touchable label={t('tips.compose')} onPress={() => router.navigate('/community/tips/new')}>
-          <Card tone="primary">
-            <Row gap="md">
-              <Icon name="create-outline" />
-              <AppText weight="semiBold" color="primary">
-                {t('tips.compose')}
-              </AppText>
-            </Row>
-          </Card>
-        </Touchable>
+        <>
+          <HiddenProfileNotice />
+          <Touchable
+            label={t('tips.compose')}
+            onPress={() => router.navigate('/community/tips/new')}
+          >
+            <Card tone="primary">
+              <Row gap="md">
+                <Icon name="create-outline" />
+                <AppText weight="semiBold" color="primary">
+                  {t('tips.compose')}
+                </AppText>
+              </Row>
+            </Card>
+          </Touchable>
+        </>
       }
       emptyState={
         <EmptyState

@@ -52,8 +52,8 @@ export const community = {
     edit: 'Edit tip',
   },
   tipForm: {
-    new: { title: 'Share a tip', submit: 'Post tip', done: 'Your tip is posted.' },
-    edit: { title: 'Edit tip', submit: 'Save changes', done: 'Your tip is updated.' },
+    new: { title: 'Share a tip', submit: 'Post tip', done: 'Tip posted' },
+    edit: { title: 'Edit tip', submit: 'Save changes', done: 'Tip updated' },
     label: 'Your tip',
     hint: 'Every member can read it.',
     placeholder: 'What makes your days easier?',
@@ -61,7 +61,6 @@ export const community = {
   },
   people: {
     filter: 'Filter by diagnosis',
-    all: 'All',
     emptyTitle: 'Nobody here yet',
     emptyMessage: 'People appear here when they publish a profile.',
     openHint: 'Opens the profile',
@@ -75,7 +74,7 @@ export const community = {
     noMailAppTitle: 'No mail app found',
     noMailAppMessage: 'Copy the address and write to {{name}} from wherever you read your e-mail.',
     copy: 'Copy address',
-    copied: 'Address copied.',
+    copied: 'Address copied',
   },
   ownProfile: {
     title: 'Community profile',
@@ -91,9 +90,9 @@ export const community = {
     emailHint: 'Every member can see it.',
     publish: 'Publish profile',
     agreement: 'By publishing, you agree to the community guidelines.',
-    published: 'Welcome! Your profile is published.',
+    published: 'Profile published',
     save: 'Save changes',
-    saved: 'Your profile is updated.',
+    saved: 'Profile updated',
     hiddenTitle: 'A moderator has hidden your profile',
     hiddenMessage:
       'Other members cannot see it or your tips. The guidelines say how to reach the moderators.',
@@ -102,7 +101,7 @@ export const community = {
     unpublishMessage:
       'Your profile and tips will be hidden, and the Community tab closes. Publish again at any time to bring them back.',
     unpublishConfirm: 'Unpublish',
-    unpublished: 'Your profile is unpublished.',
+    unpublished: 'Profile unpublished',
   },
   actions: {
     deleteTip: {
@@ -110,7 +109,7 @@ export const community = {
       title: 'Delete this tip?',
       message: 'It is removed for everyone. This cannot be undone.',
       confirm: 'Delete',
-      done: 'Your tip is deleted.',
+      done: 'Tip deleted',
     },
     reportTip: {
       label: 'Report tip',
@@ -118,7 +117,7 @@ export const community = {
       message:
         'Report a tip that is unkind, unsafe or an advert. You will no longer see it, and {{name}} is not told who reported it.',
       confirm: 'Report',
-      done: 'Thank you. The tip is reported.',
+      done: 'Tip reported',
     },
     reportProfile: {
       label: 'Report profile',
@@ -126,7 +125,7 @@ export const community = {
       message:
         'It goes to the moderators, who check it against the guidelines. {{name}} is not told who reported it.',
       confirm: 'Report',
-      done: 'Thank you. The profile is reported.',
+      done: 'Profile reported',
     },
     block: {
       label: 'Block {{name}}',
@@ -134,7 +133,7 @@ export const community = {
       message:
         'You will no longer see each other’s profile or tips. You can undo this in Settings, under Blocked people.',
       confirm: 'Block',
-      done: '{{name}} is blocked.',
+      done: '{{name}} blocked',
     },
   },
   blocked: {
@@ -143,7 +142,7 @@ export const community = {
     emptyMessage: 'To block someone, open the menu on their tip or profile.',
     unblock: 'Unblock',
     unblockLabel: 'Unblock {{name}}',
-    unblocked: '{{name}} is unblocked.',
+    unblocked: '{{name}} unblocked',
   },
   guidelines: {
     title: 'Community guidelines',

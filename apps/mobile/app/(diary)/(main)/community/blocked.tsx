@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BlockedUser } from '@/api/types';
 import { Avatar } from '@/components/community/Avatar';
+import { ButtonRow } from '@/components/community/ButtonRow';
 import { ServerList } from '@/components/server/ServerList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -32,20 +33,23 @@ export default function BlockedUsersScreen(): ReactNode {
         getKey={(user) => user.userId}
         renderItem={(user) => (
           <Card>
-            <Row wrap justify="space-between">
+            <ButtonRow
+              button={
+                <Button
+                  compact
+                  variant="tonal"
+                  label={t('blocked.unblock')}
+                  accessibilityLabel={t('blocked.unblockLabel', { name: user.displayName })}
+                  loading={mutation.isPending && mutation.variables === user.userId}
+                  onPress={() => unblockUser(user)}
+                />
+              }
+            >
               <Row gap="md">
                 <Avatar name={user.displayName} />
                 <AppText weight="semiBold">{user.displayName}</AppText>
               </Row>
-              <Button
-                compact
-                variant="tonal"
-                label={t('blocked.unblock')}
-                accessibilityLabel={t('blocked.unblockLabel', { name: user.displayName })}
-                loading={mutation.isPending && mutation.variables === user.userId}
-                onPress={() => unblockUser(user)}
-              />
-            </Row>
+            </ButtonRow>
           </Card>
         )}
         emptyState={

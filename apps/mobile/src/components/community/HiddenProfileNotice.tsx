@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { useOwnProfile } from '@/hooks/community/use-own-profile';
+
+/** Renders nothing unless a moderator has hidden the user's profile. */
+export function HiddenProfileNotice(): ReactNode {
+  const { t } = useTranslation('community');
+  const { data: profile } = useOwnProfile();
+  if (!profile?.hidden) return null;
+  return (
+    <Notice
+      tone="error"
+      title={t('ownProfile.hiddenTitle')}
+      message={t('ownProfile.hiddenMessage')}
+    />
+  );
+}
