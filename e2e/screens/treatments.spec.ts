@@ -7,6 +7,7 @@ import {
   pickDateOrTime,
   pressControl,
 } from '../support/controls';
+import { reloadWithDatabaseFault } from '../support/database-faults';
 import { test } from '../support/test';
 import { beginTreatment, openTreatment } from '../support/treatments';
 
@@ -158,4 +159,54 @@ test('editing and restarting a treatment', async ({ page }) => {
   await page.goto(`${page.url()}/side-effects`);
   await getVisibleText(page, 'Stinging').first().waitFor();
   await captureScreen(page, 'treatment-side-effects');
+});
+
+test('a planned treatment', async ({ page }) => {
+  await page.clock.setFixedTime('2027-01-09T18:00+01:00');
+  await signIn(page, 'empty');
+  await beginTreatment(page, {
+    name: LONG_NAME,
+    kind: 'Cream or ointment',
+    startDate: '2027-01-18',
+    schedule: 'Every day',
+  });
+  await enterText(
+    page,
+    'Dose',
+    'A golf-ball amount, rubbed in at night and washed out in the morning',
+  );
+  await pressControl(page, 'Save');
+  await openTreatment(page, LONG_NAME);
+  await captureScreen(page, 'treatment-planned');
+
+  const treatmentUrl = page.url();
+  await page.goto(`${treatmentUrl}/doses`);
+  await getVisibleText(page, 'No doses yet').waitFor();
+  await captureScreen(page, 'treatment-doses-empty');
+
+  await page.goto(`${treatmentUrl}/side-effects`);
+  await getVisibleText(page, 'None noted').waitFor();
+  await captureScreen(page, 'treatment-side-effects-empty');
+});
+
+test('ten years of doses', async ({ page }) => {
+  await signIn(page, 'tenYears');
+  await pressControl(page, /^Treatments,/);
+  await openTreatment(page, 'Coal tar ointment');
+  await captureScreen(page, 'treatment-ten-years');
+});
+
+test('slow or failing treatment reads', async ({ page }) => {
+  await signIn(page, 'oneWeek');
+  await pressControl(page, /^Treatments,/);
+  await openTreatment(page, 'Evening cream');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'from "doses"', outcome: 'pending' });
+  await getControl(page, 'Treatment', 'heading').waitFor();
+  await captureScreen(page, 'treatment-loading');
+
+  await reloadWithDatabaseFault(page, { sqlFragment: 'from "doses"', outcome: 'error' });
+  await page.goto('/treatments');
+  await getVisibleText(page, 'This could not be loaded').waitFor();
+  await captureScreen(page, 'treatments-read-error');
 });

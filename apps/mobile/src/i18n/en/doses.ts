@@ -6,7 +6,7 @@ export const doses = {
   markTakenFor: 'Mark taken: {{name}}',
   question: '{{name}}: taken?',
   savedAtOnce: 'Doses are saved as soon as you tap.',
-  slotNames: ['{{name}} (first dose)', '{{name}} (second dose)'],
+  slotNames: ['{{name}} (first\u00A0dose)', '{{name}} (second\u00A0dose)'],
   statuses: { taken: 'Taken', skipped: 'Skipped' },
   notRecorded: 'Not recorded',
   notDue: 'Not due on this day',

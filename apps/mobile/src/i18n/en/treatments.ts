@@ -61,7 +61,7 @@ export const treatments = {
       schedule: 'Schedule changed',
     },
     name: 'Name',
-    namePlaceholder: 'As written on the pack',
+    nameHint: 'As written on the pack',
     kind: 'Kind',
     dosage: 'Dose',
     dosageHint: 'Optional. The amount each time, in your own words.',
@@ -141,8 +141,8 @@ export const treatments = {
   delete: {
     action: 'Delete treatment',
     title: 'Delete this treatment?',
-    message:
-      '{{name}} and all its recorded doses will be removed from your diary for good. A stopped treatment keeps its history for your doctor.',
+    message: '{{name}} and all its recorded doses will be removed from your diary for good.',
+    stopInstead: 'To keep its history for your doctor, stop it instead.',
     inProgramTitle: 'Your program uses this treatment',
     inProgramMessage: 'End “My treatment” first. You can then delete {{name}}.',
     openPrograms: 'Open Programs',

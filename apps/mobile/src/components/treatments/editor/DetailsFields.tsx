@@ -32,7 +32,7 @@ export function DetailsFields({ maxStartDate }: { maxStartDate?: LocalDate }): R
         control={control}
         name="name"
         label={t('editor.name')}
-        placeholder={t('editor.namePlaceholder')}
+        hint={t('editor.nameHint')}
         lengthLimit={TREATMENT_NAME_MAX_LENGTH}
         autoCorrect={false}
       />

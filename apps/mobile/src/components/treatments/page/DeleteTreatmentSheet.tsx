@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useDeleteTreatment } from '@/hooks/treatments/use-treatment-report';
 
@@ -10,12 +11,14 @@ interface DeleteTreatmentSheetProps {
   treatment: Treatment;
   /** An active "My treatment" run always has a treatment, so that one cannot be deleted. */
   isInActiveRun: boolean;
+  canStop: boolean;
   onClose: () => void;
 }
 
 export function DeleteTreatmentSheet({
   treatment,
   isInActiveRun,
+  canStop,
   onClose,
 }: DeleteTreatmentSheetProps): ReactNode {
   const { t } = useTranslation(['treatments', 'common']);
@@ -48,6 +51,8 @@ export function DeleteTreatmentSheet({
       error={deleteMutation.isError ? t('common:changeError') : undefined}
       onConfirm={deleteMutation.mutate}
       onClose={onClose}
-    />
+    >
+      {canStop && <AppText color="textSecondary">{t('delete.stopInstead')}</AppText>}
+    </ConfirmSheet>
   );
 }

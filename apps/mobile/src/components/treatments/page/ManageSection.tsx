@@ -56,6 +56,7 @@ export function ManageSection({ report }: { report: TreatmentReport }): ReactNod
         <DeleteTreatmentSheet
           treatment={treatment}
           isInActiveRun={isInActiveRun}
+          canStop={status === 'current'}
           onClose={closeSheet}
         />
       )}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChipField } from '@/components/ui/ChipField';
+import { Column } from '@/components/ui/Column';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
@@ -58,33 +59,35 @@ export function StopTreatmentSheet({
         </>
       }
     >
-      <ChipField
-        role="radio"
-        label={t('page.stopReason')}
-        error={stopReason.fieldState.error?.message}
-        options={STOP_REASONS.map((value) => ({ value, label: t(`stopReasons.${value}`) }))}
-        checkedValues={[stopReason.field.value]}
-        onPress={stopReason.field.onChange}
-      />
-      <DateField
-        label={t('stop.date')}
-        hint={t('stop.message')}
-        value={stopDate}
-        minDate={minDate}
-        maxDate={today}
-        onChange={dateField.onChange}
-      />
-      <FormTextField
-        control={control}
-        name="stopNote"
-        label={t('page.stopNote')}
-        hint={t('stop.noteHint')}
-        lengthLimit={FREE_TEXT_MAX_LENGTH}
-        multiline
-      />
-      <AppText variant="caption" color="textSecondary">
-        {t('common:disclaimer')}
-      </AppText>
+      <Column gap="lg">
+        <ChipField
+          role="radio"
+          label={t('page.stopReason')}
+          error={stopReason.fieldState.error?.message}
+          options={STOP_REASONS.map((value) => ({ value, label: t(`stopReasons.${value}`) }))}
+          checkedValues={[stopReason.field.value]}
+          onPress={stopReason.field.onChange}
+        />
+        <DateField
+          label={t('stop.date')}
+          hint={t('stop.message')}
+          value={stopDate}
+          minDate={minDate}
+          maxDate={today}
+          onChange={dateField.onChange}
+        />
+        <FormTextField
+          control={control}
+          name="stopNote"
+          label={t('page.stopNote')}
+          hint={t('stop.noteHint')}
+          lengthLimit={FREE_TEXT_MAX_LENGTH}
+          multiline
+        />
+        <AppText variant="caption" color="textSecondary">
+          {t('common:disclaimer')}
+        </AppText>
+      </Column>
     </Sheet>
   );
 }

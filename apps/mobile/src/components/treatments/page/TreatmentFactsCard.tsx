@@ -5,9 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useToday } from '@/hooks/use-today';
 import { describeSchedule } from '@/i18n/describe-schedule';
 import type { TreatmentReport } from '@/services/treatments/treatment-report';
@@ -29,13 +31,26 @@ export function TreatmentFactsCard({ report }: { report: TreatmentReport }): Rea
         subtitle={t(`status.${getTreatmentStatus(treatment, today)}`)}
       />
       <Divider />
-      {listTreatmentFacts(report, today).map(({ label, value }) => (
-        <Row key={label} accessible wrap justify="space-between" style={styles.fact}>
-          <AppText color="textSecondary">{label}</AppText>
-          <AppText weight="medium">{value}</AppText>
-        </Row>
+      {listTreatmentFacts(report, today).map((fact) => (
+        <Fact key={fact.label} {...fact} />
       ))}
     </Card>
+  );
+}
+
+function Fact({ label, value }: { label: string; value: string }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const content = (
+    <>
+      <AppText color="textSecondary">{label}</AppText>
+      <AppText weight="medium">{value}</AppText>
+    </>
+  );
+  if (isLargeText) return <Column accessible>{content}</Column>;
+  return (
+    <Row accessible wrap justify="space-between" style={styles.fact}>
+      {content}
+    </Row>
   );
 }
 
