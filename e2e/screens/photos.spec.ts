@@ -108,6 +108,7 @@ test('Photo journal from empty', async ({ page }) => {
 
   await pressControl(page, `${LONG_LABEL}, 1 photo`);
   await pressControl(page, /^Photo,.*garden/);
+  await expect(getVisibleText(page, 'Photo saved')).toBeHidden();
   await captureWithText(page, 'Zoom in', 'viewer-long-caption');
   await pressControl(page, 'Delete photo');
   await captureWithText(page, /^This is the last photo/, 'delete-last-photo');
