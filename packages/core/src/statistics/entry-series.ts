@@ -31,7 +31,7 @@ export type FactorSeriesName = (
 )[number];
 
 /** The answers that are optional fields of an entry. */
-export type AnswerSeriesName = Extract<FactorSeriesName, keyof DailyEntry>;
+type AnswerSeriesName = Extract<FactorSeriesName, keyof DailyEntry>;
 
 export type SeriesName = SymptomSeriesName | AnswerSeriesName;
 

@@ -7,7 +7,6 @@ export {
 export { countOccurrences, type Occurrence } from './count-occurrences';
 export { calculateNormalQuantile, calculateStudentTail } from './distributions';
 export {
-  type AnswerSeriesName,
   type ChartSeriesName,
   extractSeries,
   type FactorSeriesName,
