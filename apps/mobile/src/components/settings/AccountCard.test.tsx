@@ -5,6 +5,7 @@ import { listFiringTimes, notificationCenter } from '@test/notification-center';
 import { flushUpdates, launchDiary, restartApp, TEST_TOKEN } from '@test/render-app';
 import { TEST_USER } from '@test/test-diary';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { type Adapters, nativeAdapters } from '@/adapters';
 
@@ -42,6 +43,15 @@ describe('sign-out', () => {
     expect(apiMock.history.post).toMatchObject([
       { url: '/auth/logout', headers: { Authorization: `Bearer ${TEST_TOKEN}` } },
     ]);
+  });
+
+  it('clears the decoded photos from memory', async () => {
+    const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache');
+    await launchDiary({ href: '/settings' });
+
+    await signOut();
+
+    expect(clearMemoryCache).toHaveBeenCalledTimes(1);
   });
 
   it('does not wait for the server', async () => {

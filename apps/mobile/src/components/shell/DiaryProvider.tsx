@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { Image } from 'expo-image';
+import { type ReactNode, useEffect } from 'react';
 
 import { useDiaryConnection } from '@/hooks/shell/use-diary-connection';
 import { DiaryContext } from '@/hooks/use-diary';
@@ -11,9 +12,10 @@ interface DiaryProviderProps {
   children: ReactNode;
 }
 
-/** Keeps the account's database and query cache open for as long as it is mounted. */
+/** Keeps the account's database, query cache and decoded photos for as long as it is mounted. */
 export function DiaryProvider({ userId, children }: DiaryProviderProps): ReactNode {
   const { diary, hasFailed, retryOpening } = useDiaryConnection(userId);
+  useEffect(() => () => void Image.clearMemoryCache(), []);
 
   if (hasFailed) return <FailureScreen reason="diaryError" onRetry={retryOpening} />;
   if (!diary) return null;
