@@ -10,7 +10,7 @@ import {
   pressControl,
 } from '../support/controls';
 import { reloadWithDatabaseFault } from '../support/database-faults';
-import { dragCropHandle, drawJpeg, pickGalleryFile, tapFigure } from '../support/photos';
+import { dragCropHandle, drawJpeg, pickGalleryFile, takePhoto, tapFigure } from '../support/photos';
 import { expect, test } from '../support/test';
 
 const LONG_LABEL = 'The stubborn patch just below my left elbow, outer side';
@@ -107,6 +107,10 @@ test('Photo journal from empty', async ({ page }) => {
   await captureWithText(page, '1 spot · 1 photo', 'first-photo');
 
   await pressControl(page, `${LONG_LABEL}, 1 photo`);
+  const timelineUrl = page.url();
+  await page.goto(`${timelineUrl}/compare`);
+  await captureWithText(page, 'Two photos are needed', 'compare-one-photo');
+  await page.goto(timelineUrl);
   await pressControl(page, /^Photo,.*garden/);
   await expect(getVisibleText(page, 'Photo saved')).toBeHidden();
   await captureWithText(page, 'Zoom in', 'viewer-long-caption');
@@ -116,6 +120,44 @@ test('Photo journal from empty', async ({ page }) => {
   await captureWithText(page, 'No photos here yet', 'timeline-empty');
   await pressControl(page, 'Edit spot');
   await captureWithText(page, 'Private spot', 'edit-spot');
+});
+
+test('The camera timer and a camera that does not start', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await signIn(page, 'oneWeek');
+  await pressControl(page, 'Photos', 'tab');
+  await pressControl(page, 'Add photo');
+  await pressControl(page, 'Timer off');
+  // Holds the countdown on its first second.
+  await page.evaluate(() => {
+    const startTimer = setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delay: number) =>
+        delay !== 1000 && startTimer(callback, delay),
+    });
+  });
+  await takePhoto(page);
+  await expect(getControl(page, 'Stop the timer')).toBeVisible();
+  await captureScreen(page, 'photos-camera-countdown');
+
+  await pressControl(page, 'Stop the timer');
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('camera is in use'));
+  });
+  await pressControl(page, /^Flip to/);
+  await captureWithText(page, 'The camera did not start', 'camera-unavailable');
+});
+
+test('A photo that cannot be saved', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await signIn(page, 'oneWeek');
+  await pressControl(page, 'Photos', 'tab');
+  await reloadWithDatabaseFault(page, { sqlFragment: 'insert into "photos"', outcome: 'error' });
+  await pressControl(page, 'Add photo');
+  await takePhoto(page);
+  await pressControl(page, 'Use photo');
+  await pressControl(page, 'Save photo');
+  await captureWithText(page, /^This could not be saved/, 'save-error');
 });
 
 test('Photo journal with 1,000 photos', async ({ page }) => {
