@@ -175,9 +175,15 @@ test('a planned treatment', async ({ page }) => {
     'Dose',
     'A golf-ball amount, rubbed in at night and washed out in the morning',
   );
+  await pressControl(page, 'Dose reminder', 'switch');
   await pressControl(page, 'Save');
   await openTreatment(page, LONG_NAME);
   await captureScreen(page, 'treatment-planned');
+
+  await page.evaluate(() => localStorage.setItem('reminderPermission', 'denied'));
+  await page.reload();
+  await getControl(page, 'Open settings').waitFor();
+  await captureScreen(page, 'treatment-reminder-denied');
 
   const treatmentUrl = page.url();
   await page.goto(`${treatmentUrl}/doses`);

@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ReminderPermissionNotice } from '@/components/reminders/ReminderPermissionNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
+import { useReminderPermission } from '@/hooks/reminders/use-reminder-permission';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useToday } from '@/hooks/use-today';
 import { describeSchedule } from '@/i18n/describe-schedule';
@@ -20,7 +22,9 @@ import { listTreatmentFacts } from './treatment-facts';
 export function TreatmentFactsCard({ report }: { report: TreatmentReport }): ReactNode {
   const { t } = useTranslation('treatments');
   const today = useToday();
-  const { treatment } = report;
+  const permission = useReminderPermission();
+  const { treatment, nextDueDate } = report;
+  const isReminderBlocked = treatment.reminderEnabled && permission.isGranted === false;
   const { schedule } = getScheduleRevision(treatment, treatment.stopDate ?? today);
 
   return (
@@ -31,9 +35,10 @@ export function TreatmentFactsCard({ report }: { report: TreatmentReport }): Rea
         subtitle={t(`status.${getTreatmentStatus(treatment, today)}`)}
       />
       <Divider />
-      {listTreatmentFacts(report, today).map((fact) => (
+      {listTreatmentFacts(report, today, isReminderBlocked).map((fact) => (
         <Fact key={fact.label} {...fact} />
       ))}
+      {isReminderBlocked && nextDueDate !== null && <ReminderPermissionNotice {...permission} />}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { buildProgramRun } from '@psolace/core/testing/programs';
 import { buildTreatment } from '@psolace/core/testing/treatments';
 import { pickDateOrTime } from '@test/date-time-picker';
 import { pressControl } from '@test/interactions';
+import { notificationCenter } from '@test/notification-center';
 import { launchDiary, TODAY } from '@test/render-app';
 import { launchWithTreatment } from '@test/treatments';
 import { screen } from '@testing-library/react-native';
@@ -104,5 +105,30 @@ describe('the page of a treatment', () => {
     await launchDiary({ href: '/treatments/unknown' });
 
     expect(screen.getByText('This page does not exist')).toBeOnTheScreen();
+  });
+});
+
+describe('a dose reminder', () => {
+  async function openPage(permission: 'granted' | 'denied') {
+    notificationCenter.permission = permission;
+    await launchWithTreatment({ ...cream, reminderEnabled: true }, `/treatments/${cream.id}`);
+  }
+
+  it('shows its time with the notification permission', async () => {
+    await openPage('granted');
+
+    expect(screen.getByText(/^0?8:00/)).toBeOnTheScreen();
+  });
+
+  it('shows as off without the permission', async () => {
+    await openPage('denied');
+
+    expect(screen.getByText('Off')).toBeOnTheScreen();
+  });
+
+  it('says why it is off without the permission', async () => {
+    await openPage('denied');
+
+    expect(screen.getByText('Notifications are off for Psolace')).toBeOnTheScreen();
   });
 });

@@ -17,8 +17,12 @@ function describeNextDose(nextDueDate: LocalDate, today: LocalDate): string {
     : formatDay(nextDueDate, today, 'longDay');
 }
 
-function describeReminder(treatment: Treatment, nextDueDate: LocalDate): string {
-  if (!treatment.reminderEnabled) return i18n.t('treatments:page.reminderOff');
+function describeReminder(
+  treatment: Treatment,
+  nextDueDate: LocalDate,
+  isBlocked: boolean,
+): string {
+  if (!treatment.reminderEnabled || isBlocked) return i18n.t('treatments:page.reminderOff');
   return listSlotIndexes(getScheduleRevision(treatment, nextDueDate).schedule)
     .map((slotIndex) => formatTime(treatment.doseTimes[slotIndex]))
     .join(', ');
@@ -28,6 +32,7 @@ function describeReminder(treatment: Treatment, nextDueDate: LocalDate): string 
 export function listTreatmentFacts(
   { treatment, nextDueDate }: TreatmentReport,
   today: LocalDate,
+  isReminderBlocked: boolean,
 ): { label: string; value: string }[] {
   const t = i18n.getFixedT(null, 'treatments');
   const { dosage, startDate, scheduleRevisions, stopReason, stopNote } = treatment;
@@ -43,7 +48,10 @@ export function listTreatmentFacts(
     })),
     { label: t('editor.dosage'), value: dosage },
     { label: t('page.nextDose'), value: nextDueDate && describeNextDose(nextDueDate, today) },
-    { label: t('page.reminder'), value: nextDueDate && describeReminder(treatment, nextDueDate) },
+    {
+      label: t('page.reminder'),
+      value: nextDueDate && describeReminder(treatment, nextDueDate, isReminderBlocked),
+    },
     {
       label: t(startDate > today ? 'page.starts' : 'page.started'),
       value: formatDate(startDate, 'dayMonthYear'),
