@@ -7,6 +7,9 @@ import type { SummaryDocument } from '@/i18n/summary/summary-document';
 
 import { SummaryText } from './SummaryText';
 
+/** A longer name would break inside a word at the size of a title. */
+const MAX_TITLE_LENGTH = 24;
+
 export function SummaryHeader({ content }: { content: SummaryDocument }): ReactNode {
   const { t } = useTranslation('summaryDocument');
   return (
@@ -15,7 +18,11 @@ export function SummaryHeader({ content }: { content: SummaryDocument }): ReactN
         <AppText variant="label" color="textSecondary">
           {content.title}
         </AppText>
-        <SummaryText role="heading" variant="title">
+        <SummaryText
+          role="heading"
+          variant={content.patientName.length > MAX_TITLE_LENGTH ? 'body' : 'title'}
+          weight="bold"
+        >
           {content.patientName}
         </SummaryText>
         {content.facts.map((fact) => (

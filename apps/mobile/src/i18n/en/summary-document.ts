@@ -91,7 +91,6 @@ export const summaryDocument = {
     lifestyleTitle: 'Lifestyle',
     result: 'Average',
     dayCount: 'Days\nanswered',
-    yesDays_zero: 'Never',
     yesDays_one: 'On {{count}} day',
     yesDays_other: 'On {{count, number}} days',
     units: {

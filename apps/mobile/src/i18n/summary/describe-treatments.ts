@@ -111,7 +111,8 @@ export function describeFirstPageTreatments(summary: DoctorSummary): SummaryBloc
     {
       type: 'text',
       title: i18n.t('summaryDocument:treatments.listTitle'),
-      paragraphs: listItems.length > 0 ? [listItems.join('; ')] : [],
+      // The screen starts each item on a new line. The PDF collapses the line breaks to save space.
+      paragraphs: listItems.length > 0 ? [listItems.join(';\n')] : [],
     },
   ];
 }
