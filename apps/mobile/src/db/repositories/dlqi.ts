@@ -1,10 +1,11 @@
 import type { DateRange } from '@psolace/core/dates';
 import type { DlqiResponse } from '@psolace/core/dlqi';
-import { between, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { createRecordFields } from '@/db/record-fields';
 import { dlqiResponses } from '@/db/schema/dlqi';
+import { buildRangeCondition } from '@/db/sql-expressions';
 
 /** Returns the responses in `range`, or all of them without one, oldest first. */
 export async function listDlqiResponses(
@@ -14,7 +15,7 @@ export async function listDlqiResponses(
   return database
     .select()
     .from(dlqiResponses)
-    .where(range && between(dlqiResponses.date, range.startDate, range.endDate))
+    .where(buildRangeCondition(dlqiResponses.date, range))
     .orderBy(dlqiResponses.date, dlqiResponses.completedAt);
 }
 

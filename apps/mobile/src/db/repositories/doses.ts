@@ -1,13 +1,15 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
 import type { CountedDose, Dose, DoseValues } from '@psolace/core/treatments';
-import { and, between, desc, eq, gte, lte, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { selectJsonRows } from '@/db/json-rows';
 import { createRecordFields } from '@/db/record-fields';
 import { doses } from '@/db/schema/treatments';
+import { aggregateColumn, buildRangeCondition } from '@/db/sql-expressions';
 
-type CountedDoseTuple = [LocalDate, Dose['dueDate'], Dose['slotIndex'], Dose['status']];
+function buildDoseRangeCondition(range?: DateRange): SQL | undefined {
+  return or(buildRangeCondition(doses.date, range), buildRangeCondition(doses.dueDate, range));
+}
 
 /**
  * Returns the doses whose `date` or `dueDate` is in `range`, oldest first. Without `treatmentId`,
@@ -15,7 +17,7 @@ type CountedDoseTuple = [LocalDate, Dose['dueDate'], Dose['slotIndex'], Dose['st
  */
 export async function listDoses(
   database: Database,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
   treatmentId?: string,
 ): Promise<Dose[]> {
   return database
@@ -23,7 +25,7 @@ export async function listDoses(
     .from(doses)
     .where(
       and(
-        or(between(doses.date, startDate, endDate), between(doses.dueDate, startDate, endDate)),
+        buildDoseRangeCondition(range),
         // The unary plus keeps SQLite on the date indexes, instead of reading the whole treatment.
         treatmentId === undefined ? undefined : sql`+${doses.treatmentId} = ${treatmentId}`,
       ),
@@ -51,21 +53,33 @@ export async function listLatestDoses(
     .limit(maxCount);
 }
 
+/** Returns every dose, or those of `treatmentId`, or those whose `date` or `dueDate` is in `range`. */
 export async function listCountedDoses(
   database: Database,
-  treatmentId: string,
+  { treatmentId, range }: { treatmentId?: string; range?: DateRange },
 ): Promise<CountedDose[]> {
-  const tuples = await selectJsonRows<CountedDoseTuple>(
-    database,
-    database.select().from(doses).where(eq(doses.treatmentId, treatmentId)).as('records'),
-    sql`json_array(date, due_date, slot_index, status)`,
-  );
-  return tuples.map((tuple) => ({
-    treatmentId,
-    date: tuple[0],
-    dueDate: tuple[1],
-    slotIndex: tuple[2],
-    status: tuple[3],
+  const [columns] = await database
+    .select({
+      dates: aggregateColumn<LocalDate>(doses.date),
+      treatmentIds: aggregateColumn<string>(doses.treatmentId),
+      dueDates: aggregateColumn<CountedDose['dueDate']>(doses.dueDate),
+      slotIndexes: aggregateColumn<CountedDose['slotIndex']>(doses.slotIndex),
+      takenFlags: aggregateColumn(eq(doses.status, 'taken')),
+    })
+    .from(doses)
+    .where(
+      and(
+        treatmentId === undefined ? undefined : eq(doses.treatmentId, treatmentId),
+        buildDoseRangeCondition(range),
+      ),
+    );
+  if (!columns) return [];
+  return columns.dates.map((date, index) => ({
+    date,
+    treatmentId: columns.treatmentIds[index] ?? '',
+    dueDate: columns.dueDates[index] ?? null,
+    slotIndex: columns.slotIndexes[index] ?? 0,
+    status: columns.takenFlags[index] ? 'taken' : 'skipped',
   }));
 }
 

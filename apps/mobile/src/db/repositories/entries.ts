@@ -1,10 +1,11 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
 import type { DailyEntry } from '@psolace/core/entries';
-import { between, eq, min } from 'drizzle-orm';
+import { eq, min } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { createRecordFields } from '@/db/record-fields';
 import { dailyEntries } from '@/db/schema/entries';
+import { buildRangeCondition } from '@/db/sql-expressions';
 
 export async function findEntry(database: Database, date: LocalDate): Promise<DailyEntry | null> {
   const [entry] = await database.select().from(dailyEntries).where(eq(dailyEntries.date, date));
@@ -16,7 +17,7 @@ export async function listEntries(database: Database, range: DateRange): Promise
   return database
     .select()
     .from(dailyEntries)
-    .where(between(dailyEntries.date, range.startDate, range.endDate))
+    .where(buildRangeCondition(dailyEntries.date, range))
     .orderBy(dailyEntries.date);
 }
 
@@ -49,6 +50,6 @@ export async function listTriggerTags(database: Database, range: DateRange): Pro
   const rows = await database
     .selectDistinct({ tags: dailyEntries.triggerTags })
     .from(dailyEntries)
-    .where(between(dailyEntries.date, range.startDate, range.endDate));
+    .where(buildRangeCondition(dailyEntries.date, range));
   return [...new Set(rows.flatMap((row) => row.tags))];
 }

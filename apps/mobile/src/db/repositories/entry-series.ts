@@ -7,19 +7,15 @@ import {
 } from '@psolace/core/overview';
 import type { FactorSeriesName, Series, SymptomEntry } from '@psolace/core/statistics';
 import type { TriggerEntry } from '@psolace/core/triggers';
-import { and, between, count, eq, isNotNull, type SQL, sql, type Subquery } from 'drizzle-orm';
+import { and, count, eq, isNotNull, type SQL, sql, type Subquery } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { aggregateColumn } from '@/db/json-columns';
 import { dailyEntries } from '@/db/schema/entries';
 import { doses } from '@/db/schema/treatments';
+import { aggregateColumn, buildRangeCondition } from '@/db/sql-expressions';
 
 const { date, redness, scaling, itching, skinPain, jointPain, jointSwelling } = dailyEntries;
 const SYMPTOM_COLUMNS = { date, redness, scaling, itching, skinPain, jointPain, jointSwelling };
-
-function buildRangeCondition({ startDate, endDate }: DateRange): SQL {
-  return between(dailyEntries.date, startDate, endDate);
-}
 
 /** Returns the symptom columns of the entries in `range`, oldest first. */
 export async function listSymptomEntries(
@@ -29,7 +25,7 @@ export async function listSymptomEntries(
   const rows = database
     .select(SYMPTOM_COLUMNS)
     .from(dailyEntries)
-    .where(buildRangeCondition(range))
+    .where(buildRangeCondition(dailyEntries.date, range))
     .orderBy(date)
     .as('entries');
   const [columns] = await database
@@ -65,7 +61,7 @@ export async function listTriggerEntries(
   return database
     .select({ ...SYMPTOM_COLUMNS, ...factorColumns, triggerTags: dailyEntries.triggerTags })
     .from(dailyEntries)
-    .where(buildRangeCondition(range))
+    .where(buildRangeCondition(dailyEntries.date, range))
     .orderBy(date);
 }
 
@@ -81,7 +77,7 @@ export async function countAnswers(database: Database, range: DateRange): Promis
       smoked: count(dailyEntries.smoked),
     })
     .from(dailyEntries)
-    .where(buildRangeCondition(range));
+    .where(buildRangeCondition(dailyEntries.date, range));
   // An aggregate query without GROUP BY always returns one row.
   return answerCounts as AnswerCounts;
 }
@@ -91,7 +87,7 @@ function selectEntryPoints(database: Database, value: SQL, range: DateRange): Su
   return database
     .select({ date: dailyEntries.date, value: value.as('value') })
     .from(dailyEntries)
-    .where(and(buildRangeCondition(range), isNotNull(value)))
+    .where(and(buildRangeCondition(dailyEntries.date, range), isNotNull(value)))
     .orderBy(dailyEntries.date)
     .as('points');
 }
@@ -101,7 +97,7 @@ function selectTreatmentTakenPoints(database: Database, range: DateRange): Subqu
   return database
     .select({ date: doses.date, value: sql`max(${eq(doses.status, 'taken')})`.as('value') })
     .from(doses)
-    .where(between(doses.date, range.startDate, range.endDate))
+    .where(buildRangeCondition(doses.date, range))
     .groupBy(doses.date)
     .orderBy(doses.date)
     .as('points');

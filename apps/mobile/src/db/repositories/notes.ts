@@ -1,14 +1,13 @@
 import type { DateRange } from '@psolace/core/dates';
 import type { DiaryNote, Note, NoteValues } from '@psolace/core/notes';
-import { and, asc, between, desc, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 import { type SQLiteColumn, unionAll } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
 import { createRecordFields, getCurrentTimestamp } from '@/db/record-fields';
 import { dailyEntries } from '@/db/schema/entries';
 import { notes } from '@/db/schema/notes';
-
-const NO_LIMIT = -1;
+import { buildRangeCondition, NO_LIMIT } from '@/db/sql-expressions';
 
 const NON_ASCII_RANGE = '\u0080-\uffff';
 const COMBINING_MARK_PATTERN = '*[\u0300-\u036f]*';
@@ -18,10 +17,6 @@ interface NoteSelection {
   limit?: number;
   /** From `listAsciiTerms`. Leaves out notes that cannot contain them all, and keeps some others. */
   terms?: string[];
-}
-
-function buildRangeCondition(column: SQLiteColumn, range?: DateRange): SQL | undefined {
-  return range && between(column, range.startDate, range.endDate);
 }
 
 // SQLite ignores neither accents nor the case of non-ASCII letters. So a non-ASCII character matches

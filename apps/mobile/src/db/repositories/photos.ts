@@ -1,12 +1,13 @@
 import type { DateRange } from '@psolace/core/dates';
 import { calculateSkinScore } from '@psolace/core/entries';
 import type { BodyPoint, Photo, PhotoDetails } from '@psolace/core/photos';
-import { between, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { getCurrentTimestamp } from '@/db/record-fields';
 import { dailyEntries } from '@/db/schema/entries';
 import { bodyPoints, photos } from '@/db/schema/photos';
+import { buildRangeCondition, NO_LIMIT } from '@/db/sql-expressions';
 
 export interface PhotoWithBodyPoint {
   photo: Photo;
@@ -19,9 +20,7 @@ export interface ScoredPhoto extends Photo {
 }
 
 // SQLite treats a negative LIMIT as no limit.
-const NO_LIMIT = -1;
-
-async function selectPhotos(database: Database, condition: SQL): Promise<PhotoWithBodyPoint[]> {
+async function selectPhotos(database: Database, condition?: SQL): Promise<PhotoWithBodyPoint[]> {
   return database
     .select({ photo: photos, bodyPoint: bodyPoints })
     .from(photos)
@@ -32,7 +31,7 @@ async function selectPhotos(database: Database, condition: SQL): Promise<PhotoWi
 
 /** Returns the photos dated in `range`, oldest first. */
 export function listPhotos(database: Database, range: DateRange): Promise<PhotoWithBodyPoint[]> {
-  return selectPhotos(database, between(photos.date, range.startDate, range.endDate));
+  return selectPhotos(database, buildRangeCondition(photos.date, range));
 }
 
 /** Returns the stored photos among `ids`, oldest first. */

@@ -1,11 +1,12 @@
 import type { LocalDate } from '@psolace/core/dates';
 import { getProgramEndDate, type ProgramRun } from '@psolace/core/programs';
-import { and, between, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { createRecordFields, getCurrentTimestamp } from '@/db/record-fields';
 import { dailyEntries } from '@/db/schema/entries';
 import { programRuns } from '@/db/schema/programs';
+import { buildRangeCondition } from '@/db/sql-expressions';
 
 const isActive = eq(programRuns.status, 'active');
 
@@ -48,7 +49,7 @@ export async function listRunEntryDates(database: Database, run: ProgramRun): Pr
   const rows = await database
     .select({ date: dailyEntries.date })
     .from(dailyEntries)
-    .where(between(dailyEntries.date, run.startDate, run.endDate));
+    .where(buildRangeCondition(dailyEntries.date, run));
   return rows.map((row) => row.date);
 }
 

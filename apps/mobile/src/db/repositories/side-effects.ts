@@ -1,19 +1,17 @@
 import type { DateRange, LocalDate } from '@psolace/core/dates';
-import { and, between, desc, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { dailyEntries } from '@/db/schema/entries';
+import { buildRangeCondition, NO_LIMIT } from '@/db/sql-expressions';
 
 export interface SideEffectNote {
   date: LocalDate;
   text: string;
 }
 
-/** SQLite's LIMIT for every row. */
-const NO_LIMIT = -1;
-
-function buildNoteCondition({ startDate, endDate }: DateRange): SQL | undefined {
-  return and(between(dailyEntries.date, startDate, endDate), isNotNull(dailyEntries.sideEffects));
+function buildNoteCondition(range: DateRange): SQL | undefined {
+  return and(buildRangeCondition(dailyEntries.date, range), isNotNull(dailyEntries.sideEffects));
 }
 
 /** Returns the side effects noted in the entries of `range`, newest first. */

@@ -1,16 +1,12 @@
 import type { DateRange } from '@psolace/core/dates';
 import type { DlqiResponse } from '@psolace/core/dlqi';
 import type { SymptomSums } from '@psolace/core/treatments';
-import { between, type Column, count, desc, type SQL, sql } from 'drizzle-orm';
+import { count, desc } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { dlqiResponses } from '@/db/schema/dlqi';
 import { dailyEntries } from '@/db/schema/entries';
-
-/** Unlike `sum`, SQLite's `total` is 0 without rows. */
-function buildTotal(column: Column): SQL<number> {
-  return sql<number>`total(${column})`;
-}
+import { buildRangeCondition, buildTotal } from '@/db/sql-expressions';
 
 export async function sumSymptoms(database: Database, range: DateRange): Promise<SymptomSums> {
   const [sums] = await database
@@ -23,19 +19,19 @@ export async function sumSymptoms(database: Database, range: DateRange): Promise
       jointPain: buildTotal(dailyEntries.jointPain),
     })
     .from(dailyEntries)
-    .where(between(dailyEntries.date, range.startDate, range.endDate));
+    .where(buildRangeCondition(dailyEntries.date, range));
   // An aggregate query without GROUP BY always returns one row.
   return { ...sums, range } as SymptomSums;
 }
 
 export async function findLastDlqiResponse(
   database: Database,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
 ): Promise<DlqiResponse | null> {
   const [response] = await database
     .select()
     .from(dlqiResponses)
-    .where(between(dlqiResponses.date, startDate, endDate))
+    .where(buildRangeCondition(dlqiResponses.date, range))
     .orderBy(desc(dlqiResponses.date), desc(dlqiResponses.completedAt))
     .limit(1);
   return response ?? null;

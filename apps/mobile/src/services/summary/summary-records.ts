@@ -19,10 +19,11 @@ import {
 import type { Database } from '@/db/database';
 import { findFirstRecordDate, hasRecordBetween } from '@/db/repositories/diary-dates';
 import { listDlqiResponses } from '@/db/repositories/dlqi';
+import { listCountedDoses } from '@/db/repositories/doses';
 import { listSymptomEntries, listTriggerEntries } from '@/db/repositories/entry-series';
 import { countDiaryNotes, listDiaryNotes } from '@/db/repositories/notes';
 import { listProgramRuns, listRunEntryDates } from '@/db/repositories/programs';
-import { listEntryFindings, listSummaryDoses, sumAnswers } from '@/db/repositories/summary';
+import { listEntryFindings, sumAnswers } from '@/db/repositories/summary';
 import { listTreatments } from '@/db/repositories/treatments';
 
 /** The screen reads further notes when they are opened, and the PDF when it is shared. */
@@ -90,7 +91,7 @@ export async function loadSummaryData(
       dlqiResponses: await listDlqiResponses(database, range),
       treatments: await listTreatments(database),
       // For the whole diary, a table scan reads half as many pages as the two date indexes do.
-      doses: await listSummaryDoses(database, period === 'all' ? null : range),
+      doses: await listCountedDoses(database, period === 'all' ? {} : { range }),
       programRuns,
     },
     hasRecords,

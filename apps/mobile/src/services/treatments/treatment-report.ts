@@ -122,7 +122,7 @@ async function loadTreatmentHistory(
   if (period === null) return null;
 
   const { anchorDate } = treatment.scheduleRevisions[0];
-  const doses = await listCountedDoses(database, treatment.id);
+  const doses = await listCountedDoses(database, { treatmentId: treatment.id });
   const firstCountedDate = doses.reduce(
     (firstDate, { date }) => getEarlierDate(firstDate, date),
     getEarlierDate(anchorDate, period.endDate),

@@ -1,3 +1,5 @@
+import { calculateSum } from '@psolace/core/statistics';
+
 import type { SummaryBlock, SummaryDocument, TableCell } from '@/i18n/summary/summary-document';
 
 // In characters per line at the regular type size.
@@ -11,12 +13,8 @@ const HEADING_HEIGHT = 2;
 /** What a Letter page has left beside the figures, the chart and the symptom table. */
 const AVAILABLE_HEIGHT = 23;
 
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 function countLines(texts: string[], lineLength: number): number {
-  return sumValues(texts.map((text) => Math.ceil(text.length / lineLength)));
+  return calculateSum(texts.map((text) => Math.ceil(text.length / lineLength)));
 }
 
 function countCellLines({ text, detail }: TableCell, lineLength: number): number {
@@ -36,7 +34,7 @@ function estimateBlockHeight(block: SummaryBlock): number {
         ...cells.map((cell) => countCellLines(cell, CELL_LINE_LENGTH)),
       ),
     );
-  return HEADING_HEIGHT + sumValues(rowHeights);
+  return HEADING_HEIGHT + calculateSum(rowHeights);
 }
 
 /** An estimate from text lengths, because the printed page runs no script that could measure it. */
@@ -44,6 +42,6 @@ export function needsSmallType({ patientName, topics, firstPageBlocks }: Summary
   const height =
     HEADING_HEIGHT * countLines([patientName], NAME_LINE_LENGTH) +
     countLines(topics, PARAGRAPH_LINE_LENGTH) +
-    sumValues(firstPageBlocks.map(estimateBlockHeight));
+    calculateSum(firstPageBlocks.map(estimateBlockHeight));
   return height > AVAILABLE_HEIGHT;
 }
