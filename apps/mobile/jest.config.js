@@ -1,8 +1,3 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
-
-// d3 is published as ES modules only, so it is transformed like the Expo packages.
-const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
-
 module.exports = {
   // With a cold cache, the first test of a run transforms the whole app.
   testTimeout: 240_000,
@@ -14,7 +9,6 @@ module.exports = {
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`${packagePattern}(?!d3-)`, ...otherPatterns],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     clearMocks: true,
   })),
