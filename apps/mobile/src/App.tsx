@@ -1,7 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -10,7 +9,6 @@ import { createApiClient } from '@/api/client';
 import { TodayProvider } from '@/components/shell/TodayProvider';
 import { AdaptersContext } from '@/hooks/use-adapters';
 import { ApiContext } from '@/hooks/use-api';
-import { i18n } from '@/i18n';
 import { routeContext } from '@/route-context';
 import { expireSession } from '@/services/session';
 import { useSessionStore } from '@/store/session';
@@ -37,13 +35,11 @@ export function App({ adapters, apiUrl }: AppProps): ReactNode {
     <AdaptersContext value={adapters}>
       <ApiContext value={api}>
         <TodayProvider>
-          <I18nextProvider i18n={i18n}>
-            <GestureHandlerRootView>
-              <KeyboardProvider preload={false}>
-                <ExpoRoot context={routeContext} />
-              </KeyboardProvider>
-            </GestureHandlerRootView>
-          </I18nextProvider>
+          <GestureHandlerRootView>
+            <KeyboardProvider preload={false}>
+              <ExpoRoot context={routeContext} />
+            </KeyboardProvider>
+          </GestureHandlerRootView>
         </TodayProvider>
       </ApiContext>
     </AdaptersContext>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -12,6 +11,7 @@ import { Column } from '@/components/ui/Column';
 import { Snackbar } from '@/components/ui/Snackbar';
 import { spacing } from '@/constants/layout';
 import { useSetEndedSessionStatus } from '@/hooks/auth/use-sign-in';
+import { useTranslation } from '@/hooks/use-translation';
 import { useSessionStore } from '@/store/session';
 
 export default function WelcomeScreen(): ReactNode {

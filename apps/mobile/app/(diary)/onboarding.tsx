@@ -2,7 +2,6 @@ import { profileValuesSchema } from '@psolace/core/profile';
 import type { ProgramType } from '@psolace/core/programs';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { ExistingDiaryOptions } from '@/components/onboarding/ExistingDiaryOptions';
@@ -15,6 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { useCompleteOnboarding } from '@/hooks/onboarding/use-onboarding';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function OnboardingScreen(): ReactNode {
   const { t } = useTranslation(['common', 'onboarding']);

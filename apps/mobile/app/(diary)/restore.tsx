@@ -1,6 +1,5 @@
 import { countChangedRows } from '@psolace/core/backup';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RestoredScreen } from '@/components/backup/RestoredScreen';
 import { RestoreIntroScreen } from '@/components/backup/RestoreIntroScreen';
@@ -10,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useRestore } from '@/hooks/backup/use-restore';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function RestoreScreen(): ReactNode {
   const { t } = useTranslation('backup', { keyPrefix: 'restore' });

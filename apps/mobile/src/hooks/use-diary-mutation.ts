@@ -1,12 +1,12 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Database } from '@/db/database';
 import { showSnackbar } from '@/store/snackbar';
 
 import { useDiary } from './use-diary';
 import { DIARY_QUERY_KEY } from './use-diary-query';
+import { useTranslation } from './use-translation';
 
 interface DiaryMutationOptions<Variables, Result> {
   /** Runs even when the change unmounts the calling component, unlike a callback of `mutate`. */

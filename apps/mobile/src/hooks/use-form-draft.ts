@@ -1,13 +1,13 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { type FieldValues, useFormContext, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { deleteDraft, saveDraft } from '@/db/repositories/key-value';
 import { showSnackbar } from '@/store/snackbar';
 
 import { useDiary } from './use-diary';
 import { useDiaryMutation } from './use-diary-mutation';
+import { useTranslation } from './use-translation';
 
 /**
  * Stores the form's values under `draftKey` on every change, so that they survive Back and a

@@ -2,7 +2,6 @@ import type { CalendarUnit } from '@psolace/core/calendar';
 import type { LocalDate } from '@psolace/core/dates';
 import { extractSeries, listFlareDates } from '@psolace/core/statistics';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CalendarLegend } from '@/components/calendar/CalendarLegend';
@@ -18,6 +17,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/layout';
 import { useCalendarPage } from '@/hooks/calendar/use-calendar-page';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 
 const CALENDAR_UNITS: CalendarUnit[] = ['month', 'year'];
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HelplineRow } from '@/components/help/HelplineRow';
 import { WarningSign } from '@/components/help/WarningSign';
@@ -8,6 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function HelpScreen(): ReactNode {
   const { t } = useTranslation('help');

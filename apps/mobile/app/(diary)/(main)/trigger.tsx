@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TriggerDetails } from '@/components/overview/TriggerDetails';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useTriggerSearch } from '@/hooks/overview/use-trigger-search';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 
 export default function TriggerScreen(): ReactNode {

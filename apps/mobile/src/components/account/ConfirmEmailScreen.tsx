@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/api/types';
 import { CodeScreen } from '@/components/auth/CodeScreen';
@@ -10,6 +9,7 @@ import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/auth/use-account';
 import { useRequestCode } from '@/hooks/auth/use-sign-in';
+import { useTranslation } from '@/hooks/use-translation';
 
 /**
  * Mails a code to the account's address and verifies it. The account is read first, because a

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { getApiErrorCode } from '@/api/api-error';
@@ -15,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useSetPassword } from '@/hooks/auth/use-account';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useScrollToError } from '@/hooks/use-scroll-to-error';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeApiError } from '@/i18n/describe-api-error';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppLockSetting } from '@/hooks/app-lock/use-app-lock-setting';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function AppLockRow(): ReactNode {
   const { t } = useTranslation('appLock');

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -11,6 +10,7 @@ import { Column } from '@/components/ui/Column';
 import { spacing } from '@/constants/layout';
 import { useHiddenSplashScreen } from '@/hooks/shell/use-hidden-splash-screen';
 import { type Theme, useStyles } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface LockScreenProps {
   /** False shows only the brand mark, for the app switcher. */

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
@@ -16,6 +15,7 @@ import { spacing } from '@/constants/layout';
 import { fontFamilies, textVariants } from '@/constants/typography';
 import { useRequestCode, useVerifyCode } from '@/hooks/auth/use-sign-in';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeApiError } from '@/i18n/describe-api-error';
 
 const codeFormSchema = v.object({ code: codeSchema });

@@ -1,7 +1,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 
@@ -23,6 +22,7 @@ import { Screen } from '@/components/ui/Screen';
 import { type Credentials, useRequestCode } from '@/hooks/auth/use-sign-in';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useScrollToError } from '@/hooks/use-scroll-to-error';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeApiError } from '@/i18n/describe-api-error';
 
 const SCHEMAS = {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Column } from '@/components/ui/Column';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
+import { useTranslation } from '@/hooks/use-translation';
 
 const BENEFITS = [
   { name: 'log', icon: 'time-outline' },

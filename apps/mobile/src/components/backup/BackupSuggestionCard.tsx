@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { useBackupStatus, useDismissBackupSuggestion } from '@/hooks/backup/use-backup-status';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function BackupSuggestionCard(): ReactNode {
   const { t } = useTranslation('backup');

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -7,6 +6,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDiaryTotals } from '@/hooks/backup/use-export';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { RecordCountList } from './RecordCountList';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IntroCard } from '@/components/settings/IntroCard';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useShareExport } from '@/hooks/backup/use-export';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeFileSize } from '@/i18n/describe-backup';
 import type { ExportFile } from '@/services/backup/export-diary';
 import { navigateBack } from '@/services/navigation';

@@ -1,12 +1,12 @@
 import type { TableName } from '@psolace/core/backup';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { Row } from '@/components/ui/Row';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatNumber } from '@/i18n/format';
 
 /** In display order. */

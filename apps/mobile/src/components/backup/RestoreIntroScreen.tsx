@@ -1,6 +1,5 @@
 import { BACKUP_LIMITS } from '@psolace/core/backup';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IntroCard } from '@/components/settings/IntroCard';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeFileSize, describeRestoreError } from '@/i18n/describe-backup';
 
 const STEPS = [

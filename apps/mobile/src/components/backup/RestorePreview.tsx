@@ -2,7 +2,6 @@ import { countChangedRows } from '@psolace/core/backup';
 import { toLocalDate } from '@psolace/core/dates';
 import type { DailyEntry } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IntroCard } from '@/components/settings/IntroCard';
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 import type { StagedRestore } from '@/services/backup/restore-diary';
 

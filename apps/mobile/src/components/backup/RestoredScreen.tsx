@@ -1,7 +1,6 @@
 import { planReminders } from '@psolace/core/reminders';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReminderPermissionNotice } from '@/components/reminders/ReminderPermissionNotice';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useReminderPermission } from '@/hooks/reminders/use-reminder-permission';
 import { useReminderSources } from '@/hooks/reminders/use-reminder-sources';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function RestoredScreen(): ReactNode {
   const { t } = useTranslation('backup', { keyPrefix: 'restore.restored' });

@@ -1,6 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatNumber } from '@/i18n/format';
 import type { TransferProgress } from '@/services/backup/photo-transfer';
 

@@ -1,6 +1,5 @@
 import { SYMPTOM_RANGE } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { radii, spacing } from '@/constants/layout';
 import { type Theme, useStyles, useTheme } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 const DAY_KINDS = ['calm', 'flare', 'unlogged'] as const;
 

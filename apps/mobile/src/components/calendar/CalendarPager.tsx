@@ -1,12 +1,12 @@
 import type { CalendarUnit } from '@psolace/core/calendar';
 import { addDays, type DateRange, type LocalDate } from '@psolace/core/dates';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 /** Keeps every month on one line, so that the arrows stay under the finger while paging. */

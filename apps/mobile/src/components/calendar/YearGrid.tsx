@@ -3,7 +3,6 @@ import { buildMonthGeometry } from '@psolace/core/charts';
 import { type DateRange, isDateInRange, type LocalDate } from '@psolace/core/dates';
 import { listFlareDates, type SymptomEntry } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -13,6 +12,7 @@ import { spacing } from '@/constants/layout';
 import { useFirstWeekday } from '@/hooks/calendar/use-first-weekday';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 interface CalendarRangeProps {

@@ -1,7 +1,6 @@
 import { buildChartGeometry, findDateAtPosition } from '@psolace/core/charts';
 import { isDateInRange, type LocalDate } from '@psolace/core/dates';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
@@ -9,6 +8,7 @@ import Svg from 'react-native-svg';
 import { Column } from '@/components/ui/Column';
 import { createHorizontalGesture } from '@/components/ui/horizontal-gesture';
 import { type TextVariant, textVariants } from '@/constants/typography';
+import { useTranslation } from '@/hooks/use-translation';
 
 import type { ChartContent } from './chart-content';
 import { ChartCursor } from './ChartCursor';

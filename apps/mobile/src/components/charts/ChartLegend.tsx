@@ -1,12 +1,12 @@
 import { isDateInRange } from '@psolace/core/dates';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeAggregation } from '@/i18n/describe-chart-labels';
 
 import { type ChartContent, listPlottedSeries } from './chart-content';

@@ -2,7 +2,6 @@ import type { LocalDate } from '@psolace/core/dates';
 import { findAdjacentDates, findValue, sliceSeries } from '@psolace/core/statistics';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { radii, spacing } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { type Theme, useStyles } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 import { type ChartContent, formatChartValue, listPlottedSeries } from './chart-content';

@@ -1,12 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Sheet } from '@/components/ui/Sheet';
+import { useTranslation } from '@/hooks/use-translation';
 import { showSnackbar } from '@/store/snackbar';
 
 const ACTION_ICONS = {

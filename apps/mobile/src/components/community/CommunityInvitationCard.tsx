@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useIsProfilePublished } from '@/hooks/community/use-own-profile';
 import { usePreference } from '@/hooks/use-preference';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function CommunityInvitationCard(): ReactNode {
   const { t } = useTranslation('community');

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { useIsProfilePublished, useOwnProfile } from '@/hooks/community/use-own-profile';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function CommunitySettingsCard(): ReactNode {
   const { t } = useTranslation('community');

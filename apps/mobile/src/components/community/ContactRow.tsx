@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useTranslation } from '@/hooks/use-translation';
 import { showSnackbar } from '@/store/snackbar';
 
 import { ButtonRow } from './ButtonRow';

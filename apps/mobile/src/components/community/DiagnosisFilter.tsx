@@ -1,9 +1,9 @@
 import { DIAGNOSES, type Diagnosis } from '@psolace/core/profile';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface DiagnosisFilterProps {
   /** Undefined selects every diagnosis. */

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Spinner } from '@/components/ui/Spinner';
 import { useOperator } from '@/hooks/community/use-operator';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { ContactRow } from './ContactRow';
 

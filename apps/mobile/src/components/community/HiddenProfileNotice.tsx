@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useOwnProfile } from '@/hooks/community/use-own-profile';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** Renders nothing unless a moderator has hidden the user's profile. */
 export function HiddenProfileNotice(): ReactNode {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   BIO_MAX_LENGTH,
@@ -12,6 +11,7 @@ import { DiagnosisField } from '@/components/profile/DiagnosisField';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface OwnProfileFieldsProps {
   control: Control<ProfileFormValues, unknown, PublicProfileFields>;

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { ProfileFormValues } from '@/api/input-schemas';
 import type { OwnProfile } from '@/api/types';
@@ -14,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { useSaveOwnProfile } from '@/hooks/community/use-own-profile';
 import { useOwnProfileForm } from '@/hooks/community/use-own-profile-form';
 import { useScrollToError } from '@/hooks/use-scroll-to-error';
+import { useTranslation } from '@/hooks/use-translation';
 import { PROFILE_DRAFT_KEY } from '@/services/community-profile';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PublicProfile } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
@@ -7,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { useDiary } from '@/hooks/use-diary';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { ContactRow } from './ContactRow';
 import { MemberHeader } from './MemberHeader';

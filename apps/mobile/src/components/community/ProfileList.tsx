@@ -1,10 +1,10 @@
 import type { Diagnosis } from '@psolace/core/profile';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ServerList } from '@/components/server/ServerList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { usePublicProfiles } from '@/hooks/community/use-public-profiles';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { DiagnosisFilter } from './DiagnosisFilter';
 import { ProfileCard } from './ProfileCard';

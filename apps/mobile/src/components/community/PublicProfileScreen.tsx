@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PublicProfile } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
@@ -14,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { useBlockUser } from '@/hooks/community/use-blocks';
 import { useReportProfile } from '@/hooks/community/use-public-profiles';
 import { useDiary } from '@/hooks/use-diary';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 
 import { ActionSheet } from './ActionSheet';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Tip } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
@@ -7,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeAge } from '@/i18n/describe-age';
 
 import { MemberHeader } from './MemberHeader';

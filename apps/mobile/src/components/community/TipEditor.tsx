@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TIP_MAX_LENGTH } from '@/api/input-schemas';
@@ -22,6 +21,7 @@ import {
   useTipFormData,
 } from '@/hooks/community/use-tip-form';
 import { useScrollToError } from '@/hooks/use-scroll-to-error';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
 

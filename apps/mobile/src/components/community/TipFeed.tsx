@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { HiddenProfileNotice } from './HiddenProfileNotice';
 import { TipList } from './TipList';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Tip } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBlockUser } from '@/hooks/community/use-blocks';
 import { useDeleteTip, useReportTip } from '@/hooks/community/use-tips';
 import { useDiary } from '@/hooks/use-diary';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { ActionSheet } from './ActionSheet';
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { OwnProfile } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { useSaveOwnProfile } from '@/hooks/community/use-own-profile';
+import { useTranslation } from '@/hooks/use-translation';
 import { showSnackbar } from '@/store/snackbar';
 
 export function UnpublishButton({ profile }: { profile: OwnProfile }): ReactNode {

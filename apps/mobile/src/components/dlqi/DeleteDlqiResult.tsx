@@ -1,10 +1,10 @@
 import type { DlqiResult } from '@psolace/core/dlqi';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useDeleteDlqiResult } from '@/hooks/dlqi/use-dlqi-history';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 export function DeleteDlqiResult({ result }: { result: DlqiResult }): ReactNode {

@@ -1,11 +1,11 @@
 import { DLQI_ITEMS, type DlqiAnswer, getDlqiOption } from '@psolace/core/dlqi';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function DlqiAnswers({ answers }: { answers: DlqiAnswer[] }): ReactNode {
   const { t } = useTranslation('dlqi');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function DlqiAttribution(): ReactNode {
   const { t } = useTranslation('dlqiQuestions');

@@ -1,12 +1,12 @@
 import { DLQI_BAND_RANGES, DLQI_BANDS } from '@psolace/core/dlqi';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { BAND_SEVERITY_LEVELS } from './band-severity-levels';
 

@@ -1,9 +1,9 @@
 import { DLQI_MEANINGFUL_CHANGE, type DlqiResult } from '@psolace/core/dlqi';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDay } from '@/i18n/format';
 
 const TREND_ICONS = {

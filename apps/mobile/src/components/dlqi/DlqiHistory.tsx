@@ -1,10 +1,10 @@
 import type { DlqiResult } from '@psolace/core/dlqi';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { DlqiHistoryRow } from './DlqiHistoryRow';
 import { DlqiTrendCard } from './DlqiTrendCard';

@@ -1,7 +1,6 @@
 import type { DlqiResult } from '@psolace/core/dlqi';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SEVERITY_TEXT_COLORS } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, radii } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 import { BAND_SEVERITY_LEVELS } from './band-severity-levels';

@@ -1,6 +1,5 @@
 import { type DlqiItem, type DlqiSelection, listDlqiOptions } from '@psolace/core/dlqi';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +7,7 @@ import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Column } from '@/components/ui/Column';
 import { spacing } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTranslation } from '@/hooks/use-translation';
 
 const WORK_FIRST_PART_OPTIONS = ['yes', 'no', 'notRelevant'] as const;
 

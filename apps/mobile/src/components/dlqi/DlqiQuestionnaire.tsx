@@ -1,6 +1,5 @@
 import { DLQI_ITEMS, type DlqiDraft, isCompleteSelection } from '@psolace/core/dlqi';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useDlqiQuestionnaire, useSubmitDlqi } from '@/hooks/dlqi/use-dlqi-questionnaire';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDay } from '@/i18n/format';
 
 import { DlqiAttribution } from './DlqiAttribution';

@@ -1,8 +1,8 @@
 import type { DlqiResult } from '@psolace/core/dlqi';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { DlqiHistory } from './DlqiHistory';
 import { DlqiIntro } from './DlqiIntro';

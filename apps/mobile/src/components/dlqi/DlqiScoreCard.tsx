@@ -5,7 +5,6 @@ import {
   type DlqiResult,
 } from '@psolace/core/dlqi';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 import { DlqiAttribution } from './DlqiAttribution';

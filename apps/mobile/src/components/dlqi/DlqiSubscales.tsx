@@ -1,6 +1,5 @@
 import { calculateDlqiSubscales, type DlqiAnswer } from '@psolace/core/dlqi';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function DlqiSubscales({ answers }: { answers: DlqiAnswer[] }): ReactNode {
   const { t } = useTranslation(['dlqi', 'common']);

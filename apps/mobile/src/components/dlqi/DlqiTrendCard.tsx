@@ -9,7 +9,6 @@ import {
   toDlqiSeries,
 } from '@psolace/core/dlqi';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chart } from '@/components/charts/Chart';
 import type { ChartContent } from '@/components/charts/chart-content';
@@ -17,6 +16,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDay } from '@/i18n/format';
 
 import { BAND_SEVERITY_LEVELS } from './band-severity-levels';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { YesNoField } from '@/components/ui/YesNoField';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface AnswerFieldProps {
   name: 'smoked' | 'dactylitis' | 'heelPain' | 'lowBackPain';

@@ -1,11 +1,11 @@
 import { type DailyEntry, LIFESTYLE_FIELDS, MEASURE_RANGES } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeHighImpactSites, describeJoint, describeTriggerTag } from '@/i18n/describe-entry';
 import { formatNumber } from '@/i18n/format';
 

@@ -1,7 +1,6 @@
 import { type EntryDraft, SYMPTOMS } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +9,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { SaveButton } from '@/components/ui/SaveButton';
 import { useEntryFormContext, useSaveEntry } from '@/hooks/entries/use-entry-form';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useTranslation } from '@/hooks/use-translation';
 import { EditWindowError, type EntryFormData } from '@/services/entries';
 
 export function EntryFooter({ formData }: { formData: EntryFormData }): ReactNode {

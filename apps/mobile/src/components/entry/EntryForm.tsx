@@ -2,7 +2,6 @@ import { EMPTY_ENTRY_DRAFT } from '@psolace/core/entries';
 import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
 import { type ReactNode, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { JointQuestions } from '@/components/programs/JointQuestions';
@@ -16,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { useDeleteEntry, useEntryForm } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { type EntryFormData, getEntryDraftKey } from '@/services/entries';
 
 import { EntryFooter } from './EntryFooter';

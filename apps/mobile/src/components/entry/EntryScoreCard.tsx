@@ -6,7 +6,6 @@ import {
   SYMPTOMS,
 } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -17,6 +16,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { ScoreRing } from '@/components/ui/ScoreRing';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatScore } from '@/i18n/format';
 
 // In points of unscaled text.

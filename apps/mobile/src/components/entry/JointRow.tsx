@@ -1,11 +1,11 @@
 import { getJointId, JOINT_SIDES, type JointId, type JointName } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { FieldLabel } from '@/components/ui/FieldLabel';
 import { Row } from '@/components/ui/Row';
 import { toggleItem } from '@/components/ui/toggle-item';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeJoint } from '@/i18n/describe-entry';
 
 interface JointRowProps {

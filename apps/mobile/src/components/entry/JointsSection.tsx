@@ -1,12 +1,12 @@
 import type { SymptomRatings } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Section } from '@/components/ui/Section';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { SwollenJointsField } from './SwollenJointsField';
 import { SymptomSlider } from './SymptomSlider';

@@ -1,11 +1,11 @@
 import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Section } from '@/components/ui/Section';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { AnswerField } from './AnswerField';
 import { MeasureField } from './MeasureField';

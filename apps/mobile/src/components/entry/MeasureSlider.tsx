@@ -1,10 +1,10 @@
 import { MEASURE_RANGES } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Slider } from '@/components/ui/Slider';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface MeasureSliderProps {
   name: 'mood' | 'stress' | 'sleepQuality' | 'fatigue';

@@ -1,12 +1,12 @@
 import { TRIGGER_TAG_MAX_LENGTH, triggerTagSchema } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 const newTagSchema = v.object({ tag: triggerTagSchema });
 

@@ -1,7 +1,6 @@
 import type { LocalDate } from '@psolace/core/dates';
 import { SKIN_SYMPTOMS, type SymptomRatings } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { SymptomSlider } from './SymptomSlider';
 

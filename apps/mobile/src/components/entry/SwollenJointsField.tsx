@@ -1,7 +1,6 @@
 import { JOINT_GROUPS } from '@psolace/core/entries';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeJoint } from '@/i18n/describe-entry';
 
 import { JointRow } from './JointRow';

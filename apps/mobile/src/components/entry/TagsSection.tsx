@@ -1,7 +1,6 @@
 import { PRESET_TRIGGER_TAGS } from '@psolace/core/entries';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { toggleItem } from '@/components/ui/toggle-item';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeTriggerTag } from '@/i18n/describe-entry';
 
 import { NewTagSheet } from './NewTagSheet';

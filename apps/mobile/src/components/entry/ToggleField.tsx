@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface ToggleFieldProps {
   name: 'nailChanges' | 'jointSwelling';

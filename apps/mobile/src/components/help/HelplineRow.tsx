@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useTranslation } from '@/hooks/use-translation';
 import { showSnackbar } from '@/store/snackbar';
 
 export function HelplineRow({ name }: { name: 'samaritans' | 'lifeline' }): ReactNode {

@@ -1,7 +1,6 @@
 import { NOTE_MAX_LENGTH } from '@psolace/core/notes';
 import type { ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { CONTROL_HEIGHT } from '@/constants/layout';
 import { useDeleteNote, useNoteForm, useSaveNote } from '@/hooks/notes/use-note-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { getNoteDraftKey, type NoteFormData } from '@/services/notes';
 
 const MIN_TEXT_HEIGHT = 3 * CONTROL_HEIGHT;

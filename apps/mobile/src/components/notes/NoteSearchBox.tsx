@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextBox } from '@/components/ui/TextBox';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** Keeps the search within SQLite's limits on pattern length and expression depth. */
 const MAX_LENGTH = 200;

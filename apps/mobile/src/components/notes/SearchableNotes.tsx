@@ -1,7 +1,6 @@
 import type { DiaryNote } from '@psolace/core/notes';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
@@ -11,6 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/layout';
 import type { NoteList, NoteMatches } from '@/hooks/notes/use-note-list';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 import { NoteCard } from './NoteCard';

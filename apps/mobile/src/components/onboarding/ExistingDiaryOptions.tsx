@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Section } from '@/components/ui/Section';
 import { useSignOut } from '@/hooks/settings/use-sign-out';
+import { useTranslation } from '@/hooks/use-translation';
 import { useSessionStore } from '@/store/session';
 
 export function ExistingDiaryOptions(): ReactNode {

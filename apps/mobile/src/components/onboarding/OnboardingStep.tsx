@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useTranslation } from '@/hooks/use-translation';
 
 const STEP_NAMES = ['profile', 'reminder', 'program'] as const;
 export type StepName = (typeof STEP_NAMES)[number];

@@ -2,7 +2,6 @@ import { getSeriesAxis } from '@psolace/core/charts';
 import { compareCourseEnds } from '@psolace/core/overview';
 import { calculateMean, countYesDays, type FactorSeriesName } from '@psolace/core/statistics';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chart } from '@/components/charts/Chart';
 import {
@@ -15,6 +14,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { spacing } from '@/constants/layout';
 import { useFactorSeries } from '@/hooks/overview/use-chart-queries';
+import { useTranslation } from '@/hooks/use-translation';
 import { i18n } from '@/i18n';
 import { formatNumber } from '@/i18n/format';
 

@@ -7,7 +7,6 @@ import {
   type SymptomEntry,
 } from '@psolace/core/statistics';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chart } from '@/components/charts/Chart';
@@ -18,6 +17,7 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/layout';
 import { useFactorSeries } from '@/hooks/overview/use-chart-queries';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatNumber } from '@/i18n/format';
 
 import { FactorPicker, LagPicker, SymptomPicker } from './ComparisonPickers';

@@ -7,10 +7,10 @@ import {
 } from '@psolace/core/overview';
 import { SYMPTOM_SERIES_NAMES, type SymptomSeriesName } from '@psolace/core/statistics';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getSeriesLabel } from '@/components/charts/chart-content';
 import { AppText } from '@/components/ui/AppText';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeTriggerTag } from '@/i18n/describe-entry';
 
 import { AnswerOptions, TagOptions } from './FactorOptions';

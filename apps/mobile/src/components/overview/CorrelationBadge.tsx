@@ -1,8 +1,8 @@
 import type { Correlation } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { useTranslation } from '@/hooks/use-translation';
 
 const coefficientFormatter = new Intl.NumberFormat(undefined, {
   minimumFractionDigits: 2,

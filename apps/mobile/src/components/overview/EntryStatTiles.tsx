@@ -1,8 +1,8 @@
 import { calculateMean, type Series } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StatTiles } from '@/components/ui/StatTiles';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatNumber, formatScore } from '@/i18n/format';
 
 interface EntryStatTilesProps {

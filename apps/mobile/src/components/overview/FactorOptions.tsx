@@ -6,11 +6,11 @@ import {
   WELLBEING_SERIES_NAMES,
 } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getSeriesLabel } from '@/components/charts/chart-content';
 import { Section } from '@/components/ui/Section';
 import { useTagsInRange } from '@/hooks/overview/use-chart-queries';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeTriggerTag } from '@/i18n/describe-entry';
 
 import { OptionChips } from './OptionChips';

@@ -3,13 +3,13 @@ import { buildSymptomCourse } from '@psolace/core/overview';
 import { listFlareDates } from '@psolace/core/statistics';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { OverviewData } from '@/hooks/overview/use-chart-queries';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeTreatmentEvents } from '@/i18n/describe-treatment-events';
 
 import { AnswerCard } from './AnswerCard';

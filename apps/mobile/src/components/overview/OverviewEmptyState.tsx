@@ -1,10 +1,10 @@
 import { MIN_CHART_ENTRY_COUNT } from '@psolace/core/overview';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { OverviewData } from '@/hooks/overview/use-chart-queries';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface OverviewEmptyStateProps {
   data: OverviewData;

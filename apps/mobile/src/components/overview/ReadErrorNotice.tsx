@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** The error state of one card, while the rest of the screen stays usable. */
 export function ReadErrorNotice({ onRetry }: { onRetry: () => unknown }): ReactNode {

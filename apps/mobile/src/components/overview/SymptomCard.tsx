@@ -2,10 +2,10 @@ import { type Symptom, SYMPTOMS } from '@psolace/core/entries';
 import { buildSymptomCourse } from '@psolace/core/overview';
 import type { SymptomEntry } from '@psolace/core/statistics';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getSeriesLabel } from '@/components/charts/chart-content';
 import { useProfile } from '@/hooks/use-profile';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { CourseCard, type Timeline } from './CourseCard';
 import { describeCourse } from './describe-course';

@@ -5,13 +5,13 @@ import {
 } from '@psolace/core/triggers';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTriggerSearch } from '@/hooks/overview/use-trigger-search';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeTriggerPattern, getMedicineWarning } from '@/i18n/describe-trigger-pattern';
 
 import { ReadErrorNotice } from './ReadErrorNotice';

@@ -4,11 +4,11 @@ import { getPresetRange } from '@psolace/core/overview';
 import { listFlareDates, type SymptomEntry } from '@psolace/core/statistics';
 import type { TriggerPattern } from '@psolace/core/triggers';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { ComparisonCard } from './ComparisonCard';
 import { TriggerFinding } from './TriggerFinding';

@@ -1,12 +1,12 @@
 import type { TriggerPattern } from '@psolace/core/triggers';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeTriggerPattern, getMedicineWarning } from '@/i18n/describe-trigger-pattern';
 
 interface TriggerFindingProps {

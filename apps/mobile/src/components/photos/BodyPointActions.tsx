@@ -1,10 +1,10 @@
 import type { BodyPoint } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { openAddPhoto, openComparison } from '@/hooks/photos/photo-navigation';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface BodyPointActionsProps {
   bodyPoint: BodyPoint;

@@ -1,10 +1,10 @@
 import { BODY_POINT_LABEL_MAX_LENGTH, type BodyPointDetails } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface FieldProps {
   control: Control<BodyPointDetails>;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function CoverNotice(): ReactNode {
   const { t } = useTranslation('photos');

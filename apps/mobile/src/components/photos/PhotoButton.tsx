@@ -1,11 +1,11 @@
 import type { Photo } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { openViewer } from '@/hooks/photos/photo-navigation';
 import type { PhotoCover } from '@/hooks/photos/use-photo-cover';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatPhotoDateTime } from '@/i18n/describe-photo';
 
 interface PhotoButtonProps {

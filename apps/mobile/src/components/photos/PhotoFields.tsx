@@ -2,7 +2,6 @@ import type { PhotoFormValues } from '@psolace/core/photos';
 import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
@@ -11,6 +10,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Row';
 import { TimeField } from '@/components/ui/TimeField';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function PhotoFields({ control }: { control: Control<PhotoFormValues> }): ReactNode {
   const { t } = useTranslation('photos');

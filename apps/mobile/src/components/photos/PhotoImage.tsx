@@ -1,7 +1,6 @@
 import type { Photo } from '@psolace/core/photos';
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/constants/layout';
 import { usePhotoStorage } from '@/hooks/photos/use-photo-storage';
+import { useTranslation } from '@/hooks/use-translation';
 import { getPhotoUri, getThumbnailUri } from '@/services/photos/photo-paths';
 
 interface PhotoImageProps extends Pick<ImageProps, 'allowDownscaling'> {

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { type Timeline, useTimeline } from '@/hooks/photos/use-body-points';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface TimelineLoaderProps {
   skeletonHeights: readonly number[];

@@ -1,10 +1,10 @@
 import { DIAGNOSES, type Diagnosis } from '@psolace/core/profile';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Column } from '@/components/ui/Column';
 import { FieldLabel } from '@/components/ui/FieldLabel';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface DiagnosisFieldProps {
   label: string;

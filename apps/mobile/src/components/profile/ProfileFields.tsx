@@ -1,10 +1,10 @@
 import { DISPLAY_NAME_MAX_LENGTH, type ProfileValues } from '@psolace/core/profile';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { DiagnosisField } from './DiagnosisField';
 

@@ -1,6 +1,5 @@
 import type { DiaryAdherence, ProgramRun } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RunStatusBadge } from '@/components/programs/RunStatusBadge';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeLoggedDays } from '@/i18n/describe-program';
 
 interface AdherenceCardProps {

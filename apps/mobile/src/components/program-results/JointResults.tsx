@@ -1,12 +1,12 @@
 import { getSeriesAxis } from '@psolace/core/charts';
 import type { RunResults } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createSeriesLine, getSeriesLabel } from '@/components/charts/chart-content';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/use-translation';
 import { i18n } from '@/i18n';
 import { formatScore } from '@/i18n/format';
 

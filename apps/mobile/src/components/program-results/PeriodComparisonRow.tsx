@@ -1,12 +1,12 @@
 import { getTrend, type PeriodComparison } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatScore } from '@/i18n/format';
 
 const TREND_BADGES = {

@@ -1,7 +1,6 @@
 import { buildDlqiHistory } from '@psolace/core/dlqi';
 import type { DlqiCheckpoint, RunResults } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DlqiAttribution } from '@/components/dlqi/DlqiAttribution';
 import { DlqiHistoryRow } from '@/components/dlqi/DlqiHistoryRow';
@@ -10,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface QualityOfLifeResultsProps {
   results: RunResults;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RunWeekList } from '@/components/programs/RunWeekList';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 import type { RunReport } from '@/services/programs/run-report';
 
 import { AdherenceCard } from './AdherenceCard';

@@ -1,10 +1,10 @@
 import { getSeriesAxis } from '@psolace/core/charts';
 import type { RunResults } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createSeriesLine } from '@/components/charts/chart-content';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeHighImpactSites } from '@/i18n/describe-entry';
 import { formatNumber } from '@/i18n/format';
 

@@ -1,12 +1,12 @@
 import { SYMPTOM_AXIS } from '@psolace/core/charts';
 import { getTrend } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createSeriesLine, getSeriesLabel } from '@/components/charts/chart-content';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeTreatmentEvents } from '@/i18n/describe-treatment-events';
 import type { RunReport } from '@/services/programs/run-report';
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DoseCountTiles } from '@/components/treatments/DoseCountTiles';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/use-translation';
 import type { RunReport } from '@/services/programs/run-report';
 
 import { DatedAnswers } from './DatedAnswers';

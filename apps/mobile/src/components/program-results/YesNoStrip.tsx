@@ -1,7 +1,6 @@
 import { type DateRange, listDatesInRange } from '@psolace/core/dates';
 import { countYesDays, type Series } from '@psolace/core/statistics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { radii } from '@/constants/layout';
 import { type Theme, useStyles } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 const STRIP_HEIGHT = 20;

@@ -1,7 +1,6 @@
 import { getRunProgress } from '@psolace/core/programs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeLoggedDays, getProgramName } from '@/i18n/describe-program';
 import { guides } from '@/i18n/en/guides';
 import type { ProgramList } from '@/services/programs/program-status';

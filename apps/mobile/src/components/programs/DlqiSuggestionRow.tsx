@@ -1,9 +1,9 @@
 import type { DlqiCheckpoint } from '@psolace/core/programs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function DlqiSuggestionRow({ checkpoint }: { checkpoint: DlqiCheckpoint }): ReactNode {
   const { t } = useTranslation('programs');

@@ -1,10 +1,10 @@
 import type { ProgramRun } from '@psolace/core/programs';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useEndProgram } from '@/hooks/programs/use-program-mutations';
+import { useTranslation } from '@/hooks/use-translation';
 import { getProgramName } from '@/i18n/describe-program';
 
 export function EndProgramButton({ run }: { run: ProgramRun }): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +7,7 @@ import { Column } from '@/components/ui/Column';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/layout';
+import { useTranslation } from '@/hooks/use-translation';
 import type { Guide } from '@/i18n/en/guides/guide';
 
 import { ProgramBanner } from './ProgramBanner';

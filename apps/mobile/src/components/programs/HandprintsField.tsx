@@ -6,7 +6,6 @@ import {
 } from '@psolace/core/entries';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +14,7 @@ import { FieldLabel } from '@/components/ui/FieldLabel';
 import { NumberField } from '@/components/ui/NumberField';
 import { Row } from '@/components/ui/Row';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatNumber } from '@/i18n/format';
 
 const ZERO_HANDPRINTS: Record<BodyRegion, number> = { head: 0, arms: 0, trunk: 0, legs: 0 };

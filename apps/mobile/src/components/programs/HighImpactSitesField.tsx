@@ -1,7 +1,6 @@
 import { HIGH_IMPACT_SITES, type HighImpactSite } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Column';
@@ -9,6 +8,7 @@ import { FieldLabel } from '@/components/ui/FieldLabel';
 import { Row } from '@/components/ui/Row';
 import { toggleItem } from '@/components/ui/toggle-item';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** Null is unanswered. An empty list is the explicit answer "None of these". */
 export function HighImpactSitesField(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ProgramRun } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AnswerField } from '@/components/entry/AnswerField';
 import { MeasureField } from '@/components/entry/MeasureField';
 import { MeasureSlider } from '@/components/entry/MeasureSlider';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { QuestionGroup } from './QuestionGroup';
 

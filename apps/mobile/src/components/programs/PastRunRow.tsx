@@ -1,7 +1,6 @@
 import { getElapsedRange } from '@psolace/core/programs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeAdherence, getProgramName } from '@/i18n/describe-program';
 import { formatDateRange } from '@/i18n/format';
 import type { RunWithAdherence } from '@/services/programs/program-status';

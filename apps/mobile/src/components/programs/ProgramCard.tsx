@@ -1,7 +1,6 @@
 import type { ProgramType } from '@psolace/core/programs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { ListRow } from '@/components/ui/ListRow';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useTranslation } from '@/hooks/use-translation';
 import { getProgramName } from '@/i18n/describe-program';
 
 import { PROGRAM_ICONS } from './program-icons';

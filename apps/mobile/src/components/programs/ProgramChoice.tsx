@@ -1,10 +1,10 @@
 import type { Diagnosis } from '@psolace/core/profile';
 import { PROGRAM_TYPES, type ProgramType } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/use-translation';
 import { getProgramName } from '@/i18n/describe-program';
 
 import { PROGRAM_ICONS } from './program-icons';

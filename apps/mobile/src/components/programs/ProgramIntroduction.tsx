@@ -1,12 +1,12 @@
 import { getProgramEndDate, type ProgramType, WEEK_NUMBERS } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { guides } from '@/i18n/en/guides';
 import { formatDay } from '@/i18n/format';
 

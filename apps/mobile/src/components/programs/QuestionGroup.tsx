@@ -1,6 +1,5 @@
 import { JOINT_QUESTIONS, SKIN_QUESTIONS } from '@psolace/core/programs';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
 import { useIsTargetSection } from '@/hooks/entries/use-target-section';
+import { useTranslation } from '@/hooks/use-translation';
 import { getProgramName } from '@/i18n/describe-program';
 
 import { PROGRAM_ICONS } from './program-icons';

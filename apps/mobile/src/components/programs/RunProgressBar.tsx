@@ -1,8 +1,8 @@
 import { PROGRAM_DAY_COUNT, PROGRAM_WEEK_COUNT } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function RunProgressBar({ dayNumber }: { dayNumber: number }): ReactNode {
   const { t } = useTranslation('programs');

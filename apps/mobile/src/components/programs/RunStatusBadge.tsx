@@ -1,9 +1,9 @@
 import type { ProgramRun } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function RunStatusBadge({ status }: Pick<ProgramRun, 'status'>): ReactNode {
   const { t } = useTranslation('programs');

@@ -2,7 +2,6 @@ import { addDays } from '@psolace/core/dates';
 import type { ProgramType } from '@psolace/core/programs';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useStartProgram } from '@/hooks/programs/use-program-mutations';
 import { useStartConditions } from '@/hooks/programs/use-program-queries';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { getProgramName } from '@/i18n/describe-program';
 
 import { ProgramIntroduction } from './ProgramIntroduction';

@@ -1,13 +1,13 @@
 import type { TaskProgress } from '@psolace/core/programs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ProgramWeek } from '@/services/programs/program-week';
 
 import { describeTaskProgress, getTaskHref } from './task-details';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { useCurrentProgram } from '@/hooks/programs/use-program-queries';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeAdherence, getProgramName } from '@/i18n/describe-program';
 import type { CurrentProgram } from '@/services/programs/program-status';
 

@@ -1,6 +1,5 @@
 import { getScheduleRevision, type Treatment } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { ChoiceList } from '@/components/ui/ChoiceList';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeSchedule } from '@/i18n/describe-schedule';
 
 interface TreatmentChoiceProps {

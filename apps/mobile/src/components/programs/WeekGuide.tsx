@@ -2,7 +2,6 @@ import { isDateInRange } from '@psolace/core/dates';
 import { getWeekRange } from '@psolace/core/programs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
@@ -10,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useGuideReadTracking } from '@/hooks/programs/use-program-mutations';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { guides } from '@/i18n/en/guides';
 import { formatDateRange } from '@/i18n/format';
 import type { ProgramWeek } from '@/services/programs/program-week';

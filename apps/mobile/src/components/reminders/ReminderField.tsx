@@ -1,10 +1,10 @@
 import type { LocalTime } from '@psolace/core/dates';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { TimeField } from '@/components/ui/TimeField';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { ReminderSwitch } from './ReminderSwitch';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import type { ReminderPermissionState } from '@/hooks/reminders/use-reminder-permission';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** Explains a missing permission. It offers the system's prompt, or its settings after a refusal. */
 export function ReminderPermissionNotice({

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
 import { useProfile, useUpdateProfile } from '@/hooks/use-profile';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { ReminderField } from './ReminderField';
 

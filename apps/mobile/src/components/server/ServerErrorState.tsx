@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/api-error';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useSetEndedSessionStatus } from '@/hooks/auth/use-sign-in';
+import { useTranslation } from '@/hooks/use-translation';
 
 const STATE_ICONS = {
   offline: 'cloud-offline-outline',

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
@@ -10,6 +9,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { spacing } from '@/constants/layout';
 import { useServerError } from '@/hooks/use-server-error';
 import { useTheme } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeApiError } from '@/i18n/describe-api-error';
 
 import { isAccessError, ServerErrorState } from './ServerErrorState';

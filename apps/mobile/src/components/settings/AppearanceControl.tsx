@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAppearance } from '@/hooks/settings/use-appearance';
+import { useTranslation } from '@/hooks/use-translation';
 import { APPEARANCES } from '@/store/appearance';
 
 export function AppearanceControl(): ReactNode {

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/community/Avatar';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useProfile } from '@/hooks/use-profile';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { passwordSchema } from '@/api/input-schemas';
@@ -12,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useSetEndedSessionStatus } from '@/hooks/auth/use-sign-in';
 import { useSignOut } from '@/hooks/settings/use-sign-out';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeApiError } from '@/i18n/describe-api-error';
 
 const passwordFormSchema = v.object({ password: passwordSchema });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useResolveDeletion } from '@/hooks/settings/use-account-deletion';
+import { useTranslation } from '@/hooks/use-translation';
 import type { PendingAccountDeletion } from '@/store/account-deletion';
 
 export function UnresolvedDeletionSheet({ userId, status }: PendingAccountDeletion): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { useHiddenSplashScreen } from '@/hooks/shell/use-hidden-splash-screen';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface FailureScreenProps {
   reason: 'diaryError' | 'unexpectedError';

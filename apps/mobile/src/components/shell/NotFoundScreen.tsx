@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useHiddenSplashScreen } from '@/hooks/shell/use-hidden-splash-screen';
+import { useTranslation } from '@/hooks/use-translation';
 import { selectDiaryUserId, useSessionStore } from '@/store/session';
 
 export function NotFoundScreen(): ReactNode {

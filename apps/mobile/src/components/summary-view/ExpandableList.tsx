@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
+import { useTranslation } from '@/hooks/use-translation';
 import type { ItemList } from '@/i18n/summary/summary-document';
 
 /** A list of up to this many items is shown whole. */

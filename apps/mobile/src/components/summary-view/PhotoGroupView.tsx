@@ -1,7 +1,6 @@
 import { BODY_FIGURE_SIZE, type Photo } from '@psolace/core/photos';
 import type { PhotoGroup } from '@psolace/core/summary';
 import { type ReactNode, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
@@ -12,6 +11,7 @@ import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { useTheme } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatPhotoDateTime } from '@/i18n/describe-photo';
 
 import { PresentationContext, SummaryText } from './SummaryText';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { useTranslation } from '@/hooks/use-translation';
 import type { SummaryDocument } from '@/i18n/summary/summary-document';
 
 import { SummaryText } from './SummaryText';

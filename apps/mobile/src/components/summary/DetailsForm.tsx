@@ -5,7 +5,6 @@ import {
 } from '@psolace/core/summary';
 import type { ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -22,6 +21,7 @@ import { useFormDraft } from '@/hooks/use-form-draft';
 import { useProfile } from '@/hooks/use-profile';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import {
   type DetailsFormData,
   SUMMARY_DETAILS_DRAFT_KEY,

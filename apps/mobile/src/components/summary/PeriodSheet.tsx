@@ -1,7 +1,6 @@
 import { type DateRange, getEarlierDate, getLaterDate } from '@psolace/core/dates';
 import { getElapsedRange, type ProgramRun } from '@psolace/core/programs';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PROGRAM_ICONS } from '@/components/programs/program-icons';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { getProgramName } from '@/i18n/describe-program';
 import { formatDateRange } from '@/i18n/format';
 

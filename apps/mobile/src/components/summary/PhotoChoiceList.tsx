@@ -2,7 +2,6 @@ import { splitIntoChunks } from '@psolace/core/collections';
 import { type PhotoGroup, SUMMARY_MAX_PHOTO_COUNT } from '@psolace/core/summary';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +12,7 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { spacing } from '@/constants/layout';
 import { useOnForeground } from '@/hooks/use-on-foreground';
+import { useTranslation } from '@/hooks/use-translation';
 import { describePhotoGroup } from '@/i18n/summary/describe-photo-group';
 
 import { PhotoChoice } from './PhotoChoice';

@@ -1,7 +1,6 @@
 import type { DateRange } from '@psolace/core/dates';
 import { SUMMARY_MAX_PHOTO_COUNT, togglePhotoChoice } from '@psolace/core/summary';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { usePhotosInRange } from '@/hooks/summary/use-photos-in-range';
 import { useSummaryOptions, useUpdateSummaryOptions } from '@/hooks/summary/use-summary-options';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 
 import { PhotoChoiceList } from './PhotoChoiceList';

@@ -2,7 +2,6 @@ import type { DateRange } from '@psolace/core/dates';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SummaryView } from '@/components/summary-view/SummaryView';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -11,6 +10,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useSummary } from '@/hooks/summary/use-summary';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 
 /** Another person may hold the phone, so every way out of this screen asks first. */

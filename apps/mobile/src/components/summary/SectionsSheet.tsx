@@ -1,6 +1,5 @@
 import { SUMMARY_SECTIONS, type SummarySection } from '@psolace/core/summary';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { toggleItem } from '@/components/ui/toggle-item';
 import { useUpdateSummaryOptions } from '@/hooks/summary/use-summary-options';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface SectionsSheetProps {
   sections: SummarySection[];

@@ -1,13 +1,13 @@
 import type { DoctorSummary } from '@psolace/core/summary';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/Row';
 import { useShareSummary } from '@/hooks/summary/use-summary';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** On a narrower screen, the buttons share a row only without their icons. */
 const MIN_WIDTH_WITH_ICONS = 360;

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** Without `onShowAll`, the whole diary is empty. */
 export function SummaryEmptyState({ onShowAll }: { onShowAll?: () => void }): ReactNode {

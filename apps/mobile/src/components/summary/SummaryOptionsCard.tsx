@@ -2,10 +2,10 @@ import type { DateRange } from '@psolace/core/dates';
 import { type DoctorSummary, SUMMARY_SECTIONS, type SummaryOptions } from '@psolace/core/summary';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDateRange } from '@/i18n/format';
 import type { SummaryData } from '@/services/summary/summary-records';
 

@@ -1,11 +1,11 @@
 import type { DailyEntry } from '@psolace/core/entries';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EntryScoreCard } from '@/components/entry/EntryScoreCard';
 import { Button } from '@/components/ui/Button';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { LogPromptCard } from './LogPromptCard';
 

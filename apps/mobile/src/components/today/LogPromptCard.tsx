@@ -6,7 +6,6 @@ import {
 } from '@psolace/core/entries';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -17,6 +16,7 @@ import { spacing } from '@/constants/layout';
 import { useCopySymptoms } from '@/hooks/entries/use-copy-symptoms';
 import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatScore } from '@/i18n/format';
 
 export function LogPromptCard({ recentEntries }: { recentEntries: DailyEntry[] }): ReactNode {

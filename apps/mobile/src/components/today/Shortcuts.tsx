@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
+import { useTranslation } from '@/hooks/use-translation';
 
 const SHORTCUTS = [
   { name: 'photo', icon: 'camera-outline', href: '/photos' },

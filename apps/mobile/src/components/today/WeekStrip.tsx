@@ -2,7 +2,6 @@ import { DAYS_PER_WEEK, getTrailingRange, listDatesInRange } from '@psolace/core
 import { calculateSymptomScore, type DailyEntry, getFlareReason } from '@psolace/core/entries';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DayCircle } from '@/components/entry/DayCircle';
@@ -11,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeDay } from '@/i18n/describe-entry';
 import { formatDate, formatScore } from '@/i18n/format';
 

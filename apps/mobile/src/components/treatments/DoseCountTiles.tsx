@@ -1,10 +1,10 @@
 import type { DoseCounts } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
 import { StatTiles } from '@/components/ui/StatTiles';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatNumber } from '@/i18n/format';
 
 export function DoseCountTiles({ counts }: { counts: DoseCounts }): ReactNode {

@@ -3,7 +3,6 @@ import type { ProgramRun } from '@psolace/core/programs';
 import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
 import { getDoseItemKey } from '@psolace/core/treatments';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -14,6 +13,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { useEntryFormContext } from '@/hooks/entries/use-entry-form';
 import { useTreatmentDays } from '@/hooks/treatments/use-treatment-days';
+import { useTranslation } from '@/hooks/use-translation';
 import type { TreatmentDay } from '@/services/treatments/treatment-days';
 
 import { AsNeededRow } from './doses/AsNeededRow';

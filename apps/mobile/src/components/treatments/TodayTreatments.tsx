@@ -2,13 +2,13 @@ import { countDaysBetween } from '@psolace/core/dates';
 import { getDoseItemKey } from '@psolace/core/treatments';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { useTreatmentDays } from '@/hooks/treatments/use-treatment-days';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import type { TreatmentDay } from '@/services/treatments/treatment-days';

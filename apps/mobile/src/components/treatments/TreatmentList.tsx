@@ -6,11 +6,11 @@ import {
 } from '@psolace/core/treatments';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 import { i18n } from '@/i18n';
 import { describeSchedule } from '@/i18n/describe-schedule';
 import { formatDate, formatDateRange } from '@/i18n/format';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/hooks/use-translation';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

@@ -2,13 +2,11 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { getOpenPicker, pickDateOrTime } from '@test/date-time-picker';
 import { setTimeZone } from '@test/time-zone';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { nativeAdapters } from '@/adapters';
 import { AdaptersContext } from '@/hooks/use-adapters';
 import { TodayContext } from '@/hooks/use-today';
-import { i18n } from '@/i18n';
 
 import { DateField } from './DateField';
 
@@ -21,15 +19,13 @@ function openPicker({ value = '2027-01-05', onChange = jest.fn() } = {}) {
     <AdaptersContext value={nativeAdapters}>
       <TodayContext value="2027-01-09">
         <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-          <I18nextProvider i18n={i18n}>
-            <DateField
-              label="Start"
-              value={value}
-              minDate="2027-01-02"
-              maxDate="2027-01-09"
-              onChange={onChange}
-            />
-          </I18nextProvider>
+          <DateField
+            label="Start"
+            value={value}
+            minDate="2027-01-02"
+            maxDate="2027-01-09"
+            onChange={onChange}
+          />
         </SafeAreaInsetsContext>
       </TodayContext>
     </AdaptersContext>,

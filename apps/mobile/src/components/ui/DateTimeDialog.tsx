@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DateTimePickerProps } from '@/adapters/date-time-picker';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useTheme } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { Button } from './Button';
 import { Column } from './Column';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useDiscardDraft } from '@/hooks/use-form-draft';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { Notice } from './Notice';
 

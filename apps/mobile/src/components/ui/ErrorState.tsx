@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';

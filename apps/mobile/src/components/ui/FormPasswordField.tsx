@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/hooks/use-translation';
 
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
 import { IconButton } from './IconButton';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getApiErrorCode } from '@/api/api-error';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeApiError } from '@/i18n/describe-api-error';
 
 import { Notice } from './Notice';

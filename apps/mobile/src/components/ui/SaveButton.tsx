@@ -1,6 +1,7 @@
 import type { MutationStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/hooks/use-translation';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';

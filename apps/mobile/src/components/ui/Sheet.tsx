@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '@/constants/layout';
 import { durations } from '@/constants/motion';
 import { type Theme, useStyles } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

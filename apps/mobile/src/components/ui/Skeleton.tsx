@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii } from '@/constants/layout';
 import { type Theme, useStyles } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { Column } from './Column';
 

@@ -1,12 +1,12 @@
 import { getSeverityLevel, type NumericRange } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';

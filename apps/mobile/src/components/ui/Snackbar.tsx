@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -9,6 +8,7 @@ import { CONTROL_HEIGHT, radii, spacing } from '@/constants/layout';
 import { durations } from '@/constants/motion';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { type Theme, useStyles } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 import { hideSnackbar, useSnackbarStore } from '@/store/snackbar';
 
 import { AppText } from './AppText';

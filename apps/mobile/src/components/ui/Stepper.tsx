@@ -1,7 +1,8 @@
 import type { NumericRange } from '@psolace/core/entries';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/hooks/use-translation';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

@@ -1,10 +1,10 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiary } from '@/hooks/use-diary';
 import { useRequiredContext } from '@/hooks/use-required-context';
+import { useTranslation } from '@/hooks/use-translation';
 import { getDeviceSettingKey } from '@/services/device-settings';
 import { showSnackbar } from '@/store/snackbar';
 

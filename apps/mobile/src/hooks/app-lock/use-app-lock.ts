@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, type AppStateStatus, Keyboard, Platform } from 'react-native';
 
 import { isSystemDialogOpen } from '@/adapters/system-dialog';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useTranslation } from '@/hooks/use-translation';
 
 /** Android does not report leaving the app from a picker, so a long stay in one also locks. */
 export const SYSTEM_DIALOG_TIMEOUT_MS = 120_000;

@@ -1,6 +1,5 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
 
 import { countDiaryRows, type DiaryTotals } from '@/db/repositories/diary-totals';
 import { useAdapters } from '@/hooks/use-adapters';
@@ -8,6 +7,7 @@ import { useDiary } from '@/hooks/use-diary';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { exportDiary, type ExportFile } from '@/services/backup/export-diary';
 import { getDeviceSettingKey } from '@/services/device-settings';
 

@@ -1,11 +1,11 @@
 import { buildDlqiHistory, type DlqiResult } from '@psolace/core/dlqi';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { Database } from '@/db/database';
 import { deleteDlqiResponse, listDlqiResponses } from '@/db/repositories/dlqi';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiaryQuery, useDiarySnapshot } from '@/hooks/use-diary-query';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
 

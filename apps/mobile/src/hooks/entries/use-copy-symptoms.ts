@@ -1,10 +1,10 @@
 import type { DailyEntry, EntryDraft } from '@psolace/core/entries';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { copySymptoms, undoCopySymptoms } from '@/services/entries';
 import { showSnackbar } from '@/store/snackbar';
 

@@ -8,7 +8,6 @@ import {
 } from '@psolace/core/entries';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useFormContext, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { upsertEntry } from '@/db/repositories/entries';
 import { useAdapters } from '@/hooks/use-adapters';
@@ -17,6 +16,7 @@ import { useDiarySnapshot } from '@/hooks/use-diary-query';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import {
   deleteEntryAndDraft,
   type EntryFormData,

@@ -2,7 +2,6 @@ import { getLaterDate, type LocalDate } from '@psolace/core/dates';
 import { type Note, type NoteValues, noteValuesSchema } from '@psolace/core/notes';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { restoreNote } from '@/db/repositories/notes';
@@ -12,6 +11,7 @@ import { useDiarySnapshot } from '@/hooks/use-diary-query';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 import {
   deleteNoteAndDraft,

@@ -1,7 +1,6 @@
 import type { BodyPoint, BodyPointDetails } from '@psolace/core/photos';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import {
   type BodyPointSummary,
@@ -12,6 +11,7 @@ import {
 import { listBodyPointPhotos, type ScoredPhoto } from '@/db/repositories/photos';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
+import { useTranslation } from '@/hooks/use-translation';
 import { deleteBodyPoint } from '@/services/photos/delete-photos';
 import { showSnackbar } from '@/store/snackbar';
 

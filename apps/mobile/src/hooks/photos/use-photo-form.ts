@@ -6,9 +6,9 @@ import {
   type PhotoFormValues,
 } from '@psolace/core/photos';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface PhotoForm {
   control: Control<PhotoFormValues>;

@@ -1,11 +1,11 @@
 import type { Photo, PhotoDetails } from '@psolace/core/photos';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { listBodyPointPhotos, updatePhoto } from '@/db/repositories/photos';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 import { deletePhoto } from '@/services/photos/delete-photos';
 import { type NewPhoto, savePhoto } from '@/services/photos/save-photo';

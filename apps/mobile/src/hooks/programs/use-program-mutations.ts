@@ -8,11 +8,11 @@ import type { Treatment } from '@psolace/core/treatments';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 import { endActiveRun, markGuideRead, startProgram } from '@/services/programs/program-runs';
 import { showSnackbar } from '@/store/snackbar';

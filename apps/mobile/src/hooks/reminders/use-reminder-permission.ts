@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/hooks/use-adapters';
 import { useOnForeground } from '@/hooks/use-on-foreground';
+import { useTranslation } from '@/hooks/use-translation';
 import { showSnackbar } from '@/store/snackbar';
 
 export interface ReminderPermissionState {

@@ -1,8 +1,8 @@
 import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/hooks/use-adapters';
 import { useOnForeground } from '@/hooks/use-on-foreground';
+import { useTranslation } from '@/hooks/use-translation';
 import { applyReminderPlan } from '@/services/reminders';
 import { showSnackbar } from '@/store/snackbar';
 

@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/hooks/use-adapters';
 import { useApi } from '@/hooks/use-api';
 import { useDiary } from '@/hooks/use-diary';
+import { useTranslation } from '@/hooks/use-translation';
 import { deleteAccount, dismissPendingDeletion, eraseLocalData } from '@/services/account-deletion';
 import { type PendingAccountDeletion, useAccountDeletionStore } from '@/store/account-deletion';
 import { useSessionStore } from '@/store/session';

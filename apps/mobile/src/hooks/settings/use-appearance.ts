@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/hooks/use-adapters';
+import { useTranslation } from '@/hooks/use-translation';
 import { saveAppearance } from '@/services/appearance';
 import { type Appearance, useAppearanceStore } from '@/store/appearance';
 import { showSnackbar } from '@/store/snackbar';

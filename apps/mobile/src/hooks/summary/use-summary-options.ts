@@ -5,11 +5,11 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useDiary } from '@/hooks/use-diary';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { DIARY_QUERY_KEY, useDiaryQuery, useDiarySnapshot } from '@/hooks/use-diary-query';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 import {
   type DetailsFormData,

@@ -1,13 +1,13 @@
 import type { LocalDate } from '@psolace/core/dates';
 import type { Dose, Treatment } from '@psolace/core/treatments';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { deleteDose, upsertDose } from '@/db/repositories/doses';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import {
   applyDoseChange,
   type DoseChange,

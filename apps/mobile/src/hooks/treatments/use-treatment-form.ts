@@ -5,7 +5,6 @@ import {
 } from '@psolace/core/treatments';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useFormContext, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
@@ -13,6 +12,7 @@ import { useDiarySnapshot } from '@/hooks/use-diary-query';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 import {
   type EditorData,

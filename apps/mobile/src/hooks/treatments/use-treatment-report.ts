@@ -1,11 +1,11 @@
 import type { DoseItem, Treatment, TreatmentStop } from '@psolace/core/treatments';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { findTreatment, updateTreatment } from '@/db/repositories/treatments';
 import { useDiaryMutation } from '@/hooks/use-diary-mutation';
 import { useDiaryQuery } from '@/hooks/use-diary-query';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 import { deleteTreatmentAndDrafts } from '@/services/treatments/treatment-editor';
 import {

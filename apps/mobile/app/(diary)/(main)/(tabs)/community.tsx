@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProfileList } from '@/components/community/ProfileList';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen, SCREEN_PADDING } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/layout';
+import { useTranslation } from '@/hooks/use-translation';
 
 const SECTIONS = ['tips', 'people'] as const;
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BackupSuggestionCard } from '@/components/backup/BackupSuggestionCard';
 import { CommunityInvitationCard } from '@/components/community/CommunityInvitationCard';
@@ -18,6 +17,7 @@ import { useRecentEntries } from '@/hooks/entries/use-recent-entries';
 import { useDayPeriod } from '@/hooks/shell/use-day-period';
 import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 export default function TodayScreen(): ReactNode {

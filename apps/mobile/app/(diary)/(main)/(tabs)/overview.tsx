@@ -7,7 +7,6 @@ import {
 } from '@psolace/core/overview';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OverviewCharts } from '@/components/overview/OverviewCharts';
 import { OverviewEmptyState } from '@/components/overview/OverviewEmptyState';
@@ -17,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useOverview } from '@/hooks/overview/use-chart-queries';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatAxisRange } from '@/i18n/describe-chart-labels';
 
 export default function OverviewScreen(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { JournalScreen } from '@/components/photos/journal/JournalScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useBodyPoints } from '@/hooks/photos/use-body-points';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function PhotosRoute(): ReactNode {
   const { t } = useTranslation('photos');

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PasswordForm } from '@/components/account/PasswordForm';
 import { ServerQueryScreen } from '@/components/server/ServerQueryScreen';
 import { usePasswordRequirements } from '@/hooks/auth/use-account';
+import { useTranslation } from '@/hooks/use-translation';
 import { useSessionStore } from '@/store/session';
 
 export default function PasswordRoute(): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { BlockedUser } from '@/api/types';
 import { Avatar } from '@/components/community/Avatar';
@@ -12,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useBlockedUsers, useUnblockUser } from '@/hooks/community/use-blocks';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeApiError } from '@/i18n/describe-api-error';
 import { showSnackbar } from '@/store/snackbar';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Guidelines } from '@/components/community/Guidelines';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function GuidelinesScreen(): ReactNode {
   const { t } = useTranslation('community');

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmEmailScreen } from '@/components/account/ConfirmEmailScreen';
 import { OwnProfileForm } from '@/components/community/OwnProfileForm';
@@ -8,6 +7,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useOwnProfile } from '@/hooks/community/use-own-profile';
 import { useOwnProfileDraft } from '@/hooks/community/use-own-profile-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { useSessionStore } from '@/store/session';
 
 export default function OwnProfileRoute(): ReactNode {

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeleteDlqiResult } from '@/components/dlqi/DeleteDlqiResult';
 import { DlqiAnswers } from '@/components/dlqi/DlqiAnswers';
@@ -10,6 +9,7 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useDlqiResult } from '@/hooks/dlqi/use-dlqi-history';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function DlqiResultScreen(): ReactNode {
   const { t } = useTranslation('dlqi');

@@ -1,7 +1,6 @@
 import { DLQI_ITEMS } from '@psolace/core/dlqi';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DlqiResults } from '@/components/dlqi/DlqiResults';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useDlqiDraftProgress } from '@/hooks/dlqi/use-dlqi-draft';
 import { useDlqiHistory } from '@/hooks/dlqi/use-dlqi-history';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function DlqiScreen(): ReactNode {
   const { t } = useTranslation('dlqi');

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DlqiQuestionnaire } from '@/components/dlqi/DlqiQuestionnaire';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useDlqiDraft } from '@/hooks/dlqi/use-dlqi-draft';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function DlqiQuestionnaireScreen(): ReactNode {
   const { t } = useTranslation('dlqi');

@@ -1,7 +1,6 @@
 import { isDateInRange, type LocalDate, localDateSchema } from '@psolace/core/dates';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { EntryForm } from '@/components/entry/EntryForm';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { useEntryFormData } from '@/hooks/entries/use-entry-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDay } from '@/i18n/format';
 
 export default function EntryRoute(): ReactNode {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SearchableNotes } from '@/components/notes/SearchableNotes';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useNoteList } from '@/hooks/notes/use-note-list';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function NotesScreen(): ReactNode {
   const { t } = useTranslation('notes');

@@ -1,6 +1,5 @@
 import { PROGRAM_TYPES } from '@psolace/core/programs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActiveRunCard } from '@/components/programs/ActiveRunCard';
 import { PastRunRow } from '@/components/programs/PastRunRow';
@@ -10,6 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useProgramList } from '@/hooks/programs/use-program-queries';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function ProgramsScreen(): ReactNode {
   const { t } = useTranslation('programs');

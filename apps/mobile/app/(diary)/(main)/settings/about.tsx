@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TopicText } from '@/components/settings/TopicText';
@@ -12,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/layout';
+import { useTranslation } from '@/hooks/use-translation';
 
 import appConfig from '../../../../app.json';
 

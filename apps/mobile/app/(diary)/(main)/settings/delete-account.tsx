@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +12,7 @@ import { RequestErrorNotice } from '@/components/ui/RequestErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useSetEndedSessionStatus } from '@/hooks/auth/use-sign-in';
 import { useDeleteAccount } from '@/hooks/settings/use-account-deletion';
+import { useTranslation } from '@/hooks/use-translation';
 import { useSessionStore } from '@/store/session';
 
 export default function DeleteAccountScreen(): ReactNode {

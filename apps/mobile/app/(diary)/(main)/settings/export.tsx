@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ExportContents } from '@/components/backup/ExportContents';
 import { ExportReadyScreen } from '@/components/backup/ExportReadyScreen';
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useExport } from '@/hooks/backup/use-export';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeExportError } from '@/i18n/describe-backup';
 
 export default function ExportScreen(): ReactNode {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CommunitySettingsCard } from '@/components/community/CommunitySettingsCard';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
@@ -12,6 +11,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'privacy']);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IntroCard } from '@/components/settings/IntroCard';
 import { TopicText } from '@/components/settings/TopicText';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from '@/hooks/use-translation';
 
 const TOPICS = [
   { name: 'phone', icon: 'phone-portrait-outline' },

@@ -1,7 +1,6 @@
 import { profileValuesSchema } from '@psolace/core/profile';
 import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useProfile, useUpdateProfile } from '@/hooks/use-profile';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/services/navigation';
 import { showSnackbar } from '@/store/snackbar';
 

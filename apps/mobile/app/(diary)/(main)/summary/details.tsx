@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DetailsForm } from '@/components/summary/DetailsForm';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useDetailsFormData } from '@/hooks/summary/use-summary-options';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function SummaryDetailsScreen(): ReactNode {
   const { t } = useTranslation('summary');

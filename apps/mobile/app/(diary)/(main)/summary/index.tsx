@@ -1,6 +1,5 @@
 import { RANGE_PRESETS } from '@psolace/core/overview';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SummaryActions } from '@/components/summary/SummaryActions';
 import { SummaryEmptyState } from '@/components/summary/SummaryEmptyState';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useSummary } from '@/hooks/summary/use-summary';
+import { useTranslation } from '@/hooks/use-translation';
 import type { SummaryPeriod } from '@/services/summary/summary-records';
 
 export default function SummaryScreen(): ReactNode {

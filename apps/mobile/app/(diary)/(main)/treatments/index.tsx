@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TreatmentList } from '@/components/treatments/TreatmentList';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useTreatmentDays } from '@/hooks/treatments/use-treatment-days';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function TreatmentsScreen(): ReactNode {
   const { t } = useTranslation('treatments');

@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
@@ -10,6 +9,7 @@ import { Screen, SCREEN_PADDING } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeBodyPoint } from '@/i18n/describe-photo';
 
 import { DarkScreen } from '../DarkScreen';

@@ -7,7 +7,6 @@ import {
   rotateSize,
 } from '@psolace/core/photos';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImageFile } from '@/adapters/image-manipulator';
@@ -16,6 +15,7 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/layout';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { DarkScreen } from '../DarkScreen';
 import { ToolButton } from '../ToolButton';

@@ -1,6 +1,5 @@
 import { fitSize, type ImageEdit, rotateSize, toPixelRectangle } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImageFile } from '@/adapters/image-manipulator';
@@ -10,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { radii } from '@/constants/layout';
 import type { NewPhotoForm } from '@/hooks/photos/use-new-photo-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { BodyPointLabelField, BodyPointPrivacyField } from '../BodyPointFields';
 import { PhotoFields } from '../PhotoFields';

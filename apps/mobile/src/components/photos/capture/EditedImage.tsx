@@ -1,8 +1,9 @@
 import { type ImageEdit, rotateSize, type Size } from '@psolace/core/photos';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/hooks/use-translation';
 
 interface EditedImageProps {
   uri: string;

@@ -1,7 +1,6 @@
 import type { BodyPoint } from '@psolace/core/photos';
 import type { CameraView } from 'expo-camera';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
@@ -10,6 +9,7 @@ import { useCountdown } from '@/hooks/photos/use-countdown';
 import type { ImageSource } from '@/hooks/photos/use-image-source';
 import { useRecentPhotos } from '@/hooks/photos/use-photos';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { ToolButton } from '../ToolButton';
 import { ShutterButton } from './ShutterButton';

@@ -1,10 +1,10 @@
 import { IDENTITY_IMAGE_EDIT } from '@psolace/core/photos';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useNewPhotoForm } from '@/hooks/photos/use-new-photo-form';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useTranslation } from '@/hooks/use-translation';
 import type { LoadedImage } from '@/services/photos/load-image';
 import type { PhotoTarget } from '@/store/photo-request';
 

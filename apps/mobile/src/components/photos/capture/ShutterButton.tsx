@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/layout';
 import { type Theme, useStyles, useTheme } from '@/hooks/use-theme';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface ShutterButtonProps {
   isCountingDown: boolean;

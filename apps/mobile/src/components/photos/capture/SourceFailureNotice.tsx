@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import type { ImageSource } from '@/hooks/photos/use-image-source';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function SourceFailureNotice({ failure }: Pick<ImageSource, 'failure'>): ReactNode {
   const { t } = useTranslation(['photos', 'common']);

@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +11,7 @@ import { openAddPhoto } from '@/hooks/photos/photo-navigation';
 import type { Timeline } from '@/hooks/photos/use-body-points';
 import { usePhotoCover } from '@/hooks/photos/use-photo-cover';
 import { usePhotoPair } from '@/hooks/photos/use-photo-pair';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeBodyPoint, describeDateInterval } from '@/i18n/describe-photo';
 
 import { CoverNotice } from '../CoverNotice';

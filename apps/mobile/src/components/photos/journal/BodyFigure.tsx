@@ -5,7 +5,6 @@ import {
   getLaterality,
 } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -14,6 +13,7 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { BodyPointSummary } from '@/db/repositories/body-points';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { BodyOutline } from '../BodyOutline';
 import { BodyPointDot } from './BodyPointDot';

@@ -1,6 +1,5 @@
 import { BODY_SIDES } from '@psolace/core/photos';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +12,7 @@ import { spacing } from '@/constants/layout';
 import type { BodyPointSummary } from '@/db/repositories/body-points';
 import { useBodyPointSelection } from '@/hooks/photos/use-body-point-selection';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeBodyPoint } from '@/i18n/describe-photo';
 
 import { BodyFigure } from './BodyFigure';

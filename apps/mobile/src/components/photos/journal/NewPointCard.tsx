@@ -1,12 +1,12 @@
 import type { BodyPoint } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { openAddPhoto } from '@/hooks/photos/photo-navigation';
 import { useBodyPointForm } from '@/hooks/photos/use-body-point-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { BodyPointLabelField } from '../BodyPointFields';
 

@@ -7,7 +7,6 @@ import {
   LATERALITIES,
 } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -17,6 +16,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import type { BodyPointSummary } from '@/db/repositories/body-points';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeBodyPoint, describeBodySite } from '@/i18n/describe-photo';
 
 interface SiteListSheetProps {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,6 +14,7 @@ import { openTimeline } from '@/hooks/photos/photo-navigation';
 import { usePhotoCover } from '@/hooks/photos/use-photo-cover';
 import { RECENT_PHOTO_COUNT, useRecentPhotos } from '@/hooks/photos/use-photos';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeBodyPoint, formatPhotoTime } from '@/i18n/describe-photo';
 import { formatDay } from '@/i18n/format';
 

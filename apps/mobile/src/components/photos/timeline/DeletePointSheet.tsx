@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useDeleteBodyPoint } from '@/hooks/photos/use-body-points';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface DeletePointSheetProps {
   bodyPointId: string;

@@ -1,12 +1,12 @@
 import type { BodyPoint } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBodyPointForm } from '@/hooks/photos/use-body-point-form';
 import { useUpdateBodyPoint } from '@/hooks/photos/use-body-points';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { BodyPointLabelField, BodyPointPrivacyField } from '../BodyPointFields';
 

@@ -1,6 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +10,7 @@ import { spacing } from '@/constants/layout';
 import type { ScoredPhoto } from '@/db/repositories/photos';
 import type { Timeline } from '@/hooks/photos/use-body-points';
 import { usePhotoCover } from '@/hooks/photos/use-photo-cover';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeBodyPoint } from '@/i18n/describe-photo';
 
 import { BodyPointActions } from '../BodyPointActions';

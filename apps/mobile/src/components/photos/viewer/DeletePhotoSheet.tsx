@@ -1,6 +1,5 @@
 import type { Photo } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeleteBodyPoint } from '@/hooks/photos/use-body-points';
 import { useDeletePhoto } from '@/hooks/photos/use-photos';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface DeletePhotoSheetProps {
   photo: Photo;

@@ -1,12 +1,12 @@
 import type { Photo } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePhotoForm } from '@/hooks/photos/use-photo-form';
 import { useUpdatePhoto } from '@/hooks/photos/use-photos';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { PhotoFields } from '../PhotoFields';
 

@@ -1,13 +1,13 @@
 import type { Photo } from '@psolace/core/photos';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import type { Timeline } from '@/hooks/photos/use-body-points';
 import { usePhotoCover } from '@/hooks/photos/use-photo-cover';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatPhotoTime } from '@/i18n/describe-photo';
 import { formatDate } from '@/i18n/format';
 

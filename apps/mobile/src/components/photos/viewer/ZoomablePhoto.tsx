@@ -1,6 +1,5 @@
 import type { Photo } from '@psolace/core/photos';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -11,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/layout';
 import { useZoom } from '@/hooks/photos/use-zoom';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatPhotoDateTime } from '@/i18n/describe-photo';
 
 import { PhotoImage } from '../PhotoImage';

@@ -1,11 +1,11 @@
 import { createUnscheduledItem } from '@psolace/core/treatments';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { useSaveDose } from '@/hooks/treatments/use-doses';
+import { useTranslation } from '@/hooks/use-translation';
 import type { TreatmentDay } from '@/services/treatments/treatment-days';
 
 import { DoseActionRow } from './DoseActionRow';

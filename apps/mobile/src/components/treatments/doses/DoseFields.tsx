@@ -5,7 +5,6 @@ import {
   type Treatment,
 } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Column } from '@/components/ui/Column';
@@ -14,6 +13,7 @@ import { FieldLabel } from '@/components/ui/FieldLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { DoseForm } from '@/hooks/treatments/use-dose-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { addSlotName } from '@/i18n/describe-dose';
 import { formatDate, formatDay, formatTime } from '@/i18n/format';
 import type { DoseFormData } from '@/services/treatments/doses';

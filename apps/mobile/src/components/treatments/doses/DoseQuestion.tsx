@@ -1,12 +1,12 @@
 import { DOSE_STATUSES, type DoseItem, type DoseStatus } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '@/components/ui/ChipField';
 import { Column } from '@/components/ui/Column';
 import { FieldLabel } from '@/components/ui/FieldLabel';
 import { useDeleteDose, useSaveDose } from '@/hooks/treatments/use-doses';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { addSlotName, describeDoseItem } from '@/i18n/describe-dose';
 import type { TreatmentDay } from '@/services/treatments/treatment-days';
 

@@ -1,12 +1,12 @@
 import type { DoseItem, Treatment } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { type DoseForm, useDoseForm } from '@/hooks/treatments/use-dose-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { DoseFields } from './DoseFields';
 import { ScheduleShiftChoice } from './ScheduleShiftChoice';

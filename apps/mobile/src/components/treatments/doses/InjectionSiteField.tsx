@@ -1,6 +1,5 @@
 import { type Dose, INJECTION_SITES, type InjectionSite } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -8,6 +7,7 @@ import { Column } from '@/components/ui/Column';
 import { FieldLabel } from '@/components/ui/FieldLabel';
 import { Row } from '@/components/ui/Row';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useTranslation } from '@/hooks/use-translation';
 import { describePreviousSite } from '@/i18n/describe-dose';
 
 interface InjectionSiteFieldProps {

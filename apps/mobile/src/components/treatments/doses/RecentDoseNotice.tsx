@@ -1,10 +1,10 @@
 import { countDaysBetween } from '@psolace/core/dates';
 import { type DoseItem, isRecentDose } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import type { TreatmentDay } from '@/services/treatments/treatment-days';
 
 /** Accompanies a dose that is due today, soon after a late or unscheduled one. */

@@ -1,12 +1,12 @@
 import type { LocalDate } from '@psolace/core/dates';
 import type { ScheduleRevision, ScheduleShift } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDay } from '@/i18n/format';
 
 interface ScheduleShiftChoiceProps {

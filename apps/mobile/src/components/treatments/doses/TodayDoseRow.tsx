@@ -1,10 +1,10 @@
 import type { DoseItem } from '@psolace/core/treatments';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { useSaveDose } from '@/hooks/treatments/use-doses';
+import { useTranslation } from '@/hooks/use-translation';
 import { addSlotName, describeDoseItem } from '@/i18n/describe-dose';
 import type { TreatmentDay } from '@/services/treatments/treatment-days';
 

@@ -2,12 +2,12 @@ import type { LocalDate } from '@psolace/core/dates';
 import type { Schedule } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { useTreatmentFormContext } from '@/hooks/treatments/use-treatment-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 interface AnchorDateCardProps {

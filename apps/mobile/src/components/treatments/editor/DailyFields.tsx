@@ -1,11 +1,11 @@
 import { SCHEDULE_RANGES } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { NumberField } from '@/components/ui/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useTranslation } from '@/hooks/use-translation';
 
 import type { ScheduleFieldsProps } from './schedule-fields-props';
 

@@ -6,13 +6,13 @@ import {
 } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ChipField } from '@/components/ui/ChipField';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useTreatmentFormContext } from '@/hooks/treatments/use-treatment-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatDate } from '@/i18n/format';
 
 export function DetailsFields({ maxStartDate }: { maxStartDate?: LocalDate }): ReactNode {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ReminderSwitch } from '@/components/reminders/ReminderSwitch';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { TimeField } from '@/components/ui/TimeField';
 import { useTreatmentFormContext } from '@/hooks/treatments/use-treatment-form';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function DoseTimeSection(): ReactNode {
   const { t } = useTranslation('treatments');

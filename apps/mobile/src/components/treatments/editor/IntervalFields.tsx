@@ -1,6 +1,5 @@
 import { SCHEDULE_RANGES } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ChipField } from '@/components/ui/ChipField';
@@ -8,6 +7,7 @@ import { NumberField } from '@/components/ui/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { toggleItem } from '@/components/ui/toggle-item';
+import { useTranslation } from '@/hooks/use-translation';
 import { formatNumber } from '@/i18n/format';
 
 import type { ScheduleFieldsProps } from './schedule-fields-props';

@@ -1,7 +1,6 @@
 import { getTreatmentEndDate, listNextDueDates, type Schedule } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useTreatmentFormContext } from '@/hooks/treatments/use-treatment-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeShortGap } from '@/i18n/describe-dose';
 import { formatDay } from '@/i18n/format';
 import {

@@ -1,12 +1,12 @@
 import { type ScheduleDraft, scheduleDraftSchema } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Section } from '@/components/ui/Section';
 import { useTreatmentFormContext } from '@/hooks/treatments/use-treatment-form';
+import { useTranslation } from '@/hooks/use-translation';
 import type { EditorData } from '@/services/treatments/treatment-editor';
 
 import { AnchorDateCard } from './AnchorDateCard';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { useEditorData } from '@/hooks/treatments/use-treatment-form';
+import { useTranslation } from '@/hooks/use-translation';
 import type { EditorTarget } from '@/services/treatments/treatment-editor';
 
 import { TreatmentForm } from './TreatmentForm';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DraftNotice } from '@/components/ui/DraftNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { useTreatmentForm } from '@/hooks/treatments/use-treatment-form';
+import { useTranslation } from '@/hooks/use-translation';
 import { type EditorData, getTreatmentDraftKey } from '@/services/treatments/treatment-editor';
 
 import { DetailsFields } from './DetailsFields';

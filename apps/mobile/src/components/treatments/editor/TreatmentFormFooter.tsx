@@ -1,7 +1,6 @@
 import type { ShortGap, TreatmentFormValues } from '@psolace/core/treatments';
 import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -9,6 +8,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { SaveButton } from '@/components/ui/SaveButton';
 import { useSaveTreatment, useTreatmentFormContext } from '@/hooks/treatments/use-treatment-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeShortGap } from '@/i18n/describe-dose';
 import { findShortGapAfterSave } from '@/services/treatments/edited-schedule';
 import type { EditorData } from '@/services/treatments/treatment-editor';

@@ -1,12 +1,12 @@
 import { SCHEDULE_RANGES } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ChipField } from '@/components/ui/ChipField';
 import { NumberField } from '@/components/ui/NumberField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { toggleItem } from '@/components/ui/toggle-item';
+import { useTranslation } from '@/hooks/use-translation';
 import { listWeekdayNames } from '@/i18n/describe-schedule';
 
 import type { ScheduleFieldsProps } from './schedule-fields-props';

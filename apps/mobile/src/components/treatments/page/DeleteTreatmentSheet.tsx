@@ -1,11 +1,11 @@
 import type { Treatment } from '@psolace/core/treatments';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useDeleteTreatment } from '@/hooks/treatments/use-treatment-report';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface DeleteTreatmentSheetProps {
   treatment: Treatment;

@@ -2,12 +2,12 @@ import { countDaysBetween, type LocalDate } from '@psolace/core/dates';
 import { compareDlqiTotals, type DlqiResponse } from '@psolace/core/dlqi';
 import type { DlqiComparison } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DlqiAttribution } from '@/components/dlqi/DlqiAttribution';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface DlqiComparisonCardProps {
   comparison: DlqiComparison | null;

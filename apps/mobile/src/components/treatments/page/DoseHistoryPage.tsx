@@ -1,11 +1,11 @@
 import { type DoseItem, getDoseItemKey, type Treatment } from '@psolace/core/treatments';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useLatestDoseItems } from '@/hooks/treatments/use-treatment-report';
+import { useTranslation } from '@/hooks/use-translation';
 
 import { DoseHistoryRow } from '../doses/DoseHistoryRow';
 import { DoseSheet } from '../doses/DoseSheet';

@@ -1,10 +1,10 @@
 import type { Treatment } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeSchedule } from '@/i18n/describe-schedule';
 import { formatDate } from '@/i18n/format';
 

@@ -3,7 +3,6 @@ import { FREE_TEXT_MAX_LENGTH } from '@psolace/core/text';
 import { STOP_REASONS, type Treatment, treatmentStopSchema } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +15,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useStopTreatment } from '@/hooks/treatments/use-treatment-report';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 
 interface StopTreatmentSheetProps {
   /** The sheet stays mounted while hidden, so that closing it keeps a typed note. */

@@ -1,12 +1,12 @@
 import { getTrend, MIN_PERIOD_DAY_COUNT } from '@psolace/core/statistics';
 import type { SymptomComparison } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PeriodComparisonRow } from '@/components/program-results/PeriodComparisonRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/hooks/use-translation';
 
 export function SymptomComparisonCard({
   comparisons,

@@ -1,6 +1,5 @@
 import { getScheduleRevision, getTreatmentStatus } from '@psolace/core/treatments';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ReminderPermissionNotice } from '@/components/reminders/ReminderPermissionNotice';
@@ -13,6 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { useReminderPermission } from '@/hooks/reminders/use-reminder-permission';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useToday } from '@/hooks/use-today';
+import { useTranslation } from '@/hooks/use-translation';
 import { describeSchedule } from '@/i18n/describe-schedule';
 import type { TreatmentReport } from '@/services/treatments/treatment-report';
 

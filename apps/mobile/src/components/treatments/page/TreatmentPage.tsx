@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useTranslation } from '@/hooks/use-translation';
 import type { TreatmentReport } from '@/services/treatments/treatment-report';
 
 import { DoseSheet } from '../doses/DoseSheet';

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getApiErrorCode } from '@/api/api-error';
 import { PublicProfileScreen } from '@/components/community/PublicProfileScreen';
 import { ServerQueryScreen } from '@/components/server/ServerQueryScreen';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { usePublicProfile } from '@/hooks/community/use-public-profiles';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function PublicProfileRoute(): ReactNode {
   const { t } = useTranslation('community');

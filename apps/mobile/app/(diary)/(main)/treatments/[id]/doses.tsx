@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DoseHistoryPage } from '@/components/treatments/page/DoseHistoryPage';
 import { TreatmentQueryScreen } from '@/components/treatments/page/TreatmentQueryScreen';
 import { useTreatment } from '@/hooks/treatments/use-treatment-report';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function DoseHistoryScreen(): ReactNode {
   const { t } = useTranslation('doses');

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TreatmentPage } from '@/components/treatments/page/TreatmentPage';
 import { TreatmentQueryScreen } from '@/components/treatments/page/TreatmentQueryScreen';
 import { useTreatmentReport } from '@/hooks/treatments/use-treatment-report';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function TreatmentScreen(): ReactNode {
   const { t } = useTranslation('treatments');

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HistoryList } from '@/components/treatments/page/HistoryList';
 import { SideEffectRow } from '@/components/treatments/page/SideEffectRow';
@@ -9,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useSideEffectHistory } from '@/hooks/treatments/use-treatment-report';
+import { useTranslation } from '@/hooks/use-translation';
 
 export default function SideEffectsScreen(): ReactNode {
   const { t } = useTranslation('treatments');

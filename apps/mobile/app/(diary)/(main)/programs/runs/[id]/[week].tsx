@@ -1,13 +1,13 @@
 import { WEEK_NUMBERS, type WeekNumber } from '@psolace/core/programs';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { WeekGuide } from '@/components/programs/WeekGuide';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useProgramWeek } from '@/hooks/programs/use-program-queries';
+import { useTranslation } from '@/hooks/use-translation';
 import { getProgramName } from '@/i18n/describe-program';
 
 export default function GuideRoute(): ReactNode {

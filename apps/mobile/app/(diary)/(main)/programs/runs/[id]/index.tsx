@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RunResultsView } from '@/components/program-results/RunResultsView';
 import { RunWeekList } from '@/components/programs/RunWeekList';
@@ -9,6 +8,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useRunReport } from '@/hooks/programs/use-program-queries';
+import { useTranslation } from '@/hooks/use-translation';
 import { getProgramName } from '@/i18n/describe-program';
 import { formatDateRange } from '@/i18n/format';
 
