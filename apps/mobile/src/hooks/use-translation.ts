@@ -12,7 +12,7 @@ export function useTranslation<
   Prefix extends KeyPrefix<Names> = undefined,
 >(namespace?: Names, options?: { keyPrefix: Prefix }): { t: TFunction<Names, Prefix> } {
   const [translation] = useState(() => ({
-    t: i18n.getFixedT(null, namespace ?? null, options?.keyPrefix) as TFunction<Names, Prefix>,
+    t: i18n.getFixedT<Names, Prefix, Names>(null, namespace ?? null, options?.keyPrefix),
   }));
   return translation;
 }
