@@ -12,7 +12,7 @@ export function useTranslation<
   Prefix extends KeyPrefix<Names> = undefined,
 >(namespace?: Names, options?: { keyPrefix: Prefix }): { t: TFunction<Names, Prefix> } {
   const [translation] = useState(() => ({
-    t: i18n.getFixedT<Names, Prefix, Names>(null, namespace ?? null, options?.keyPrefix),
+    t: i18n.getFixedT<Names, Prefix, Names>(i18n.language, namespace, options?.keyPrefix),
   }));
   return translation;
 }
