@@ -1,4 +1,4 @@
-import axios, { type AxiosError, isAxiosError } from 'axios';
+import { type AxiosError, type AxiosInstance, create, isAxiosError } from 'axios';
 
 import { ApiError, type ApiFailure } from './api-error';
 import type { Method, PathOf, RequestOptions, ResponseBody } from './operations';
@@ -41,6 +41,9 @@ export function createApiClient({
   getToken,
   onSessionEnded,
 }: ApiClientOptions): ApiClient {
+  // Created at the first request, so that Welcome does not wait for axios to load.
+  let instance: AxiosInstance | undefined;
+
   async function sendRequest(
     method: Method,
     pathTemplate: string,
@@ -51,8 +54,8 @@ export function createApiClient({
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const response = await axios.request<unknown>({
-        baseURL: baseUrl,
+      instance ??= create({ baseURL: baseUrl });
+      const response = await instance.request<unknown>({
         method,
         url: pathTemplate.replace(/\{(\w+)\}/g, (_, name: string) =>
           encodeURIComponent(String(path[name])),
