@@ -83,6 +83,19 @@ test('Doctor Summary of ten years', async ({ page }) => {
   await captureScreen(page, 'summary-ten-years');
 });
 
+test('A PDF that cannot be made', async ({ page }) => {
+  await signIn(page, 'oneWeek');
+  await pressControl(page, 'Summary');
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('storage is full');
+    };
+  });
+  await pressControl(page, 'Share PDF');
+  await expect(getVisibleText(page, /^The PDF could not be made/)).toBeVisible();
+  await captureScreen(page, 'summary-share-error');
+});
+
 test('Doctor Summary with long texts', async ({ page }) => {
   await restoreDiary(page, buildLongTextDiary());
   await pressControl(page, 'Summary');
