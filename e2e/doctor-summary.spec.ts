@@ -106,13 +106,13 @@ test('page 1 stands alone, on A4 in the United Kingdom', async ({ page }) => {
 test('a section that is left out is absent from the file', async ({ page }) => {
   const sectionPatterns = {
     Lifestyle: /alcohol|exercise|smok/i,
-    Mood: /mood|stress|sleep/i,
+    Wellbeing: /mood|stress|sleep/i,
     Notes: /washing powder/,
   };
   const listSections = (text: string) =>
     Object.entries(sectionPatterns).flatMap(([name, pattern]) => (pattern.test(text) ? name : []));
   await openSummary(page);
-  expect(listSections((await sharePdf(page)).text)).toEqual(['Lifestyle', 'Mood', 'Notes']);
+  expect(listSections((await sharePdf(page)).text)).toEqual(['Lifestyle', 'Wellbeing', 'Notes']);
 
   await pressControl(page, /^Sections/);
   for (const name of Object.keys(sectionPatterns)) await pressControl(page, name, 'switch');

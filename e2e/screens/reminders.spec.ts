@@ -18,5 +18,6 @@ test('Reminder settings', async ({ page }) => {
   await page.evaluate(() => localStorage.setItem('reminderPermission', 'denied'));
   await page.reload();
   await expect(getControl(page, 'Open settings')).toBeVisible();
+  await expect(getControl(page, /No export yet/)).toBeVisible();
   await captureScreen(page, 'reminder-denied');
 });

@@ -46,6 +46,7 @@ test('Welcome, sign-up and onboarding', async ({ page }) => {
   await captureScreen(page, 'onboarding-program');
   await pressControl(page, 'Start my diary');
   await waitForToday(page);
+  await expect(getControl(page, /^Treatments,/)).toBeVisible();
   await captureScreen(page, 'today-empty');
 
   await page.evaluate(() => localStorage.removeItem('session-token'));

@@ -56,6 +56,12 @@ describe('findFlareEpisodes', () => {
     expect(findFlareEpisodes(entries)[0]?.reasons).toEqual(['jointSwelling', 'symptomScore']);
   });
 
+  it('gives both reasons for a high score with a swollen joint', () => {
+    const entries = [buildScoredEntry('2027-01-01', 7, true)];
+
+    expect(findFlareEpisodes(entries)[0]?.reasons).toEqual(['symptomScore', 'jointSwelling']);
+  });
+
   it('returns no episode for calm days', () => {
     expect(findFlareEpisodes([buildScoredEntry('2027-01-01', 5)])).toEqual([]);
   });

@@ -25,19 +25,23 @@ export function findFlareEpisodes(entries: readonly SymptomEntry[]): FlareEpisod
     if (reason === null) continue;
 
     const score = calculateSymptomScore(entry);
+    // `getFlareReason` names only the score on a day that has both reasons.
+    const reasons = new Set<FlareReason>(
+      entry.jointSwelling ? [reason, 'jointSwelling'] : [reason],
+    );
     const episode = episodes.at(-1);
     if (episode && countDaysBetween(episode.endDate, entry.date) - 1 <= MAX_EPISODE_GAP_DAYS) {
       episode.endDate = entry.date;
       episode.flareDayCount += 1;
       episode.peakScore = Math.max(episode.peakScore, score);
-      if (!episode.reasons.includes(reason)) episode.reasons.push(reason);
+      episode.reasons = [...new Set([...episode.reasons, ...reasons])];
     } else {
       episodes.push({
         startDate: entry.date,
         endDate: entry.date,
         flareDayCount: 1,
         peakScore: score,
-        reasons: [reason],
+        reasons: [...reasons],
       });
     }
   }

@@ -21,7 +21,7 @@ interface TipCardProps {
 export function TipCard({ tip, now, linksToAuthor, onOpenMenu }: TipCardProps): ReactNode {
   const { t } = useTranslation(['community', 'common']);
   const details = [
-    t(`common:diagnoses.${tip.authorDiagnosis}`),
+    t(`common:diagnosesInFull.${tip.authorDiagnosis}`),
     // No-break spaces, so that the line wraps between its parts and not inside a date.
     describeAge(new Date(tip.createdAt), now).replaceAll(' ', '\u00A0'),
   ];

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { TIP_MAX_LENGTH } from '@/api/input-schemas';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
@@ -49,6 +49,7 @@ function TipForm({ mode, initialTip, publishedTip, editedTipId }: TipFormProps):
   const { t } = useTranslation('community');
   const { form, mutation } = useTipForm(initialTip, editedTipId);
   const scrollRef = useScrollToError(mutation.error);
+  const { fontScale } = useWindowDimensions();
 
   const submitTip = form.handleSubmit((tip) =>
     mutation.mutate(tip, {
@@ -88,7 +89,7 @@ function TipForm({ mode, initialTip, publishedTip, editedTipId }: TipFormProps):
           readOnly={mutation.isPending}
           multiline
           autoFocus
-          style={styles.input}
+          style={{ minHeight: 3 * CONTROL_HEIGHT * fontScale }}
         />
       </Card>
       <Notice
@@ -102,7 +103,3 @@ function TipForm({ mode, initialTip, publishedTip, editedTipId }: TipFormProps):
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 3 * CONTROL_HEIGHT },
-});

@@ -24,6 +24,7 @@ export function EntryFooter({ formData }: { formData: EntryFormData }): ReactNod
   const invalidLabels = (Object.keys(errors) as (keyof EntryDraft)[]).map((name) =>
     t(`fields.${name}`).toLowerCase(),
   );
+  const ratedCount = ratings.filter((rating) => rating !== null).length;
 
   return (
     <>
@@ -38,14 +39,11 @@ export function EntryFooter({ formData }: { formData: EntryFormData }): ReactNod
         leading={
           <Column style={styles.progress}>
             <AppText variant="secondary" weight="semiBold">
-              {t('ratedCount', {
-                rated: ratings.filter((rating) => rating !== null).length,
-                total: SYMPTOMS.length,
-              })}
+              {t('ratedCount', { rated: ratedCount, total: SYMPTOMS.length })}
             </AppText>
             {!isLargeText && (
               <AppText variant="secondary" color="textSecondary">
-                {t('restOptional')}
+                {t(ratedCount < SYMPTOMS.length ? 'ratingsRequired' : 'restOptional')}
               </AppText>
             )}
           </Column>

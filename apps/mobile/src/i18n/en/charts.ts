@@ -35,8 +35,8 @@ export const charts = {
   },
   flareDay: 'Flare day',
   flareDays: 'One or more flare days',
-  aggregation_one: 'Weekly averages. The pale shading reaches each week’s highest day.',
-  aggregation_other: '{{count}}-week averages. The pale shading reaches each period’s highest day.',
+  aggregation_one: 'Weekly averages. The pale shading shows how far single days ranged.',
+  aggregation_other: '{{count}}-week averages. The pale shading shows how far single days ranged.',
   selection: {
     title: 'Selected day',
     show: 'Show the values of a day',

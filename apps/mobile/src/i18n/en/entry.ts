@@ -58,6 +58,7 @@ export const entry = {
   allClearSkin: 'All clear: skin',
   allClearJoints: 'All clear: joints and nails',
   ratedCount: '{{rated}} of {{total}} rated',
+  ratingsRequired: 'All five are needed',
   restOptional: 'The rest is optional',
   unrated: 'Rate this, with 0 for none.',
   invalidFields: 'Check {{fields}}.',

@@ -30,6 +30,7 @@ export const photos = {
   siteList: {
     title: 'List of spots',
     yourSpots: 'Your spots',
+    private: 'Private',
     choose: 'Choose',
     groups: {
       head: 'Head and neck',

@@ -41,6 +41,7 @@ export const summaryDocument = {
     skipped: '{{count, number}} skipped',
     notRecorded: '{{count, number}} not recorded',
     extra: '{{count, number}} extra',
+    countedFrom: 'counted from {{date}}',
     sideEffects: 'Side effects',
     noSideEffects: 'None noted',
     sideEffectNote:
@@ -91,8 +92,9 @@ export const summaryDocument = {
     lifestyleTitle: 'Lifestyle',
     result: 'Average',
     dayCount: 'Days\nanswered',
-    yesDays_one: 'On {{count}} day',
-    yesDays_other: 'On {{count, number}} days',
+    yesShare: '{{percent}}%',
+    yesDays_one: 'on {{count}} day',
+    yesDays_other: 'on {{count, number}} days',
     units: {
       morningStiffnessMinutes: 'minutes',
       fatigue: '0–10',

@@ -51,7 +51,12 @@ export const summary = {
     intro: 'A section that is off appears neither on screen nor in the PDF.',
     allIncluded: 'All included',
     leftOut: 'Left out: {{sections}}',
-    names: { lifestyle: 'Lifestyle', mood: 'Mood', notes: 'Notes', dlqiAnswers: 'DLQI answers' },
+    names: {
+      lifestyle: 'Lifestyle',
+      mood: 'Wellbeing',
+      notes: 'Notes',
+      dlqiAnswers: 'DLQI answers',
+    },
     descriptions: {
       lifestyle: 'Alcohol, exercise and smoking, and patterns with these or your tags',
       mood: 'Mood, stress and sleep, and patterns with these',

@@ -13,14 +13,17 @@ function describeAnswer({ name, answeredDayCount, sum, mean }: Answer): TableRow
   const isYesNo =
     name === 'smoked' || name === 'dactylitis' || name === 'heelPain' || name === 'lowBackPain';
   const result = isYesNo
-    ? i18n.t('summaryDocument:answers.yesDays', { count: sum })
-    : formatScore(mean);
+    ? {
+        text: i18n.t('summaryDocument:answers.yesShare', { percent: Math.round(100 * mean) }),
+        detail: i18n.t('summaryDocument:answers.yesDays', { count: sum }),
+      }
+    : { text: formatScore(mean) };
   return {
     header: {
       text: i18n.t(`charts:series.${name}`),
       detail: isYesNo ? null : i18n.t(`summaryDocument:answers.units.${name}`),
     },
-    cells: [{ text: result }, { text: formatNumber(answeredDayCount) }],
+    cells: [result, { text: formatNumber(answeredDayCount) }],
   };
 }
 

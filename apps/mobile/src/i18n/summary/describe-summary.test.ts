@@ -75,6 +75,12 @@ describe('describeSummary treatments', () => {
     });
   });
 
+  it('names the first counted day of a treatment that began before its records', () => {
+    const treatment = { ...buildTreatment({ startDate: '2027-01-04' }), startDate: '2025-01-01' };
+
+    expect(getDoseCell({ treatments: [treatment] })?.detail).toMatch(/counted from (4 Jan|Jan 4)/);
+  });
+
   it('gives an as-needed treatment no number of due doses', () => {
     const treatment = buildTreatment({ schedule: { type: 'asNeeded' } });
     const doses = [buildDose(treatment, { dueDate: null })];
@@ -150,6 +156,14 @@ describe('describeSummary findings', () => {
     const { firstPageBlocks } = describeRecords({ entries: [buildDailyEntry({ redness: 0 })] });
 
     expect(getFirstCell(firstPageBlocks, 'Peak')).toEqual({ text: '0', detail: null });
+  });
+
+  it('gives a yes/no answer as a share of the answered days', () => {
+    const answerTotals = { smoked: { answeredDayCount: 4, sum: 1 } };
+
+    expect(JSON.stringify(describeRecords({ answerTotals }).detailBlocks)).toContain(
+      '{"text":"25%","detail":"on 1 day"}',
+    );
   });
 
   it('mentions no question that was never answered', () => {

@@ -1,4 +1,4 @@
-import type { DateRange } from '@psolace/core/dates';
+import { type DateRange, getLaterDate } from '@psolace/core/dates';
 import type { DoctorSummary, SideEffect, TreatmentSummary } from '@psolace/core/summary';
 
 import { i18n } from '@/i18n';
@@ -24,7 +24,16 @@ function describePeriod({ treatment, endDate }: TreatmentSummary, range: DateRan
   };
 }
 
-function describeDoses({ schedule, doseCounts }: TreatmentSummary): TableCell {
+/** A treatment that began before it was added to the diary has no due doses before its anchor. */
+function describeCountStart({ treatment }: TreatmentSummary, range: DateRange): string[] {
+  const { anchorDate } = treatment.scheduleRevisions[0];
+  if (anchorDate <= getLaterDate(treatment.startDate, range.startDate)) return [];
+  const date = formatDateInRange(anchorDate, range);
+  return [i18n.t('summaryDocument:treatments.countedFrom', { date })];
+}
+
+function describeDoses(summary: TreatmentSummary, range: DateRange): TableCell {
+  const { schedule, doseCounts } = summary;
   const { scheduledCount, takenCount, skippedCount, notRecordedCount, unscheduledCount } =
     doseCounts;
   if (schedule.type === 'asNeeded' && scheduledCount === 0) {
@@ -43,7 +52,8 @@ function describeDoses({ schedule, doseCounts }: TreatmentSummary): TableCell {
         : i18n.t('summaryDocument:treatments.taken', { takenCount, scheduledCount }),
     detail: otherCounts
       .filter(([, count]) => count > 0)
-      .map(([name, count]) => i18n.t(`summaryDocument:treatments.${name}`, { count }))
+      .map(([name, count]): string => i18n.t(`summaryDocument:treatments.${name}`, { count }))
+      .concat(describeCountStart(summary, range))
       .join(', '),
   };
 }
@@ -76,7 +86,7 @@ function describeTreatmentTable(
       cells: [
         { text: describeSchedule(summary.schedule) },
         describePeriod(summary, range),
-        describeDoses(summary),
+        describeDoses(summary, range),
         { text: describeSideEffectDays(summary.sideEffects) },
       ],
     })),

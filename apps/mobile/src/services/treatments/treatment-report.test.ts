@@ -36,6 +36,16 @@ describe('loadTreatmentReport', () => {
     expect((await loadHistory(treatment))?.countedDayCount).toBe(6);
   });
 
+  it('does not count the stop date', async () => {
+    const treatment = buildTreatment({
+      startDate: '2027-01-04',
+      stopDate: '2027-01-07',
+      stopReason: 'improved',
+    });
+
+    expect((await loadHistory(treatment))?.countedDayCount).toBe(3);
+  });
+
   it('lists only the side effects between the start and the stop', async () => {
     const dates = ['2027-01-03', '2027-01-05', '2027-01-08'];
     await database

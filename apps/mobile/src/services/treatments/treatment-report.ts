@@ -127,10 +127,14 @@ async function loadTreatmentHistory(
     (firstDate, { date }) => getEarlierDate(firstDate, date),
     getEarlierDate(anchorDate, period.endDate),
   );
+  // Nothing is due on the stop date, so it counts only with a recorded dose.
+  const endsWithoutDose =
+    period.endDate === treatment.stopDate && !doses.some(({ date }) => date === period.endDate);
+  const dayCount = countDaysInRange({ ...period, startDate: firstCountedDate });
   const doseItems = await listLatestDoseItems(database, treatment, today, RECENT_DOSE_COUNT + 1);
   const lastTakenDose = await findLastTakenDose(database, treatment.id, today);
   return {
-    countedDayCount: countDaysInRange({ ...period, startDate: firstCountedDate }),
+    countedDayCount: endsWithoutDose ? dayCount - 1 : dayCount,
     doseCounts: countDoses(treatment, doses, period, today),
     recentDoseItems: doseItems.slice(0, RECENT_DOSE_COUNT),
     hasOlderDoseItems: doseItems.length > RECENT_DOSE_COUNT,

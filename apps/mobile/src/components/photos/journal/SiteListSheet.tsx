@@ -54,7 +54,11 @@ export function SiteListSheet({
               key={point.id}
               icon={point.isPrivate ? 'lock-closed-outline' : 'images-outline'}
               title={describeBodyPoint(point)}
-              subtitle={`${t(`sides.${point.side}`)} · ${t('photoCount', { count: point.photoCount })}`}
+              subtitle={[
+                t(`sides.${point.side}`),
+                t('photoCount', { count: point.photoCount }),
+                ...(point.isPrivate ? [t('siteList.private')] : []),
+              ].join(' · ')}
               onPress={() => selectPoint(point)}
             />
           ))}

@@ -50,7 +50,7 @@ export function ZoomablePhoto({
         </View>
       </GestureDetector>
       {!!photo.caption && (
-        <ScrollView style={styles.caption}>
+        <ScrollView persistentScrollbar style={styles.caption}>
           <AppText align="center">{photo.caption}</AppText>
         </ScrollView>
       )}
