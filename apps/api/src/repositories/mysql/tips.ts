@@ -4,7 +4,7 @@ import type { Database } from '../../db/connection.js';
 import { profiles, tipReports, tips, users } from '../../db/schema.js';
 import { insertUnlessDuplicate, retryOnDeadlock, runTransaction } from '../../db/writes.js';
 import type { Tip } from '../../schemas/community.js';
-import type { Sequenced, TipRepository } from '../community.js';
+import type { TipRepository } from '../community.js';
 import { forceJoinOrder } from './join-order.js';
 import { buildVisibleProfileCondition, VIEWER_ID } from './visibility.js';
 
@@ -19,7 +19,7 @@ const TIP_COLUMNS = {
 };
 
 interface PreparedPageQuery {
-  execute(placeholders: Record<string, unknown>): Promise<Sequenced<Tip>[]>;
+  execute(placeholders: Record<string, unknown>): Promise<(Tip & { sequence: number })[]>;
 }
 
 function preparePageQuery(database: Database, forceIndex: string, filter?: SQL): PreparedPageQuery {
@@ -28,8 +28,9 @@ function preparePageQuery(database: Database, forceIndex: string, filter?: SQL):
     .from(tipReports)
     .where(and(eq(tipReports.reporterId, VIEWER_ID), eq(tipReports.tipId, tips.id)));
 
+  // The selection is flat, because Drizzle maps a nested one markedly slower.
   return database
-    .select({ sequence: forceJoinOrder(tips.sequence), item: TIP_COLUMNS })
+    .select({ sequence: forceJoinOrder(tips.sequence), ...TIP_COLUMNS })
     .from(tips, { forceIndex })
     .innerJoin(profiles, eq(profiles.userId, tips.authorId))
     .innerJoin(users, eq(users.id, tips.authorId))
@@ -69,9 +70,10 @@ export function createTipRepository(database: Database): TipRepository {
       return tip;
     },
 
-    listVisible(viewerId, range, authorId) {
+    async listVisible(viewerId, range, authorId) {
       const query = authorId === undefined ? feedQuery : authorQuery;
-      return query.execute({ viewerId, ...range, authorId });
+      const rows = await query.execute({ viewerId, ...range, authorId });
+      return rows.map(({ sequence, ...item }) => ({ sequence, item }));
     },
 
     async update(id, changes) {
