@@ -20,11 +20,12 @@ export default function BlockedUsersScreen(): ReactNode {
   const query = useBlockedUsers();
   const mutation = useUnblockUser();
 
-  const unblockUser = ({ userId, displayName }: BlockedUser): void =>
-    mutation.mutate(userId, {
-      onSuccess: () => showSnackbar({ message: t('blocked.unblocked', { name: displayName }) }),
-      onError: (error) => showSnackbar({ message: describeApiError(error) }),
-    });
+  // The callbacks of `mutate` run only for the latest call, and several can be pending here.
+  const unblockUser = ({ userId, displayName }: BlockedUser): Promise<void> =>
+    mutation.mutateAsync(userId).then(
+      () => showSnackbar({ message: t('blocked.unblocked', { name: displayName }) }),
+      (error: Error) => showSnackbar({ message: describeApiError(error) }),
+    );
 
   return (
     <Screen title={t('blocked.title')} scrollable={false}>
