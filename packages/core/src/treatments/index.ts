@@ -11,7 +11,7 @@ export {
 export { findNextUnrecordedDate, listDoseSlots, listUpcomingDoses } from './dose-slots';
 export { createDoseValues, type DoseAnswer } from './dose-values';
 export { listNextDueDates, listSlotIndexes } from './due-dates';
-export type { AnchoredSchedule, Schedule, ScheduleRevision } from './schedule';
+export type { Schedule, ScheduleRevision } from './schedule';
 export {
   appendScheduleRevision,
   applyScheduleChange,
